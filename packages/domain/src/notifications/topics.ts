@@ -1,0 +1,2 @@
+export const TOPICS = ['bookings', 'billing', 'announcements', 'challenges', 'trainer', 'marketing'] as const;
+export type Topic = (typeof TOPICS)[number];
