@@ -1,21 +1,24 @@
 import { z } from 'zod';
-import { email, id } from '../common/schemas';
-import { MEMBER_STATUSES, ROLES, STAFF_LEVELS } from '../members/roles';
+import { email, instant } from '../common/schemas';
 
-export const signInInput = z.object({ email, password: z.string('Enter your password').min(1, 'Enter your password').max(256) });
+const LONGEST_PASSWORD = 256;
+export const newPassword = z
+  .string('Choose a password')
+  .min(8, 'Use at least 8 characters')
+  .max(LONGEST_PASSWORD, 'This password is too long');
+export const linkToken = z.object({ token: z.string().min(1).max(100) });
 
+export const signInInput = z.object({
+  email,
+  password: z.string('Enter your password').min(1, 'Enter your password').max(LONGEST_PASSWORD),
+});
 export const sessionView = z.object({ token: z.string() });
 
-export const meView = z.object({
-  id,
-  memberNumber: z.string(),
-  firstName: z.string(),
-  lastName: z.string(),
-  email: z.string().nullable(),
-  role: z.enum(ROLES),
-  staffLevel: z.enum(STAFF_LEVELS).nullable(),
-  status: z.enum(MEMBER_STATUSES),
-  membershipType: z.string().nullable(),
-  trainerId: id.nullable(),
-  photoUrl: z.string().nullable(),
-});
+export const activationRequest = z.object({ send: z.boolean().optional() }).nullish();
+export const activationLink = z.object({ token: z.string(), url: z.string(), expiresAt: instant });
+/** `email` is null when the member must choose an address of their own. */
+export const activationView = z.object({ firstName: z.string(), email: z.string().nullable() });
+export const activationInput = linkToken.extend({ password: newPassword, email: email.optional() });
+
+export const resetRequest = z.object({ email });
+export const resetInput = linkToken.extend({ password: newPassword });

@@ -1,4 +1,4 @@
-export const BOOKING_KINDS = ['class', 'court', 'program', 'lesson', 'fixture'] as const;
+export const BOOKING_KINDS = ['class', 'court'] as const;
 export const BOOKING_STATES = ['booked', 'waitlisted', 'cancelled', 'attended', 'no_show'] as const;
 
 export type BookingKind = (typeof BOOKING_KINDS)[number];

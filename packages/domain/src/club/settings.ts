@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { cents, clockTime, wholeNumber } from '../common/schemas';
+import { clockTime, wholeNumber } from '../common/schemas';
 
 /** Every rule's number that a manager can change. */
 export const clubSettings = z.object({
@@ -20,19 +20,6 @@ export const clubSettings = z.object({
   courtGuestLimit: wholeNumber(0, 7),
   courtLengths: z.array(wholeNumber(30, 240).multipleOf(30, 'Use whole half hours')).min(1, 'Choose a length').max(8),
   courtLateCancelHours: wholeNumber(0, 168),
-  courtLateFeeCents: cents,
-  courtFeeGraceMinutes: wholeNumber(0, 240),
-
-  testPayments: z.boolean(),
-  duesFirstRetryDays: wholeNumber(1, 28),
-  duesSecondRetryDays: wholeNumber(1, 28),
-  lessonCancelHours: wholeNumber(0, 168),
-
-  challengeJoinByDay: wholeNumber(1, 31),
-  challengeWorkoutsPerDay: wholeNumber(1, 10),
-  challengeMinutesPerDay: wholeNumber(1, 1440),
-  challengeGraceDays: wholeNumber(0, 14),
-  healthSyncDays: wholeNumber(1, 30),
 });
 export type ClubSettings = z.infer<typeof clubSettings>;
 
@@ -54,17 +41,4 @@ export const DEFAULT_SETTINGS: ClubSettings = {
   courtGuestLimit: 3,
   courtLengths: [60, 90],
   courtLateCancelHours: 12,
-  courtLateFeeCents: 0,
-  courtFeeGraceMinutes: 10,
-
-  testPayments: false,
-  duesFirstRetryDays: 3,
-  duesSecondRetryDays: 7,
-  lessonCancelHours: 12,
-
-  challengeJoinByDay: 20,
-  challengeWorkoutsPerDay: 2,
-  challengeMinutesPerDay: 240,
-  challengeGraceDays: 2,
-  healthSyncDays: 7,
 };

@@ -25,7 +25,12 @@ export function wholeNumber(min: number, max: number): z.ZodInt {
   return z.int('Enter a whole number').min(min, `Use ${min} or more`).max(max, `Use ${max} or less`);
 }
 
-export const email = z.string('Enter an e-mail address').trim().toLowerCase().max(254).check(z.email('Enter a valid e-mail address'));
+export const email = z
+  .string('Enter an e-mail address')
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .check(z.email('Enter a valid e-mail address'));
 
 const inLivingMemory = (value: string): boolean => value >= '1900' && value < '2200';
 
@@ -42,9 +47,8 @@ export const instantInput = z.iso
 /** An instant in a reply: a Date in the server, sent as ISO 8601 with the club's offset. */
 export const instant = z.date();
 
-export const cents = z.int('Enter an amount').min(0, 'Use zero or more').max(99_999_999, 'This amount is too large');
-
-export const ok = z.object({ ok: z.literal(true) });
+/** The reply of a route whose handler returns nothing. */
+export const ok = z.object({ ok: z.literal(true) }).default({ ok: true });
 
 export const errorReply = z
   .object({ error: z.string(), message: z.string(), fields: z.record(z.string(), z.string()).optional() })
@@ -52,9 +56,25 @@ export const errorReply = z
 
 export const pageQuery = z.object({ cursor: z.string().max(1000).optional() });
 
-export function pageOf<Item extends z.ZodType>(item: Item): z.ZodObject<{ items: z.ZodArray<Item>; next: z.ZodNullable<z.ZodString> }> {
+export function pageOf<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; next: z.ZodNullable<z.ZodString> }> {
   return z.object({ items: z.array(item), next: z.string().nullable() });
 }
 
-/** For whom staff or a guardian acts. Left out, the caller acts for themselves. */
+/** For whom staff act. Left out, the caller acts for themselves. */
 export const forMember = z.object({ memberId: id.optional() });
+
+export const previewQuery = z.object({ preview: z.stringbool().optional() });
+
+/** A field that a form may leave blank. Blank clears it. */
+export function blankable<Schema extends z.ZodType<string, string>>(
+  schema: Schema,
+): z.ZodType<string | null, string | null> {
+  return z
+    .string()
+    .trim()
+    .nullable()
+    .transform((value) => value || null)
+    .pipe(schema.nullable());
+}

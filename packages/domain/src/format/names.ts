@@ -8,7 +8,10 @@ export function fullName({ firstName, lastName }: Named): string {
 }
 
 export function initials({ firstName, lastName }: Named): string {
-  return [firstName, lastName].map((name) => [...name][0] ?? '').join('').toUpperCase();
+  return [firstName, lastName]
+    .map((name) => [...name][0] ?? '')
+    .join('')
+    .toUpperCase();
 }
 
 /** "0000 1207" */
@@ -19,4 +22,8 @@ export function formatMemberNumber(memberNumber: string): string {
 /** "1 member", "1,200 members" */
 export function countOf(count: number, one: string, many = `${one}s`): string {
   return `${count.toLocaleString('en-US')} ${count === 1 ? one : many}`;
+}
+
+export function capitalise(word: string): string {
+  return word.charAt(0).toUpperCase() + word.slice(1);
 }

@@ -13,3 +13,11 @@ export function overlaps(a: Span, b: Span): boolean {
 export function plusMinutes(instant: Date, minutes: number): Date {
   return new Date(instant.getTime() + minutes * MINUTE_MS);
 }
+
+export function minutesIn({ startsAt, endsAt }: Span): number {
+  return (endsAt.getTime() - startsAt.getTime()) / MINUTE_MS;
+}
+
+export function spanFrom(startsAt: Date, minutes: number): Span {
+  return { startsAt, endsAt: plusMinutes(startsAt, minutes) };
+}

@@ -7,7 +7,11 @@ const chicago = 'America/Chicago';
 test('wall time is kept across the change to daylight saving', () => {
   const sundays = ['2027-03-07', '2027-03-14', '2027-03-21'].map((date) => atClubTime(date, '15:00', chicago));
   expect(sundays.map((at) => at.toISOString().slice(11, 16))).toEqual(['21:00', '20:00', '20:00']);
-  expect(sundays.map((at) => clubIso(at, chicago).slice(11))).toEqual(['15:00:00-06:00', '15:00:00-05:00', '15:00:00-05:00']);
+  expect(sundays.map((at) => clubIso(at, chicago).slice(11))).toEqual([
+    '15:00:00-06:00',
+    '15:00:00-05:00',
+    '15:00:00-05:00',
+  ]);
 });
 
 test('24:00 is the next midnight', () => {

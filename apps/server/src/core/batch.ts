@@ -1,0 +1,56 @@
+import { type App, perApp } from './context';
+import { overloaded, Refusal } from './errors';
+
+const LARGEST_BATCH = 500;
+const LONGEST_QUEUE = 10_000;
+
+interface Waiting<Request, Result> {
+  request: Request;
+  resolve(result: Result): void;
+  reject(error: unknown): void;
+}
+
+/**
+ * Turns a function of many requests into a function of one. Requests that arrive while a batch runs form the next,
+ * with no timer. `run` answers each request in order, and a Refusal among its answers is thrown to that caller alone.
+ */
+export function batched<Request, Result>(
+  run: (app: App, requests: Request[]) => Promise<(Result | Refusal)[]>,
+): (app: App, request: Request) => Promise<Result> {
+  const stateOf = perApp(() => ({ queue: [] as Waiting<Request, Result>[], running: false }));
+
+  async function settle(app: App, batch: Waiting<Request, Result>[]): Promise<void> {
+    try {
+      const answers = await run(
+        app,
+        batch.map(({ request }) => request),
+      );
+      for (const [index, { resolve, reject }] of batch.entries()) {
+        const answer = answers[index] as Result | Refusal;
+        if (answer instanceof Refusal) reject(answer);
+        else resolve(answer);
+      }
+    } catch (error) {
+      // One bad request must not fail the others.
+      if (batch.length > 1) for (const waiting of batch) await settle(app, [waiting]);
+      else batch[0]?.reject(error);
+    }
+  }
+
+  async function drain(app: App): Promise<void> {
+    const state = stateOf(app);
+    while (state.queue.length > 0) await settle(app, state.queue.splice(0, LARGEST_BATCH));
+    state.running = false;
+  }
+
+  return (app, request) =>
+    new Promise((resolve, reject) => {
+      const state = stateOf(app);
+      if (state.queue.length >= LONGEST_QUEUE) return reject(overloaded());
+      state.queue.push({ request, resolve, reject });
+      if (state.running) return;
+      state.running = true;
+      // Requests already read from their sockets join this batch.
+      setImmediate(drain, app);
+    });
+}

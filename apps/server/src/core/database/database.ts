@@ -1,0 +1,36 @@
+import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
+import type { Config } from '../config';
+import { openEmbedded } from './embedded';
+import type { Engine } from './engine';
+import { openPostgres } from './postgres';
+import type { Tables } from './tables';
+
+export type Db = Kysely<Tables>;
+
+const MOST_PREPARED_STATEMENTS = 2000;
+const statementNames = new Map<string, string>();
+
+function statementName(text: string): string | undefined {
+  if (!statementNames.has(text) && statementNames.size < MOST_PREPARED_STATEMENTS) {
+    statementNames.set(text, `s${statementNames.size}`);
+  }
+  return statementNames.get(text);
+}
+
+/** Typed SQL over an engine. Each statement with parameters is prepared once per connection. */
+export function createDb(engine: Engine): Db {
+  async function connect(): Promise<PostgresPoolClient> {
+    const { client, release } = await engine.connect();
+    const query = (text: string, values: unknown[]): Promise<unknown> =>
+      client.query({ text, values, name: values.length > 0 ? statementName(text) : undefined });
+    return { query, release } as PostgresPoolClient;
+  }
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool: { connect, end: () => engine.close() } }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}
+
+export function openEngine(config: Config): Promise<Engine> {
+  return config.databaseUrl ? openPostgres(config.databaseUrl) : openEmbedded(config.dataDir);
+}

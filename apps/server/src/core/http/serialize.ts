@@ -1,0 +1,16 @@
+import { clubIso } from '@club/domain/time/zone';
+import type { z } from 'zod';
+
+// Walking the value is several times faster than giving JSON.stringify a replacer.
+function withClubTimes(value: unknown, zone: string): unknown {
+  if (typeof value !== 'object' || value === null) return value;
+  if (value instanceof Date) return clubIso(value, zone);
+  const container = value as Record<string, unknown>;
+  for (const key in container) container[key] = withClubTimes(container[key], zone);
+  return value;
+}
+
+/** JSON of only the fields that `schema` names, with instants in club time. */
+export function serialize<Schema extends z.ZodType>(schema: Schema, value: z.input<Schema>, zone: string): string {
+  return JSON.stringify(withClubTimes(schema.parse(value), zone));
+}

@@ -1,0 +1,2 @@
+export { cancelClassesDuring } from './cancel-class';
+export { releaseClassesOf } from './cancel-registration';

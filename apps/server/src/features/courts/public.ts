@@ -1,0 +1,2 @@
+export { cancelReservationsWhere, releaseCourtsOf } from './cancel-reservation';
+export { loadCourts } from './floor-plan';

@@ -1,0 +1,24 @@
+import type { Impact } from '@club/domain/bookings/schemas';
+import type { MemberChanges, MemberView } from '@club/domain/members/schemas';
+import type { Call, Tx } from '../../core/context';
+import { publish } from '../../core/live/publish';
+import { changeLoginEmail, revokeLinks } from '../accounts/public';
+import { checkMayManage, loadMember, lockDirectory, lockMember, updateDetails } from '../members/public';
+import { changeStatus } from './change-status';
+
+export async function editMember(
+  tx: Tx<Call>,
+  memberId: string,
+  { status, frozenUntil, ...details }: MemberChanges,
+): Promise<MemberView & { impact: Impact }> {
+  await lockDirectory(tx);
+  const member = await lockMember(tx, memberId);
+  checkMayManage(tx, member);
+  if (details.email !== undefined && details.email !== member.email)
+    await changeLoginEmail(tx, memberId, details.email);
+  // A link that the desk made for a member must not open the account of someone who is now staff.
+  if (await updateDetails(tx, member, details)) await revokeLinks(tx, memberId);
+  const outcome = await changeStatus(tx, member, { status: status ?? member.status, frozenUntil });
+  await publish(tx, ['/api/me'], [memberId]);
+  return { ...(await loadMember(tx, memberId)), impact: outcome };
+}

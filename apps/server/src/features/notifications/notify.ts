@@ -1,0 +1,55 @@
+import { CHANNELS, type Channel, type Topic } from '@club/domain/notifications/topics';
+import { sql } from 'kysely';
+import type { Tx } from '../../core/context';
+import { insertRows } from '../../core/database/rows';
+import { publish } from '../../core/live/publish';
+import { deliverJob } from './deliver';
+import { addressesOf, loadRecipients, type Recipient, wants } from './recipients';
+import type { Notice } from './tables';
+
+const BULK_TOPICS: Topic[] = ['announcements', 'marketing'];
+
+/**
+ * The one way to tell members anything. In the caller's transaction it writes each notice to the inbox and queues a
+ * delivery on every channel that the member has on, or on `only` that channel.
+ */
+export async function notify(tx: Tx, notices: Notice[], only?: Channel): Promise<void> {
+  if (notices.length === 0) return;
+  const memberIds = notices.map(({ memberId }) => memberId);
+  const recipients = await loadRecipients(tx, memberIds);
+  const channelsOf = ({ memberId, topic }: Pick<Notice, 'memberId' | 'topic'>): Channel[] =>
+    only ? [only] : CHANNELS.filter((channel) => wants(recipients.get(memberId) as Recipient, topic, channel));
+
+  const rows = notices.map(({ id, ...notice }) => ({
+    ...notice,
+    subjectId: id,
+    pushQueued: channelsOf(notice).includes('push'),
+    createdAt: tx.now,
+  }));
+  const stored = await insertRows(tx.db, 'notifications', rows).returning(['seq', 'memberId', 'topic']).execute();
+  const deliveries = stored.flatMap((notice) =>
+    channelsOf(notice).flatMap((channel) =>
+      addressesOf(tx, recipients.get(notice.memberId) as Recipient, channel).map((sessionId) => ({
+        notificationSeq: notice.seq,
+        channel,
+        sessionId,
+        bulk: BULK_TOPICS.includes(notice.topic),
+        dueAt: tx.now,
+      })),
+    ),
+  );
+  await publish(tx, ['/api/me/notifications'], memberIds);
+  if (deliveries.length === 0) return;
+  await insertRows(tx.db, 'deliveries', deliveries).execute();
+  await deliverJob.queue(tx, null);
+}
+
+/** Takes an announcement out of every inbox, with whatever has not yet been sent. */
+export async function withdrawAnnouncement(tx: Tx, announcementId: string): Promise<void> {
+  await tx.db
+    .deleteFrom('notifications')
+    .where('subjectId', '=', announcementId)
+    .where(sql<boolean>`type = 'announcement'`)
+    .execute();
+  await publish(tx, ['/api/me/notifications']);
+}

@@ -1,0 +1,17 @@
+/** `Map.groupBy`, which Node 20 and Hermes lack. */
+export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) => Key): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) groupOf(groups, keyOf(item)).push(item);
+  return groups;
+}
+
+/** The group itself, made if missing, so that what is pushed to it stays. */
+export function groupOf<Item, Key>(groups: Map<Key, Item[]>, key: Key): Item[] {
+  const group = groups.get(key) ?? [];
+  groups.set(key, group);
+  return group;
+}
+
+export function byId<Item extends { id: string }>(items: Item[]): Map<string, Item> {
+  return new Map(items.map((item) => [item.id, item]));
+}

@@ -1,0 +1,23 @@
+export const IMPORT_FIELDS = [
+  'memberNumber',
+  'firstName',
+  'lastName',
+  'fullName',
+  'email',
+  'phone',
+  'status',
+  'membershipType',
+  'joinedOn',
+  'birthDate',
+  'nextPaymentOn',
+  'familyId',
+  'amountDue',
+  'keyTag',
+] as const;
+export type ImportField = (typeof IMPORT_FIELDS)[number];
+
+export const DATE_FIELDS = ['joinedOn', 'birthDate', 'nextPaymentOn'] as const;
+export type DateField = (typeof DATE_FIELDS)[number];
+
+export const DATE_ORDERS = ['month-first', 'day-first'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];

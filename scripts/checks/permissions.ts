@@ -1,0 +1,34 @@
+import { deepStrictEqual } from 'node:assert';
+import { runExpo } from '../shell';
+
+const ANDROID = {
+  CAMERA: 'the desk scans cards and takes members’ photos',
+  INTERNET: 'the club’s server',
+  READ_CALENDAR: 'finding a calendar to add a booking to',
+  VIBRATE: 'notifications and the desk’s result',
+  WRITE_CALENDAR: 'Add to calendar',
+};
+
+const IOS = [
+  'NSCalendarsFullAccessUsageDescription',
+  'NSCalendarsUsageDescription',
+  'NSCameraUsageDescription',
+  'NSPhotoLibraryUsageDescription',
+];
+
+/** Config plugins add permissions of their own accord. The app's configuration must ask for exactly these. */
+export async function checkPermissions(): Promise<void> {
+  const { android, ios } = JSON.parse(await runExpo(['config', '--type', 'introspect', '--json']))._internal.modResults;
+  const asked = (android.manifest.manifest['uses-permission'] as { $: Record<string, string> }[])
+    .filter(({ $ }) => $['tools:node'] !== 'remove')
+    .map(({ $ }) => $['android:name']?.replace('android.permission.', ''));
+  deepStrictEqual(asked.sort(), Object.keys(ANDROID));
+
+  const reasons = Object.entries<string>(ios.infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
+  deepStrictEqual(reasons.map(([key]) => key).sort(), IOS);
+  deepStrictEqual(
+    reasons.filter(([, reason]) => reason.startsWith('Allow $(PRODUCT_NAME)')),
+    [],
+    'Each permission needs a reason of our own',
+  );
+}
