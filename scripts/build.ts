@@ -51,6 +51,7 @@ export function buildServer(): Promise<void> {
       format: 'esm',
       platform: 'node',
       target: 'node20',
+      logLevel: 'error',
       external: ['@electric-sql/pglite', '@node-rs/argon2', 'pg-native'],
       // The CommonJS libraries in the bundle still call require for Node's own modules.
       banner: {

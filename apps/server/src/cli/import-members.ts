@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { matchColumns, type Sheet, squash } from '@club/domain/member-import/columns';
-import { DATE_FIELDS, type DateOrder, IMPORT_FIELDS } from '@club/domain/member-import/fields';
+import { DATE_FIELDS, IMPORT_FIELDS } from '@club/domain/member-import/fields';
 import { type ImportOptions, importReport } from '@club/domain/member-import/schemas';
 import { MEMBER_STATUSES } from '@club/domain/members/roles';
+import type { DateOrder } from '@club/domain/time/typed-date';
 import { contextOf } from '../core/club/current-club';
 import type { ConfigOptions } from '../core/config';
 import { OperatorError } from '../core/errors';

@@ -1,4 +1,4 @@
-import { DATE_ORDERS } from '@club/domain/member-import/fields';
+import { DATE_ORDERS } from '@club/domain/time/typed-date';
 import { Command, Option } from 'commander';
 import { OperatorError, Refusal } from '../core/errors';
 

@@ -3,3 +3,8 @@ export const BOOKING_STATES = ['booked', 'waitlisted', 'cancelled', 'attended', 
 
 export type BookingKind = (typeof BOOKING_KINDS)[number];
 export type BookingState = (typeof BOOKING_STATES)[number];
+
+/** The app's screen for a booking. */
+export function bookingLink(kind: BookingKind, targetId: string): string {
+  return `/${kind === 'class' ? 'classes' : 'reservations'}/${targetId}`;
+}

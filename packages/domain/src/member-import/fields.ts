@@ -18,6 +18,3 @@ export type ImportField = (typeof IMPORT_FIELDS)[number];
 
 export const DATE_FIELDS = ['joinedOn', 'birthDate', 'nextPaymentOn'] as const;
 export type DateField = (typeof DATE_FIELDS)[number];
-
-export const DATE_ORDERS = ['month-first', 'day-first'] as const;
-export type DateOrder = (typeof DATE_ORDERS)[number];

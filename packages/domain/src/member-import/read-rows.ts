@@ -3,10 +3,10 @@ import { email, prose } from '../common/schemas';
 import { fullName, type Named } from '../format/names';
 import { toMemberNumber } from '../members/member-number';
 import type { MemberStatus } from '../members/roles';
-import { orderOf, readDate } from './cell-dates';
+import { type DateOrder, orderOf, readDate } from '../time/typed-date';
 import { cleanCell, cleanId, readCents, splitName, statusOf } from './cell-values';
 import { matchColumns, type Sheet, type SheetRow, squash } from './columns';
-import { DATE_FIELDS, type DateField, type DateOrder, type ImportField } from './fields';
+import { DATE_FIELDS, type DateField, type ImportField } from './fields';
 import type { ImportOptions, ImportPreview } from './schemas';
 
 /** A row's values. One that the row leaves empty is undefined. */

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { id, line } from '../common/schemas';
 import { MEMBER_STATUSES } from '../members/roles';
-import { DATE_FIELDS, DATE_ORDERS, IMPORT_FIELDS } from './fields';
+import { DATE_ORDERS } from '../time/typed-date';
+import { DATE_FIELDS, IMPORT_FIELDS } from './fields';
 
 /** What staff have corrected. Whatever is left out is worked out from the file. */
 export const importOptions = z.object({

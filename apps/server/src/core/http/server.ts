@@ -2,7 +2,7 @@ import type { AddressInfo } from 'node:net';
 import { ok } from '@club/domain/common/schemas';
 import cookie from '@fastify/cookie';
 import swagger from '@fastify/swagger';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import {
   jsonSchemaTransform,
   jsonSchemaTransformObject,
@@ -34,7 +34,7 @@ export async function buildServer(app: App, features: Feature[]): Promise<Fastif
   const server = Fastify({
     loggerInstance: app.log as FastifyBaseLogger,
     // Addresses can hold tokens, so requests are not logged, and they share one logger.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     childLoggerFactory: (logger) => logger,
     bodyLimit: LARGEST_JSON_BYTES,
     trustProxy: app.config.trustProxy ?? false,

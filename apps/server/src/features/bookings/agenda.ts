@@ -1,4 +1,5 @@
 import type { BookingKind } from '@club/domain/bookings/kinds';
+import { bookingLink } from '@club/domain/bookings/kinds';
 import type { Commitment } from '@club/domain/bookings/rules';
 import { groupBy } from '@club/domain/common/collections';
 import { plusMinutes } from '@club/domain/time/span';
@@ -10,10 +11,6 @@ import { anyOf, insertRows } from '../../core/database/rows';
 import { publish } from '../../core/live/publish';
 import type { Notice } from '../notifications/public';
 import type { AgendaEntry } from './tables';
-
-export function bookingLink(kind: BookingKind, targetId: string): string {
-  return `/${kind === 'class' ? 'classes' : 'reservations'}/${targetId}`;
-}
 
 /** A notice about one booking, which always says what, when and where. */
 export function bookingNotice(ctx: Ctx, entry: AgendaEntry, type: string, title: string, detail = ''): Notice {

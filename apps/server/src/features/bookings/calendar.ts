@@ -1,10 +1,10 @@
 import { calendarTitle } from '@club/domain/bookings/calendar-title';
 import type { BookingState } from '@club/domain/bookings/kinds';
+import { bookingLink } from '@club/domain/bookings/kinds';
 import { DAY_MS } from '@club/domain/time/plain-date';
 import ical, { ICalEventStatus } from 'ical-generator';
 import type { Ctx } from '../../core/context';
 import { notFound } from '../../core/errors';
-import { bookingLink } from './agenda';
 
 const FEED_HISTORY_DAYS = 30;
 const STATUS: Partial<Record<BookingState, ICalEventStatus>> = {

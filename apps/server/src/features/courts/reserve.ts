@@ -41,7 +41,7 @@ export function denyCourtTime(
   );
 }
 
-function isSameBooking(earlier: ReservationRow, wanted: Omit<Request, "startsAt"> & Span): boolean {
+function isSameBooking(earlier: ReservationRow, wanted: Omit<Request, 'startsAt'> & Span): boolean {
   return (
     earlier.memberId === wanted.memberId &&
     earlier.courtId === wanted.courtId &&

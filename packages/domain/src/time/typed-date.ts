@@ -1,7 +1,9 @@
 import { plainDate } from '../common/schemas';
 import { MONTHS } from '../format/time';
-import { addDays } from '../time/plain-date';
-import type { DateOrder } from './fields';
+import { addDays } from './plain-date';
+
+export const DATE_ORDERS = ['month-first', 'day-first'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
 
 const NUMERIC = /^(\d{1,2})[./ -]+(\d{1,2})[./ -]+(\d{4}|\d{2})$/;
 const YEAR_FIRST = /^(\d{4})[./ -]+(\d{1,2})[./ -]+(\d{1,2})$|^(\d{4})(\d{2})(\d{2})$/;

@@ -1,0 +1,54 @@
+import type { ExpoConfig } from 'expo/config';
+
+const { CLUB_APP_NAME = 'Club Portal', CLUB_APP_ID = 'org.example.clubportal', EAS_PROJECT_ID } = process.env;
+
+const cameraPermission = 'Staff use the camera to scan membership cards and to take members’ photos.';
+
+const config: ExpoConfig = {
+  name: CLUB_APP_NAME,
+  slug: 'club-portal',
+  scheme: 'clubportal',
+  version: '0.1.0',
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: CLUB_APP_ID, supportsTablet: true },
+  android: {
+    package: CLUB_APP_ID,
+    // The cache holds the card's key, which belongs to this device alone.
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/icon.png', backgroundColor: '#0F5C40' },
+    blockedPermissions: [
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'RECORD_AUDIO',
+      'SYSTEM_ALERT_WINDOW',
+      'WRITE_SETTINGS',
+    ].map((name) => `android.permission.${name}`),
+  },
+  web: { output: 'single', favicon: './assets/icon.png' },
+  plugins: [
+    ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    ['expo-splash-screen', { image: './assets/icon.png', imageWidth: 200, backgroundColor: '#0F5C40' }],
+    ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission,
+        photosPermission: 'Staff can choose a member’s photo from the library.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-calendar',
+      {
+        calendarPermission: 'Bookings that you add to your calendar are kept up to date there.',
+        remindersPermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    'expo-notifications',
+  ],
+  extra: { eas: { projectId: EAS_PROJECT_ID } },
+};
+
+export default config;

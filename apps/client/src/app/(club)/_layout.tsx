@@ -1,0 +1,1 @@
+export { ClubLayout as default } from '@/shell/club-layout';

@@ -1,0 +1,1 @@
+export { FrontDeskScreen as default } from '@/shell/front-desk-screen';

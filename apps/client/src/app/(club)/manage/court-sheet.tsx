@@ -1,0 +1,1 @@
+export { CourtSheetScreen as default } from '@/features/courts/court-booking';

@@ -1,0 +1,26 @@
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import type { ReactElement, ReactNode } from 'react';
+import { useSession } from '@/core/session';
+import { KEEP_MS, persister, queryClient } from './query-client';
+
+/** The stored cache is tied to one sign-in, so a second person on this device never sees the first one's. */
+export function QueryProvider({ children }: { children: ReactNode }): ReactElement {
+  const buster = useSession((state) => state.session?.id ?? '');
+  return (
+    <PersistQueryClientProvider
+      client={queryClient}
+      persistOptions={{
+        persister,
+        buster,
+        maxAge: KEEP_MS,
+        dehydrateOptions: {
+          shouldDehydrateQuery: ({ meta, state }) => meta?.keep === true && state.data !== undefined,
+          shouldDehydrateMutation: () => false,
+        },
+      }}
+      key={buster}
+    >
+      {children}
+    </PersistQueryClientProvider>
+  );
+}

@@ -1,0 +1,66 @@
+import { resetRequest, signInInput } from '@club/domain/accounts/schemas';
+import { Redirect } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { api, dataOf, http } from '@/core/api/client';
+import { setSession, useSession } from '@/core/session';
+import { useUrlState } from '@/core/url-state';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { Form } from '@/ui/form/form';
+import { EmailField, PasswordField } from '@/ui/form/text-fields';
+import { WelcomeScreen } from '@/ui/welcome-screen';
+
+function ResetRequest({ onBack }: { onBack(): void }): ReactElement {
+  const [sentTo, setSentTo] = useState<string>();
+  return (
+    <WelcomeScreen title="Reset your password">
+      {sentTo ? (
+        <Banner tone="brand" text={`If ${sentTo} has an account, a link is on its way. It works for 30 minutes.`} />
+      ) : (
+        <Form
+          schema={resetRequest}
+          initial={{ email: '' }}
+          submit="Send the link"
+          onSubmit={(body) => http.POST('/api/password-resets', { body }).then(() => setSentTo(body.email))}
+        >
+          <EmailField />
+        </Form>
+      )}
+      <Button kind="quiet" label="Back to sign in" onPress={onBack} />
+    </WelcomeScreen>
+  );
+}
+
+export function SignInScreen(): ReactElement {
+  const signedIn = useSession((state) => state.session !== null);
+  const [next] = useUrlState('next');
+  const [forgot, setForgot] = useState(false);
+  const club = api.useQuery('get', '/api/club').data;
+  if (signedIn) return <Redirect href={next && /^\/\w/.test(next) ? next : '/start'} />;
+  if (forgot) return <ResetRequest onBack={() => setForgot(false)} />;
+  return (
+    <WelcomeScreen title="Sign in">
+      {club?.setUp === false && (
+        <Banner text="This club is not set up yet. Open the link that the server printed when it started." />
+      )}
+      {club?.demo && (
+        <Banner text="This is a demo, and everyone in it is invented. The logins were printed when it started." />
+      )}
+      <Form
+        schema={signInInput}
+        initial={{ email: '', password: '' }}
+        submit="Sign in"
+        onSubmit={(body) =>
+          http
+            .POST('/api/sessions', { body })
+            .then(dataOf)
+            .then(({ token }) => setSession(token))
+        }
+      >
+        <EmailField autoComplete="username" />
+        <PasswordField />
+      </Form>
+      <Button kind="quiet" label="Forgot your password?" onPress={() => setForgot(true)} />
+    </WelcomeScreen>
+  );
+}

@@ -1,0 +1,52 @@
+import { formatMemberNumber, fullName } from '@club/domain/format/names';
+import { router } from 'expo-router';
+import QrCodeIcon from 'lucide-react-native/icons/qr-code';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSignedIn } from '@/core/signed-in';
+import { CourtLines } from '@/ui/court-lines';
+import { Column, Row } from '@/ui/layout';
+import { Press } from '@/ui/press';
+import { Text } from '@/ui/text';
+import { fixed, radius } from '@/ui/theme';
+import { useCardKey } from './use-card-key';
+
+export function CardShortcut(): ReactElement {
+  const { me } = useSignedIn();
+  useCardKey();
+  return (
+    <Press role="link" aria-label="Membership card" onPress={() => router.push('/card')} style={styles.card}>
+      <CourtLines />
+      <Row style={{ justifyContent: 'space-between' }} top>
+        <Text kind="label" style={{ color: fixed.accent }}>
+          {me.status === 'active' ? 'Tap to check in' : `Membership ${me.status}`}
+        </Text>
+        <View style={styles.code}>
+          <QrCodeIcon size={28} color={fixed.green} />
+        </View>
+      </Row>
+      <Column>
+        <Text kind="heading" style={{ color: fixed.onGreen }}>
+          {fullName(me)}
+        </Text>
+        <Text kind="detail" digits style={{ color: fixed.onGreen }}>
+          {formatMemberNumber(me.memberNumber)}
+          {me.membershipType ? ` · ${me.membershipType}` : ''}
+        </Text>
+      </Column>
+    </Press>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: 176,
+    padding: 20,
+    gap: 16,
+    borderRadius: radius.card,
+    backgroundColor: fixed.green,
+    justifyContent: 'space-between',
+    overflow: 'hidden',
+  },
+  code: { padding: 10, borderRadius: radius.control, backgroundColor: fixed.accent },
+});

@@ -1,0 +1,66 @@
+import { clubChanges } from '@club/domain/club/schemas';
+import type { ClubSettings } from '@club/domain/club/settings';
+import { formatDuration } from '@club/domain/format/time';
+import type { ReactElement } from 'react';
+import { http } from '@/core/api/client';
+import { useSignedIn } from '@/core/signed-in';
+import { MultiSelectField } from '@/ui/form/choice-fields';
+import { Pair } from '@/ui/form/field';
+import { Form } from '@/ui/form/form';
+import { NumberField, TextField } from '@/ui/form/text-fields';
+import { TimeField } from '@/ui/form/time-fields';
+import { Card, Section } from '@/ui/layout';
+import { toast } from '@/ui/overlay-store';
+import { Screen } from '@/ui/screen';
+import { TimeZoneField } from './time-zone-field';
+
+const LENGTHS = [30, 60, 90, 120, 150, 180].map((value) => ({ value, label: formatDuration(value) }));
+
+function Limit({ name, label, hint }: { name: keyof ClubSettings; label: string; hint?: string }): ReactElement {
+  return <NumberField name={`settings.${name}`} label={label} hint={hint} />;
+}
+
+export function SettingsScreen(): ReactElement {
+  const { name, timeZone, settings } = useSignedIn().club;
+  return (
+    <Screen title="Settings" back="/manage" inSidebar>
+      <Form
+        schema={clubChanges}
+        initial={{ name, timeZone, settings }}
+        submit="Save settings"
+        onSubmit={(body) => http.PATCH('/api/club', { body }).then(() => toast('Settings saved'))}
+      >
+        <Section title="Club">
+          <Card gap={16}>
+            <TextField name="name" label="Club name" />
+            <TimeZoneField />
+            <TimeField name="settings.releaseTime" label="Release time" hint="When each new day opens for booking." />
+            <Limit name="reminderMinutes" label="Reminder, in minutes before a booking" hint="0 sends no reminders." />
+            <Limit name="checkInRepeatMinutes" label="Minutes before another check-in counts" />
+          </Card>
+        </Section>
+        <Section title="Classes">
+          <Card gap={16}>
+            <Limit name="classDaysAhead" label="Days ahead that classes open" />
+            <Limit name="classLateCancelHours" label="Hours before a class when cancelling is late" />
+            <Limit name="rosterCheckInMinutes" label="Minutes before a class when a check-in ticks the roster" />
+            <Limit name="noShowLimit" label="No-shows that pause booking" />
+            <Pair>
+              <Limit name="noShowWindowDays" label="Within days" />
+              <Limit name="noShowBlockDays" label="Pause for days" />
+            </Pair>
+          </Card>
+        </Section>
+        <Section title="Courts">
+          <Card gap={16}>
+            <Limit name="courtDaysAhead" label="Days ahead that courts open" />
+            <Limit name="courtReservationLimit" label="Upcoming reservations per member" />
+            <Limit name="courtGuestLimit" label="Guests per reservation" />
+            <Limit name="courtLateCancelHours" label="Hours before a game when cancelling is late" />
+            <MultiSelectField name="settings.courtLengths" label="Lengths" choices={LENGTHS} />
+          </Card>
+        </Section>
+      </Form>
+    </Screen>
+  );
+}

@@ -1,0 +1,107 @@
+import type { Sport } from '@club/domain/courts/sports';
+import { formatDay, formatWhen } from '@club/domain/format/time';
+import { addDays, datesFrom } from '@club/domain/time/plain-date';
+import { keepPreviousData } from '@tanstack/react-query';
+import CalendarOffIcon from 'lucide-react-native/icons/calendar-off';
+import ClockIcon from 'lucide-react-native/icons/clock';
+import LayoutGridIcon from 'lucide-react-native/icons/layout-grid';
+import { type ReactElement, useState } from 'react';
+import { api } from '@/core/api/client';
+import { useNow, useToday } from '@/core/clock';
+import { useSignedIn } from '@/core/signed-in';
+import { useUrlState } from '@/core/url-state';
+import { Banner } from '@/ui/banner';
+import { Chips, choicesOf, DayStrip, Stepper } from '@/ui/choices';
+import { Screen } from '@/ui/screen';
+import { EmptyState, QueryView } from '@/ui/states';
+import { CourtGrid, type Grid, type Slot } from './court-grid';
+import { ReserveSheet } from './reserve-sheet';
+
+function BookableGrid({ grid, onBehalf }: { grid: Grid; onBehalf?: boolean }): ReactElement {
+  const [picked, setPicked] = useState<Slot>();
+  if (grid.courts.length === 0)
+    return (
+      <EmptyState
+        icon={LayoutGridIcon}
+        title="No courts yet"
+        detail={
+          onBehalf ? 'A manager adds them under Courts.' : 'The club has not added its courts. Try a class meanwhile.'
+        }
+      />
+    );
+  if (grid.times.length === 0)
+    return <EmptyState icon={CalendarOffIcon} title="These courts are closed on this day" detail="Try another day." />;
+  return (
+    <>
+      <CourtGrid key={`${grid.date} ${grid.sport}`} grid={grid} onPick={setPicked} />
+      {picked && <ReserveSheet grid={grid} picked={picked} onBehalf={onBehalf} onClose={() => setPicked(undefined)} />}
+    </>
+  );
+}
+
+const REFRESH = { placeholderData: keepPreviousData, refetchInterval: 60_000 };
+
+export function CourtBooking(): ReactElement {
+  const { me, club } = useSignedIn();
+  const today = useToday();
+  const now = useNow(1000);
+  const [date = today, setDate] = useUrlState('day');
+  const [sport, setSport] = useUrlState<Sport>('sport');
+  const query = api.useQuery('get', '/api/court-grid', { params: { query: { date, sport } } }, REFRESH);
+  return (
+    <QueryView query={query}>
+      {(grid) => (
+        <>
+          <Chips
+            label="Sport"
+            scroll
+            choices={choicesOf(grid.sports)}
+            value={sport ?? grid.sport}
+            onChange={(next) => setSport(next ?? undefined)}
+          />
+          <DayStrip
+            dates={datesFrom(today, club.settings.courtDaysAhead + 2)}
+            today={today}
+            value={date}
+            onChange={setDate}
+          />
+          {me.status !== 'active' && (
+            <Banner
+              tone="warning"
+              text={`Your membership is ${me.status}, so you cannot book. The front desk can help.`}
+            />
+          )}
+          {now < Date.parse(grid.opensAt) ? (
+            <EmptyState
+              icon={ClockIcon}
+              title={`Booking opens ${formatWhen(grid.opensAt, today)}`}
+              detail="The courts appear here at that moment."
+            />
+          ) : (
+            <BookableGrid grid={grid} />
+          )}
+        </>
+      )}
+    </QueryView>
+  );
+}
+
+export function CourtSheetScreen(): ReactElement {
+  const today = useToday();
+  const [date = today, setDate] = useUrlState('day');
+  const [sport, setSport] = useUrlState<Sport>('sport');
+  const query = api.useQuery('get', '/api/court-sheet', { params: { query: { date, sport } } }, REFRESH);
+  return (
+    <Screen title="Court sheet" back="/manage" inSidebar fill wide>
+      <Stepper label={formatDay(date, today)} unit="day" onStep={(direction) => setDate(addDays(date, direction))} />
+      <Chips
+        label="Sport"
+        scroll
+        choices={[{ value: undefined, label: 'All courts' }, ...choicesOf(query.data?.sports ?? [])]}
+        value={sport}
+        onChange={setSport}
+      />
+      <QueryView query={query}>{(grid) => <BookableGrid grid={grid} onBehalf />}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+export { MemberMatches, MemberPicker } from './member-search';
+export { StatusBadge } from './status-badge';

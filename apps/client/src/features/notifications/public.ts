@@ -1,0 +1,1 @@
+export { EnablePush } from './enable-push';

@@ -1,0 +1,7 @@
+export interface CalendarEvent {
+  id: string;
+  title: string;
+  location: string;
+  startsAt: string;
+  endsAt: string;
+}

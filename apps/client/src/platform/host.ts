@@ -1,0 +1,23 @@
+/** The club's address, built into the app. */
+export const clubUrl: string = (process.env.EXPO_PUBLIC_CLUB_URL ?? '').replace(/\/$/, '');
+
+/** A phone keeps the session's token and sends it; a browser has an HttpOnly cookie instead. */
+export const holdsToken: boolean = true;
+
+type HeaderedSocket = new (
+  url: string,
+  protocols: undefined,
+  options: { headers: Record<string, string> },
+) => WebSocket;
+
+export function openSocket(url: string, headers: Record<string, string>): WebSocket {
+  return new (WebSocket as unknown as HeaderedSocket)(url, undefined, { headers });
+}
+
+export function setTitle(_title: string): void {
+  // A phone has no window title.
+}
+
+export function installForOffline(): void {
+  // A phone app is installed already.
+}

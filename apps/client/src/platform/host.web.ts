@@ -1,0 +1,16 @@
+export const clubUrl: string = window.location.origin;
+
+export const holdsToken: boolean = false;
+
+export function openSocket(url: string, _headers: Record<string, string>): WebSocket {
+  return new WebSocket(url);
+}
+
+export function setTitle(title: string): void {
+  document.title = title;
+}
+
+/** Browsers allow a service worker only on HTTPS and localhost. Elsewhere the app works, but not offline. */
+export function installForOffline(): void {
+  if (!__DEV__) navigator.serviceWorker?.register('/service-worker.js').catch(() => undefined);
+}

@@ -1,0 +1,2 @@
+/** What every device adapter answers. */
+export type Outcome = 'ok' | 'denied' | 'unsupported';

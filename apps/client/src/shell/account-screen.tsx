@@ -1,0 +1,26 @@
+import CalendarPlusIcon from 'lucide-react-native/icons/calendar-plus';
+import HistoryIcon from 'lucide-react-native/icons/history';
+import MegaphoneIcon from 'lucide-react-native/icons/megaphone';
+import SlidersHorizontalIcon from 'lucide-react-native/icons/sliders-horizontal';
+import type { ReactElement } from 'react';
+import { useSignedIn } from '@/core/signed-in';
+import { SignOutButton } from '@/features/accounts/sign-out-button';
+import { MemberProfile } from '@/features/members/member-profile';
+import { Group } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Screen } from '@/ui/screen';
+
+export function AccountScreen(): ReactElement {
+  return (
+    <Screen title="Account">
+      <MemberProfile member={useSignedIn().me} />
+      <Group>
+        <ListRow title="Check-in history" icon={HistoryIcon} href="/account/check-ins" />
+        <ListRow title="Communication preferences" icon={SlidersHorizontalIcon} href="/account/preferences" />
+        <ListRow title="Calendar feed" icon={CalendarPlusIcon} href="/account/calendar" />
+        <ListRow title="Announcements" icon={MegaphoneIcon} href="/announcements" />
+      </Group>
+      <SignOutButton />
+    </Screen>
+  );
+}

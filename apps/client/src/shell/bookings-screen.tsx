@@ -1,0 +1,53 @@
+import CalendarCheckIcon from 'lucide-react-native/icons/calendar-check';
+import type { ReactElement } from 'react';
+import type { Schemas } from '@/core/api/client';
+import { useNow } from '@/core/clock';
+import { useUrlState } from '@/core/url-state';
+import { BookingRow } from '@/features/bookings/booking-row';
+import { useBookings } from '@/features/bookings/use-bookings';
+import { useCancelRegistration } from '@/features/classes/cancel-registration';
+import { useLeaveReservation } from '@/features/courts/leave-reservation';
+import { Button } from '@/ui/button';
+import { choicesOf, Segmented } from '@/ui/choices';
+import { PagedList } from '@/ui/paged-list';
+import { Screen } from '@/ui/screen';
+import { EmptyState } from '@/ui/states';
+import { switchTo } from './destinations';
+
+export function BookingsScreen(): ReactElement {
+  const now = useNow();
+  const [when = 'upcoming', setWhen] = useUrlState<'upcoming' | 'past'>('when');
+  const cancel = { class: useCancelRegistration(), court: useLeaveReservation() };
+  function row(booking: Schemas['Booking']): ReactElement {
+    const cancellable = when === 'upcoming' && (booking.kind === 'court' || now < Date.parse(booking.startsAt));
+    return (
+      <BookingRow
+        booking={booking}
+        action={
+          cancellable && (
+            <Button
+              kind="quiet"
+              label="Cancel"
+              name={`Cancel ${booking.title}`}
+              onPress={() => cancel[booking.kind].run(booking.id)}
+            />
+          )
+        }
+      />
+    );
+  }
+  const empty = (
+    <EmptyState
+      icon={CalendarCheckIcon}
+      title={when === 'upcoming' ? 'No bookings yet — find a class' : 'No past bookings'}
+    >
+      <Button kind="primary" label="See the timetable" onPress={() => switchTo('/book')} />
+    </EmptyState>
+  );
+  return (
+    <Screen title="My bookings" fill>
+      <Segmented label="Which bookings" choices={choicesOf(['upcoming', 'past'])} value={when} onChange={setWhen} />
+      <PagedList key={when} query={useBookings(when)} keyOf={({ id }) => id} row={row} empty={empty} />
+    </Screen>
+  );
+}

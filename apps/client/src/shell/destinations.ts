@@ -1,0 +1,152 @@
+import { type Audience, belongsTo, type Standing } from '@club/domain/members/roles';
+import { router } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
+import BriefcaseIcon from 'lucide-react-native/icons/briefcase';
+import CalendarCheckIcon from 'lucide-react-native/icons/calendar-check';
+import CalendarDaysIcon from 'lucide-react-native/icons/calendar-days';
+import CalendarOffIcon from 'lucide-react-native/icons/calendar-off';
+import CalendarPlusIcon from 'lucide-react-native/icons/calendar-plus';
+import ClipboardCheckIcon from 'lucide-react-native/icons/clipboard-check';
+import HouseIcon from 'lucide-react-native/icons/house';
+import InboxIcon from 'lucide-react-native/icons/inbox';
+import LayoutGridIcon from 'lucide-react-native/icons/layout-grid';
+import MapPinIcon from 'lucide-react-native/icons/map-pin';
+import MegaphoneIcon from 'lucide-react-native/icons/megaphone';
+import QrCodeIcon from 'lucide-react-native/icons/qr-code';
+import ScanLineIcon from 'lucide-react-native/icons/scan-line';
+import SendIcon from 'lucide-react-native/icons/send';
+import SettingsIcon from 'lucide-react-native/icons/settings';
+import UploadIcon from 'lucide-react-native/icons/upload';
+import UserRoundIcon from 'lucide-react-native/icons/user-round';
+import UsersIcon from 'lucide-react-native/icons/users';
+
+export interface Destination {
+  href: string;
+  title: string;
+  icon: LucideIcon;
+  audience: Audience;
+  detail?: string;
+}
+
+const everyone = { audience: 'signed-in' } as const;
+const HOME = { href: '/', title: 'Home', icon: HouseIcon, ...everyone };
+const BOOK = { href: '/book', title: 'Book', icon: CalendarPlusIcon, ...everyone };
+const BOOKINGS = { href: '/bookings', title: 'Bookings', icon: CalendarCheckIcon, ...everyone };
+const ACCOUNT = { href: '/account', title: 'Account', icon: UserRoundIcon, ...everyone };
+const TEACHING: Destination = { href: '/teaching', title: 'Teaching', icon: ClipboardCheckIcon, audience: 'trainer' };
+const DESK: Destination = { href: '/desk', title: 'Desk', icon: ScanLineIcon, audience: 'staff' };
+
+export const TABS: Destination[] = [
+  HOME,
+  BOOK,
+  BOOKINGS,
+  TEACHING,
+  DESK,
+  { href: '/manage', title: 'Manage', icon: BriefcaseIcon, audience: 'staff' },
+  ACCOUNT,
+];
+
+export const MANAGE: Destination[] = [
+  {
+    href: '/manage/members',
+    title: 'Members',
+    detail: 'Find, add, edit and activate',
+    icon: UsersIcon,
+    audience: 'staff',
+  },
+  {
+    href: '/manage/timetable',
+    title: 'Timetable',
+    detail: 'The week’s classes and rosters',
+    icon: CalendarDaysIcon,
+    audience: 'staff',
+  },
+  {
+    href: '/manage/court-sheet',
+    title: 'Court sheet',
+    detail: 'Who is on which court',
+    icon: LayoutGridIcon,
+    audience: 'staff',
+  },
+  {
+    href: '/manage/closures',
+    title: 'Closures',
+    detail: 'Rain, works and holidays',
+    icon: CalendarOffIcon,
+    audience: 'manager',
+  },
+  {
+    href: '/manage/announcements',
+    title: 'Announcements',
+    detail: 'News for members',
+    icon: MegaphoneIcon,
+    audience: 'manager',
+  },
+  {
+    href: '/manage/courts',
+    title: 'Courts',
+    detail: 'Sports, hours and shared floors',
+    icon: MapPinIcon,
+    audience: 'manager',
+  },
+  {
+    href: '/manage/import',
+    title: 'Import members',
+    detail: 'From a CSV or Excel file',
+    icon: UploadIcon,
+    audience: 'manager',
+  },
+  {
+    href: '/manage/messaging',
+    title: 'Messaging',
+    detail: 'Channels, tests and failures',
+    icon: SendIcon,
+    audience: 'manager',
+  },
+  {
+    href: '/manage/settings',
+    title: 'Settings',
+    detail: 'Name, time zone and booking rules',
+    icon: SettingsIcon,
+    audience: 'manager',
+  },
+];
+
+export const SIDEBAR: { title: string; destinations: Destination[] }[] = [
+  {
+    title: 'My club',
+    destinations: [
+      HOME,
+      { href: '/card', title: 'Card', icon: QrCodeIcon, ...everyone },
+      BOOK,
+      BOOKINGS,
+      { href: '/inbox', title: 'Inbox', icon: InboxIcon, ...everyone },
+      ACCOUNT,
+    ],
+  },
+  { title: 'Work', destinations: [TEACHING, { ...DESK, title: 'Front desk' }, ...MANAGE] },
+];
+
+/** Screens that open from a destination whose address is not the start of theirs. */
+const OPENS_FROM: Record<string, string> = {
+  classes: '/book',
+  reservations: '/bookings',
+  announcements: '/account',
+  rosters: '/manage/timetable',
+};
+
+export function isWithin(path: string, href: string): boolean {
+  const within = (candidate: string): boolean => candidate === href || candidate.startsWith(`${href}/`);
+  return within(path) || within(OPENS_FROM[path.split('/')[1] ?? ''] ?? path);
+}
+
+export function mayOpen(path: string, standing: Standing): boolean {
+  if (path.startsWith('/rosters/')) return belongsTo('team', standing);
+  return [...TABS, ...MANAGE].every(({ href, audience }) => !isWithin(path, href) || belongsTo(audience, standing));
+}
+
+/** Leaves whatever was opened on top, so that screens do not pile up behind the tabs. */
+export function switchTo(href: string): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.replace(href);
+}

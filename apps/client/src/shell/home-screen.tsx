@@ -1,0 +1,94 @@
+import { router } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
+import BellIcon from 'lucide-react-native/icons/bell';
+import DumbbellIcon from 'lucide-react-native/icons/dumbbell';
+import LayoutGridIcon from 'lucide-react-native/icons/layout-grid';
+import type { ReactElement } from 'react';
+import { useSignedIn } from '@/core/signed-in';
+import { LatestAnnouncement } from '@/features/announcements/announcement-screens';
+import { BookingRow } from '@/features/bookings/booking-row';
+import { useBookings } from '@/features/bookings/use-bookings';
+import { CardShortcut } from '@/features/check-in/card-shortcut';
+import { Marks } from '@/features/classes/marks';
+import { Checklist } from '@/features/club/checklist';
+import { useUnreadCount } from '@/features/notifications/use-push';
+import { Button, IconButton } from '@/ui/button';
+import { Column, Group, Row, Section, Split } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Press } from '@/ui/press';
+import { Screen } from '@/ui/screen';
+import { QueryView } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { radius, useColors } from '@/ui/theme';
+import { switchTo } from './destinations';
+
+const NEXT_SHOWN = 3;
+
+function Shortcut({ title, icon: Icon, href }: { title: string; icon: LucideIcon; href: string }): ReactElement {
+  const colors = useColors();
+  return (
+    <Press
+      role="link"
+      onPress={() => router.push(href)}
+      style={{ flex: 1, gap: 12, padding: 16, borderRadius: radius.card, backgroundColor: colors.surface }}
+    >
+      <Icon size={24} color={colors.brand} />
+      <Text kind="strong">{title}</Text>
+    </Press>
+  );
+}
+
+function NextBookings(): ReactElement {
+  return (
+    <Section title="Up next" action={<Button kind="quiet" label="My bookings" onPress={() => switchTo('/bookings')} />}>
+      <QueryView query={useBookings('upcoming')}>
+        {({ pages }) => {
+          const next = pages[0]?.items.slice(0, NEXT_SHOWN) ?? [];
+          return (
+            <Group>
+              {next.length === 0 ? (
+                <ListRow title="No bookings yet — find a class" href="/book" />
+              ) : (
+                next.map((booking) => <BookingRow key={booking.id} booking={booking} />)
+              )}
+            </Group>
+          );
+        }}
+      </QueryView>
+    </Section>
+  );
+}
+
+export function HomeScreen(): ReactElement {
+  const { me, club } = useSignedIn();
+  const unread = useUnreadCount();
+  const inbox = (
+    <IconButton
+      label={unread > 0 ? `Inbox, ${unread} unread` : 'Inbox'}
+      icon={BellIcon}
+      count={unread}
+      onPress={() => router.push('/inbox')}
+    />
+  );
+  return (
+    <Screen title={`Hello, ${me.firstName}`} eyebrow={club.name} actions={inbox} wide>
+      <Checklist />
+      <Split>
+        <Column gap={24}>
+          <Column gap={12}>
+            <CardShortcut />
+            <Row gap={12} style={{ alignItems: 'stretch' }}>
+              <Shortcut title="Book a class" icon={DumbbellIcon} href="/book" />
+              <Shortcut title="Book a court" icon={LayoutGridIcon} href="/book?what=courts" />
+            </Row>
+          </Column>
+          <NextBookings />
+        </Column>
+        <Column gap={24}>
+          <LatestAnnouncement />
+          <Marks />
+        </Column>
+      </Split>
+    </Screen>
+  );
+}

@@ -1,0 +1,97 @@
+import { useFormikContext } from 'formik';
+import { type ReactElement, useState } from 'react';
+import type { TextInputProps } from 'react-native';
+import { Input, type InputProps } from '@/ui/input';
+import { Field, type FieldProps, useFieldError } from './field';
+import { useFormValue } from './form';
+
+export function TextField({ name, label, hint, ...props }: FieldProps & TextInputProps): ReactElement {
+  const [value, setValue] = useFormValue<string | null | undefined>(name);
+  const { submitForm } = useFormikContext();
+  const invalid = useFieldError(name) !== undefined;
+  return (
+    <Field name={name} label={label} hint={hint}>
+      <Input
+        label={label}
+        invalid={invalid}
+        value={value ?? ''}
+        onChangeText={setValue}
+        onSubmitEditing={props.multiline ? undefined : submitForm}
+        {...props}
+      />
+    </Field>
+  );
+}
+
+export function EmailField(props: Partial<FieldProps> & TextInputProps): ReactElement {
+  return (
+    <TextField
+      name="email"
+      label="E-mail"
+      inputMode="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      autoComplete="email"
+      {...props}
+    />
+  );
+}
+
+export function PasswordField({ isNew }: { isNew?: boolean }): ReactElement {
+  const hint = isNew ? 'At least 8 characters. A few unrelated words work well.' : undefined;
+  return (
+    <TextField
+      name="password"
+      label="Password"
+      hint={hint}
+      secureTextEntry
+      autoCapitalize="none"
+      autoComplete={isNew ? 'new-password' : 'current-password'}
+    />
+  );
+}
+
+interface TypedProps<Value> extends Omit<InputProps, 'value' | 'onChange'> {
+  value: Value;
+  onChange(value: Value): void;
+  read(text: string): Value;
+  show(value: Value): string;
+}
+
+/** Keeps the text as it is being typed, and tidies it afterwards. */
+export function TypedInput<Value>({ value, onChange, read, show, ...props }: TypedProps<Value>): ReactElement {
+  const [typing, setTyping] = useState<string>();
+  function type(text: string): void {
+    setTyping(text);
+    onChange(read(text.trim()));
+  }
+  return (
+    <Input
+      autoComplete="off"
+      selectTextOnFocus
+      {...props}
+      value={typing ?? show(value)}
+      onChangeText={type}
+      onBlur={() => setTyping(undefined)}
+    />
+  );
+}
+
+export function NumberField(props: FieldProps): ReactElement {
+  // Text that is no number is kept, so that the schema refuses it and it stays on screen.
+  const [value, setValue] = useFormValue<number | string>(props.name);
+  const invalid = useFieldError(props.name) !== undefined;
+  return (
+    <Field {...props}>
+      <TypedInput
+        label={props.label}
+        invalid={invalid}
+        inputMode="numeric"
+        value={value}
+        onChange={setValue}
+        read={(text) => (/^\d+$/.test(text) ? Number(text) : text)}
+        show={(shown) => String(shown ?? '')}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import type { PressableProps } from 'react-native';
+import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
+
+interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
+  style?: StyleProp<ViewStyle>;
+  onPress(): void;
+}
+
+/** Whatever can be tapped. It shows that it is hovered and pressed. */
+export function Press({ role = 'button', style, onPress, ...props }: Props): ReactElement {
+  // On the web Pressable answers the space bar only for buttons, but people expect it of every control.
+  const keyboard = role !== 'button' &&
+    role !== 'link' && {
+      onKeyDown(event: { key: string; preventDefault(): void }) {
+        if (event.key !== ' ' || props.disabled) return;
+        event.preventDefault();
+        onPress();
+      },
+    };
+  return (
+    <Pressable
+      role={role}
+      onPress={() => onPress()}
+      {...keyboard}
+      {...props}
+      style={({ pressed, hovered }) => [style, hovered && { filter: 'brightness(0.96)' }, pressed && { opacity: 0.7 }]}
+    />
+  );
+}
