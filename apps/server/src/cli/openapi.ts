@@ -2,7 +2,7 @@ import { readConfig } from '../core/config';
 import type { App } from '../core/context';
 import { buildServer } from '../core/http/server';
 import { createLog } from '../core/log';
-import { features } from '../features';
+import { features } from '../feature-list';
 
 /** Describing the routes runs none of them, so this needs no database. */
 export async function printOpenApi(): Promise<void> {

@@ -2,7 +2,7 @@ import type { App } from '../core/context';
 import { OperatorError } from '../core/errors';
 import { buildServer, listen } from '../core/http/server';
 import { startBackground } from '../core/jobs/background';
-import { features } from '../features';
+import { features } from '../feature-list';
 
 const LISTEN_PROBLEMS: Record<string, string> = {
   EADDRINUSE: 'is already in use; choose another with --port',

@@ -68,7 +68,7 @@ export async function buildServer(app: App, features: Feature[]): Promise<Fastif
     async () => undefined,
   );
   api.get('/api/openapi.json', { summary: 'This document', access: 'public' }, async (_ctx, { reply }) =>
-    reply.send(server.swagger()),
+    reply.type('application/json').send(JSON.stringify(server.swagger())),
   );
   for (const { name, routes } of features) {
     server.register(async (scope) => routes?.(createApi(app, scope, name)));

@@ -1,0 +1,17 @@
+import { expect, test } from 'vitest';
+import { signInWaitMs } from './rules';
+
+const now = new Date('2027-03-08T12:00Z');
+const wait = (failures) => signInWaitMs({ lastHere: now, onAccount: 0, fromAddress: 0, ...failures }, now) / 1000;
+
+test('five tries are free, and then the wait doubles up to 15 minutes', () => {
+  expect([4, 5, 6, 20].map((here) => wait({ here }))).toEqual([0, 15, 30, 900]);
+});
+
+test('under attack, only someone who has failed must wait', () => {
+  expect([
+    wait({ here: 1, onAccount: 50 }),
+    wait({ here: 1, fromAddress: 500 }),
+    wait({ here: 0, lastHere: null, onAccount: 999, fromAddress: 999 }),
+  ]).toEqual([900, 900, 0]);
+});
