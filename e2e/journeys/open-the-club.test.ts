@@ -66,7 +66,7 @@ test('an empty club is set up, imports 5,000 members, and one of them checks in 
   await press(phone, 'Sign out');
   await signInThroughScreen(phone, 'tariq.nunez102976@example.com', 'my own drop shot');
 
-  await follow(phone, 'Membership card');
+  await follow(phone, /Membership card/);
   await follow(desk, 'Front desk');
   await scanWithCamera(desk, phone);
   await desk

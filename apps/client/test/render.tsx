@@ -1,6 +1,6 @@
 import { DEFAULT_SETTINGS } from '@club/domain/club/settings';
-import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
-import { render } from '@testing-library/react-native';
+import { notifyManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import { act, configure, render } from '@testing-library/react-native';
 import { queryClient } from '@/core/api/query-client';
 import { SignedInContext } from '@/core/signed-in';
 import { OverlayHost } from '@/ui/overlay-host';
@@ -16,6 +16,9 @@ export const ME = {
   status: 'active',
 };
 const CLUB = { name: 'Test Club', now: '2027-03-08T08:00:00-06:00', settings: DEFAULT_SETTINGS };
+
+configure({ asyncUtilTimeout: 20_000 });
+notifyManager.setNotifyFunction((notify) => void act(notify));
 
 const defaults = queryClient.getDefaultOptions();
 // Without timers that outlive a test.

@@ -74,17 +74,15 @@ export function HomeScreen(): ReactElement {
     <Screen title={`Hello, ${me.firstName}`} eyebrow={club.name} actions={inbox} wide>
       <Checklist />
       <Split>
-        <Column gap={24}>
-          <Column gap={12}>
-            <CardShortcut />
-            <Row gap={12} style={{ alignItems: 'stretch' }}>
-              <Shortcut title="Book a class" icon={DumbbellIcon} href="/book" />
-              <Shortcut title="Book a court" icon={LayoutGridIcon} href="/book?what=courts" />
-            </Row>
-          </Column>
-          <NextBookings />
+        <Column gap={12}>
+          <CardShortcut />
+          <Row gap={12} style={{ alignItems: 'stretch' }}>
+            <Shortcut title="Book a class" icon={DumbbellIcon} href="/book" />
+            <Shortcut title="Book a court" icon={LayoutGridIcon} href="/book?what=courts" />
+          </Row>
         </Column>
         <Column gap={24}>
+          <NextBookings />
           <LatestAnnouncement />
           <Marks />
         </Column>

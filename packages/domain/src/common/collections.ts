@@ -7,11 +7,15 @@ export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) =>
 
 /** The group itself, made if missing, so that what is pushed to it stays. */
 export function groupOf<Item, Key>(groups: Map<Key, Item[]>, key: Key): Item[] {
-  const group = groups.get(key) ?? [];
-  groups.set(key, group);
-  return group;
+  return remember(groups, key, () => []);
 }
 
 export function byId<Item extends { id: string }>(items: Item[]): Map<string, Item> {
   return new Map(items.map((item) => [item.id, item]));
+}
+
+/** The value at `key`, made and kept if it is missing. */
+export function remember<Key, Value>(values: Map<Key, Value>, key: Key, make: () => Value): Value {
+  if (!values.has(key)) values.set(key, make());
+  return values.get(key) as Value;
 }

@@ -16,7 +16,7 @@ test('a phone keeps its token in secure storage and sends it to the configured c
   fireEvent.changeText(screen.getByLabelText('E-mail'), 'ana@example.com');
   fireEvent.changeText(screen.getByLabelText('Password'), 'lob over the net');
   fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
-  await waitFor(() => expect(screen.queryByLabelText('Password')).toBeNull());
+  await waitFor(() => expect(screen.queryAllByLabelText('Password').length).toBe(0));
   expect(setItemAsync).toHaveBeenCalledWith('club-session', expect.stringContaining('secret'));
   await http.GET('/api/me');
   expect(requests.at(-1)).toMatchObject({ url: 'https://club.example/api/me', authorization: 'Bearer secret' });

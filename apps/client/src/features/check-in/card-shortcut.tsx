@@ -15,11 +15,11 @@ export function CardShortcut(): ReactElement {
   const { me } = useSignedIn();
   useCardKey();
   return (
-    <Press role="link" aria-label="Membership card" onPress={() => router.push('/card')} style={styles.card}>
+    <Press role="link" onPress={() => router.push('/card')} style={styles.card}>
       <CourtLines />
       <Row style={{ justifyContent: 'space-between' }} top>
         <Text kind="label" style={{ color: fixed.accent }}>
-          {me.status === 'active' ? 'Tap to check in' : `Membership ${me.status}`}
+          {`Membership card · ${me.status === 'active' ? 'tap to check in' : me.status}`}
         </Text>
         <View style={styles.code}>
           <QrCodeIcon size={28} color={fixed.green} />

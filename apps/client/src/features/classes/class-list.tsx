@@ -44,7 +44,7 @@ function ClassRow({ session, today }: { session: Schemas['Class']; today: string
   return (
     <ListRow
       title={session.title}
-      detail={`${session.room} · ${session.instructorName}`}
+      detail={`${session.room}\n${session.instructorName}`}
       leading={time}
       trailing={<Badge {...classBadge(session, today)} />}
       href={`/classes/${session.id}`}
@@ -54,6 +54,7 @@ function ClassRow({ session, today }: { session: Schemas['Class']; today: string
 
 export function ClassList(): ReactElement {
   const today = useToday();
+  const now = useNow();
   const { classDaysAhead } = useSignedIn().club.settings;
   const [chosenDate, setDate] = useUrlState('date');
   const date = chosenDate ?? today;
@@ -66,6 +67,7 @@ export function ClassList(): ReactElement {
   const sessions = (timetable.data?.items ?? []).filter(
     (session) =>
       dateOf(session.startsAt) === date &&
+      Date.parse(session.endsAt) > now &&
       session.kind === (kind ?? session.kind) &&
       session.instructorId === (teacher ?? session.instructorId),
   );
@@ -109,7 +111,11 @@ export function ClassList(): ReactElement {
         empty={
           <EmptyState
             icon={CalendarDaysIcon}
-            title={filtered ? 'No classes match on this day' : 'No classes on this day'}
+            title={
+              filtered
+                ? 'No classes match on this day'
+                : `No ${date === today ? 'more classes today' : 'classes on this day'}`
+            }
             detail="Try another day."
           >
             {filtered && <Button label="Clear filters" onPress={() => useFilters.setState(NO_FILTERS)} />}

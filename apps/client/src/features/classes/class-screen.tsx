@@ -124,9 +124,9 @@ export function ClassScreen(): ReactElement {
             </Card>
             {shown.description !== '' && <Text>{shown.description}</Text>}
             <Text kind="detail" tone="muted">
-              Cancel free until {formatWhen(shown.freeCancelUntil, today)}.{' '}
-              {countOf(club.settings.noShowLimit, 'no-show')} in {club.settings.noShowWindowDays} days pause class
-              booking for {countOf(club.settings.noShowBlockDays, 'day')}.
+              Cancel free until {formatWhen(shown.freeCancelUntil)}. {countOf(club.settings.noShowLimit, 'no-show')} in{' '}
+              {club.settings.noShowWindowDays} days pause class booking for{' '}
+              {countOf(club.settings.noShowBlockDays, 'day')}.
             </Text>
           </>
         )}

@@ -34,7 +34,7 @@ function ClassTile({ session }: { session: Schemas['Class'] }): ReactElement {
       </Text>
       <Text kind="label">{title}</Text>
       <Text kind="caption" tone="muted">
-        {instructorName} · {room}
+        {`${instructorName}\n${room}`}
       </Text>
       <Text kind="caption" digits tone={cancelled ? 'danger' : bookedCount >= capacity ? 'warning' : 'text'}>
         {cancelled ? 'Cancelled' : `${bookedCount}/${capacity}${waitlistCount > 0 ? ` +${waitlistCount} waiting` : ''}`}

@@ -64,7 +64,7 @@ function CourtColumn({
         const [backgroundColor, tone] = looks[kind];
         const key = `${startsAt} ${endsAt} ${label}`;
         const face = (
-          <View style={[styles.fill, { backgroundColor }]}>
+          <View key="face" style={[styles.fill, { backgroundColor }]}>
             <Text kind="caption" tone={tone} center>
               {kind === 'closed' ? `Closed: ${label}` : label}
             </Text>

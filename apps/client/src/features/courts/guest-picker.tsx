@@ -39,7 +39,10 @@ export function GuestPicker({ hostId, guests, onChange, draft, onDraft }: Props)
   const recent = partners.filter(({ memberNumber }) => room && !chosen(memberNumber));
   function addTyped(): void {
     const memberNumber = toMemberNumber(draft.trim());
-    if (!memberNumber) return toast('A member number has up to 8 digits.');
+    if (!memberNumber) {
+      toast('A member number has up to 8 digits.');
+      return;
+    }
     if (!chosen(memberNumber)) onChange([...guests, { memberNumber, name: formatMemberNumber(memberNumber) }]);
     onDraft('');
   }

@@ -77,7 +77,7 @@ export function ReservationScreen(): ReactElement {
               {live && (
                 <Fact
                   icon={InfoIcon}
-                  text={`Free cancellation ${now > Date.parse(reservation.freeCancelUntil) ? 'ended' : 'until'} ${formatWhen(reservation.freeCancelUntil, today)}`}
+                  text={`Free cancellation ${now > Date.parse(reservation.freeCancelUntil) ? 'ended' : 'until'} ${formatWhen(reservation.freeCancelUntil)}`}
                 />
               )}
               {live && me.role === 'staff' && <Button label="Move" onPress={() => setSheet('move')} />}

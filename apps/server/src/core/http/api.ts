@@ -3,7 +3,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import type { App, Call, Ctx } from '../context';
 import { type Access, admit } from './access';
-import { serialize } from './serialize';
+import { Serialized, serialize } from './serialize';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -32,7 +32,11 @@ interface Input<Params, Query, Body> {
   reply: FastifyReply;
 }
 
-type Answer<Reply> = Reply extends typeof ok ? unknown : Reply extends z.ZodType ? z.input<Reply> : unknown;
+type Answer<Reply> = Reply extends typeof ok
+  ? unknown
+  : Reply extends z.ZodType
+    ? z.input<Reply> | Serialized
+    : unknown;
 
 type AddRoute = <
   Who extends Access,
@@ -81,7 +85,9 @@ export function createApi(app: App, server: FastifyInstance, tag: string): Api {
           const answer = await handle(request.ctx as never, input as never);
           if (!replySchema) return reply;
           reply.type('application/json; charset=utf-8').header('cache-control', 'no-store');
-          return serialize<z.ZodType>(replySchema, answer, request.ctx.club.timeZone);
+          return answer instanceof Serialized
+            ? answer.json
+            : serialize<z.ZodType>(replySchema, answer, request.ctx.club.timeZone);
         },
       });
     };

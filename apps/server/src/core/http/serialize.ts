@@ -14,3 +14,8 @@ function withClubTimes(value: unknown, zone: string): unknown {
 export function serialize<Schema extends z.ZodType>(schema: Schema, value: z.input<Schema>, zone: string): string {
   return JSON.stringify(withClubTimes(schema.parse(value), zone));
 }
+
+/** A reply that its handler has put together from `serialize`d parts, to reuse those that many callers share. */
+export class Serialized {
+  constructor(readonly json: Buffer) {}
+}

@@ -27,7 +27,7 @@ export function createHub(app: App): Hub {
   const byMember = new Map<string, Set<Listener>>();
   const forEveryone = new Set<string>();
   const forMember = new Map<string, Set<string>>();
-  let timer: NodeJS.Timeout | undefined;
+  let gathering = false;
 
   const listenersOf = (memberIds: Iterable<string>): Listener[] =>
     [...memberIds].flatMap((id) => [...(byMember.get(id) ?? [])]);
@@ -40,7 +40,7 @@ export function createHub(app: App): Hub {
     }
     forEveryone.clear();
     forMember.clear();
-    timer = undefined;
+    gathering = false;
   }
 
   function recheck(listeners: Listener[]): void {
@@ -77,7 +77,8 @@ export function createHub(app: App): Hub {
       for (const id of memberIds ?? []) {
         if (byMember.has(id)) forMember.set(id, new Set([...(forMember.get(id) ?? []), ...changed]));
       }
-      timer ??= setTimeout(flush, GATHER_MS + byMember.size * GATHER_MS_PER_SOCKET).unref();
+      if (!gathering) setTimeout(flush, GATHER_MS + byMember.size * GATHER_MS_PER_SOCKET).unref();
+      gathering = true;
     },
     patrol() {
       const listeners = listenersOf(byMember.keys());

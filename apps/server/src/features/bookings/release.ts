@@ -1,3 +1,4 @@
+import { remember } from '@club/domain/common/collections';
 import { clubDate, releaseOf } from '@club/domain/time/zone';
 import type { Ctx } from '../../core/context';
 
@@ -9,7 +10,5 @@ export function opensAtFor({ club }: Ctx, startsAt: Date, daysAhead: number): Da
   const parts = [clubDate(startsAt, club.timeZone), daysAhead, club.settings.releaseTime, club.timeZone] as const;
   const key = parts.join();
   if (releases.size > MOST_REMEMBERED) releases.clear();
-  const opensAt = releases.get(key) ?? releaseOf(...parts);
-  releases.set(key, opensAt);
-  return opensAt;
+  return remember(releases, key, () => releaseOf(...parts));
 }

@@ -55,15 +55,20 @@ export async function lockClasses(tx: Tx, classIds: string[]): Promise<void> {
   );
 }
 
-export async function loadBookers(ctx: Ctx, memberIds: string[]): Promise<Map<string, Booker>> {
+export async function loadStandings(ctx: Ctx, memberIds: string[]): Promise<Map<string, Omit<Booker, 'commitments'>>> {
   const rows = await ctx.db
     .selectFrom('members')
     .leftJoin('classBlocks', (on) => on.onRef('classBlocks.memberId', '=', 'members.id').on('until', '>', today(ctx)))
     .select(['id', 'status', 'until as blockedUntil'])
     .where('id', '=', anyOf(memberIds))
     .execute();
+  return byId(rows);
+}
+
+export async function loadBookers(ctx: Ctx, memberIds: string[]): Promise<Map<string, Booker>> {
+  const standings = await loadStandings(ctx, memberIds);
   const commitments = await loadCommitments(ctx, memberIds);
-  return byId(rows.map((row) => ({ ...row, commitments: groupOf(commitments, row.id) })));
+  return new Map([...standings].map(([id, standing]) => [id, { ...standing, commitments: groupOf(commitments, id) }]));
 }
 
 /** Sets the counters from the rows, and tells open apps. */

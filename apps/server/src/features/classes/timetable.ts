@@ -1,72 +1,131 @@
 import { freeCancelUntil } from '@club/domain/bookings/rules';
-import { classState } from '@club/domain/classes/rules';
-import type { ClassView, classesQuery } from '@club/domain/classes/schemas';
-import { fullName } from '@club/domain/format/names';
+import { type Booker, classState } from '@club/domain/classes/rules';
+import { type ClassView, type classesQuery, classView } from '@club/domain/classes/schemas';
+import { groupBy, remember } from '@club/domain/common/collections';
+import { fullName, type Named } from '@club/domain/format/names';
 import { minutesIn, type Span } from '@club/domain/time/span';
 import { sql } from 'kysely';
 import type { z } from 'zod';
 import { actingFor } from '../../core/auth/acting-for';
+import { batched } from '../../core/batch';
 import { clubDays, today } from '../../core/club/current-club';
-import type { Call } from '../../core/context';
-import { type Page, wholeList } from '../../core/database/page';
-import { notFound } from '../../core/errors';
+import type { Call, Ctx } from '../../core/context';
+import { anyOf } from '../../core/database/rows';
+import { notFound, type Refusal } from '../../core/errors';
+import { Serialized, serialize } from '../../core/http/serialize';
 import { opensAtFor } from '../bookings/public';
-import { loadBookers, waitlistPosition } from './class-store';
+import { loadStandings, waitlistPosition } from './class-store';
+import type { ClassRow } from './tables';
 
-async function viewClasses(call: Call, memberId: string, which: Span | { id: string }): Promise<ClassView[]> {
-  const { db, now, club } = call;
+type Listed = ClassRow & Named;
+type Place = NonNullable<ClassView['mine']>;
+type Viewer = Omit<Booker, 'commitments'>;
+
+interface Request {
+  call: Call;
+  memberId: string;
+  from: string;
+  days: number;
+}
+
+function loadListed({ db }: Ctx, which: Span | { id: string }): Promise<Listed[]> {
   const all = db
     .selectFrom('classes')
-    .innerJoin('members as instructor', 'instructor.id', 'classes.instructorId')
-    .leftJoin('classRegistrations', (on) =>
-      on
-        .onRef('classId', '=', 'classes.id')
-        .on('memberId', '=', memberId)
-        .on(sql<boolean>`class_registrations.status <> 'cancelled'`),
-    )
+    .innerJoin('members', 'members.id', 'instructorId')
     .selectAll('classes')
-    .select([
-      'firstName',
-      'lastName',
-      'classRegistrations.id as registrationId',
-      'classRegistrations.status',
-      'excused',
-      waitlistPosition.as('position'),
-    ])
+    .select(['firstName', 'lastName'])
     .orderBy('startsAt')
     .orderBy('title');
-  const chosen =
+  return (
     'id' in which
       ? all.where('classes.id', '=', which.id)
-      : all.where('startsAt', '>=', which.startsAt).where('startsAt', '<', which.endsAt);
-  const [rows, bookers] = await Promise.all([chosen.execute(), loadBookers(call, [memberId])]);
-  const booker = bookers.get(memberId);
-  if (!booker) throw notFound('member');
-
-  return rows.map((row) => {
-    const { registrationId, status, position, excused } = row;
-    const opensAt = opensAtFor(call, row.startsAt, club.settings.classDaysAhead);
-    return Object.assign(row, {
-      instructorName: fullName(row),
-      durationMin: minutesIn(row),
-      state: classState(row, opensAt, booker, status, now),
-      opensAt,
-      freeCancelUntil: freeCancelUntil(row.startsAt, club.settings.classLateCancelHours),
-      blockedUntil: booker.blockedUntil,
-      mine: registrationId && status ? { id: registrationId, status, position, excused: excused === true } : null,
-    });
-  });
+      : all.where('startsAt', '>=', which.startsAt).where('startsAt', '<', which.endsAt)
+  ).execute();
 }
+
+/** These members' places in these classes, by member. */
+async function loadPlaces(
+  { db }: Ctx,
+  memberIds: string[],
+  classes: Listed[],
+): Promise<Map<string, (Place & { classId: string })[]>> {
+  const rows = await db
+    .selectFrom('classRegistrations')
+    .select(['id', 'classId', 'memberId', 'status', 'excused', waitlistPosition.as('position')])
+    .where('classId', '=', anyOf(classes.map(({ id }) => id)))
+    .where('memberId', '=', anyOf(memberIds))
+    .where(sql<boolean>`status <> 'cancelled'`)
+    .execute();
+  return groupBy(rows, ({ memberId }) => memberId);
+}
+
+function toView(ctx: Ctx, session: Listed, viewer: Viewer, mine: Place | null = null): ClassView {
+  const { classDaysAhead, classLateCancelHours } = ctx.club.settings;
+  const opensAt = opensAtFor(ctx, session.startsAt, classDaysAhead);
+  return {
+    ...session,
+    instructorName: fullName(session),
+    durationMin: minutesIn(session),
+    state: classState(session, opensAt, viewer, mine?.status ?? null, ctx.now),
+    opensAt,
+    freeCancelUntil: freeCancelUntil(session.startsAt, classLateCancelHours),
+    blockedUntil: viewer.blockedUntil,
+    mine,
+  };
+}
+
+/** Members who ask for the same days together share one read, and every row in which they have no place. */
+async function answerTogether(requests: Request[]): Promise<Map<Request, Serialized | Refusal>> {
+  const { call, from, days } = requests.at(-1) as Request;
+  const memberIds = requests.map(({ memberId }) => memberId);
+  const [classes, viewers] = await Promise.all([
+    loadListed(call, clubDays(call, from, days)),
+    loadStandings(call, memberIds),
+  ]);
+  const places = await loadPlaces(call, memberIds, classes);
+  const rowOf = (session: Listed, viewer: Viewer, mine?: Place): string =>
+    serialize(classView, toView(call, session, viewer, mine), call.club.timeZone);
+  const pageOfRows = (rows: string[]): Serialized =>
+    new Serialized(Buffer.from(`{"items":[${rows.join()}],"next":null}`));
+  const shared = new Map<string, { rows: string[]; page: Serialized }>();
+
+  function answer({ memberId }: Request): Serialized | Refusal {
+    const viewer = viewers.get(memberId);
+    if (!viewer) return notFound('member');
+    const { rows, page } = remember(shared, `${viewer.status} ${viewer.blockedUntil}`, () => {
+      const plain = classes.map((session) => rowOf(session, viewer));
+      return { rows: plain, page: pageOfRows(plain) };
+    });
+    const own = places.get(memberId);
+    if (!own) return page;
+    return pageOfRows(
+      classes.map((session, index) => {
+        const mine = own.find(({ classId }) => classId === session.id);
+        return mine ? rowOf(session, viewer, mine) : (rows[index] as string);
+      }),
+    );
+  }
+  return new Map(requests.map((request) => [request, answer(request)]));
+}
+
+// Batched, not cached: a reply is never older than its request.
+const timetableFor = batched<Request, Serialized>(async (_app, requests) => {
+  const groups = groupBy(requests, ({ from, days }) => `${from} ${days}`);
+  const answers = new Map((await Promise.all([...groups.values()].map(answerTogether))).flatMap((group) => [...group]));
+  return requests.map((request) => answers.get(request) as Serialized | Refusal);
+});
 
 export async function listClasses(
   call: Call,
   { from = today(call), days, memberId }: z.infer<typeof classesQuery>,
-): Promise<Page<ClassView>> {
-  return wholeList(await viewClasses(call, actingFor(call, memberId), clubDays(call, from, days)));
+): Promise<Serialized> {
+  return timetableFor(call.app, { call, memberId: actingFor(call, memberId), from, days });
 }
 
 export async function viewClass(call: Call, classId: string): Promise<ClassView> {
-  const [view] = await viewClasses(call, call.actor.id, { id: classId });
-  if (!view) throw notFound('class');
-  return view;
+  const memberId = call.actor.id;
+  const [session] = await loadListed(call, { id: classId });
+  const viewer = (await loadStandings(call, [memberId])).get(memberId);
+  if (!session || !viewer) throw notFound('class');
+  return toView(call, session, viewer, (await loadPlaces(call, [memberId], [session])).get(memberId)?.[0]);
 }

@@ -1,4 +1,4 @@
-import { groupOf } from '@club/domain/common/collections';
+import { groupOf, remember } from '@club/domain/common/collections';
 import { type Occupied, occupies, openHours } from '@club/domain/courts/rules';
 import type { Court } from '@club/domain/courts/schemas';
 import { DAY_MS } from '@club/domain/time/plain-date';
@@ -63,11 +63,7 @@ export async function loadFloorPlan(ctx: Ctx, { startsAt, endsAt }: Span): Promi
   return {
     courts,
     reservations,
-    hoursOf(court, date) {
-      const span = hours.get(court.id + date) ?? openHours(court, date, ctx.club.timeZone);
-      hours.set(court.id + date, span);
-      return span;
-    },
+    hoursOf: (court, date) => remember(hours, court.id + date, () => openHours(court, date, ctx.club.timeZone)),
     blocking: (court) => groupOf(blocking, court.id),
     add: (reservation) => occupy(asOccupied(reservation)),
   };
