@@ -36,7 +36,10 @@ test('a new club prints its set-up link, refuses a second process, and loses not
   expect(await second.stop('SIGTERM')).toMatchObject({ code: 0, stderr: '' });
   expect(statSync(data).mode & 0o077).toBe(0);
 
-  const { code, stderr } = await clubPortal(['demo', '--data', data, '--port', '0']).ended;
+  const [file, restored] = [`${data}.backup`, `${data}-restored`];
+  expect((await clubPortal(['backup', file, '--data', data]).ended).code).toBe(0);
+  expect((await clubPortal(['restore', file, '--data', restored]).ended).code).toBe(0);
+  const { code, stderr } = await clubPortal(['demo', '--data', restored, '--port', '0']).ended;
   expect([code, stderr]).toEqual([1, expect.stringContaining('holds a real club')]);
 });
 

@@ -35,6 +35,17 @@ program
   .option('--column <header=field...>', 'what a column holds, such as "Cell=phone", or nothing after = to ignore it')
   .action(async (file, options) => (await import('./import-members')).importMembersCommand(file, options));
 
+for (const [name, description] of [
+  ['backup', 'save the whole club in a file'],
+  ['restore', 'bring a saved club into an empty database'],
+] as const) {
+  program
+    .command(`${name} <file>`)
+    .description(description)
+    .option('--data <dir>', 'the data folder', 'data')
+    .action(async (file, options) => (await import('./backup'))[name](file, options));
+}
+
 program
   .command('openapi')
   .description('print the API’s OpenAPI document')

@@ -1,31 +1,12 @@
 import { once } from 'node:events';
-import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Duplex } from 'node:stream';
 import { Worker } from 'node:worker_threads';
 import pg from 'pg';
-import { lock } from 'proper-lockfile';
-import { OperatorError } from '../errors';
 import { packagePath } from '../package-path';
 import type { EmbeddedWorkerData } from './embedded-worker';
 import { type Engine, types } from './engine';
-
-// The holder renews the lock twice in this time. A killed process's lock is taken over after it.
-const LOCK_STALE_MS = 5000;
-
-async function lockFolder(dataDir: string): Promise<() => Promise<void>> {
-  await mkdir(dataDir, { recursive: true, mode: 0o700 });
-  try {
-    return await lock(dataDir, {
-      lockfilePath: join(dataDir, 'database.lock'),
-      stale: LOCK_STALE_MS,
-      retries: { retries: 13, factor: 1, minTimeout: 500 },
-    });
-  } catch (error) {
-    if ((error as NodeJS.ErrnoException).code !== 'ELOCKED') throw error;
-    throw new OperatorError(`The data folder ${dataDir} is in use by another club-portal process; stop that first.`);
-  }
-}
+import { lockFolder } from './folder-lock';
 
 /** Lets node-postgres talk to the worker as it would to a server, so both databases share one driver. */
 function socketTo(worker: Worker): Duplex {

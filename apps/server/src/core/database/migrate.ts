@@ -16,12 +16,12 @@ async function readMigrations(): Promise<Record<string, Migration>> {
   return migrations;
 }
 
-/** Applies every pending migration in one transaction, under a lock that other servers wait for. */
-export async function migrate(db: Db): Promise<void> {
+/** Applies every pending migration, or those up to `last`, in one transaction, under a lock that other servers wait for. */
+export async function migrate(db: Db, last?: string): Promise<void> {
   const migrator = new Migrator({ db: db.withoutPlugins(), provider: { getMigrations: readMigrations } });
-  const { error } = await migrator.migrateToLatest();
-  if (error instanceof Error && /previously executed migration .* is missing/.test(error.message)) {
-    throw new OperatorError('This database was written by a newer version of club-portal; upgrade this server.');
+  const { error } = await (last ? migrator.migrateTo(last) : migrator.migrateToLatest());
+  if (error instanceof Error && /migration .* (is missing|doesn't exist)/.test(error.message)) {
+    throw new OperatorError('This club was stored by a newer version of club-portal; upgrade this server.');
   }
   if (error) throw error;
 }
