@@ -59,7 +59,7 @@ create table members (
   check ((role = 'staff') = (staff_level is not null))
 );
 create index members_by_name on members (sort_name, id);
-create index members_search on members using gin (search_text gin_trgm_ops);
+create index members_search on members using gin (search_text gin_trgm_ops) with (fastupdate = off);
 create index members_frozen on members (frozen_until) where frozen_until is not null;
 create index members_by_trainer on members (trainer_id) where trainer_id is not null;
 create index members_by_household on members (household_id) where household_id is not null;

@@ -14,7 +14,7 @@ export interface SheetRow {
 /** Letters and digits only, without case or accents, for comparing what people type. */
 export function squash(text: string): string {
   return text
-    .normalize('NFD')
+    .normalize('NFKD')
     .toLowerCase()
     .replaceAll('#', 'number')
     .replace(/[^\p{L}\p{N}]/gu, '');

@@ -30,6 +30,7 @@ export type Reading = Pick<ImportPreview, 'columns' | 'statuses' | 'dates' | 'pr
 };
 
 const MOST_STATUS_WORDS = 200;
+const SPREADSHEET_ERROR = /^(#[A-Z/0]+[!?]|#{3,}|NaN)$/;
 const cellText = prose(200);
 
 class BadRow {
@@ -89,7 +90,8 @@ export function readRows({ headers, rows }: Sheet, options: ImportOptions, thisY
   function readRow(row: SheetRow): ImportRow {
     const text = (field: ImportField): string | undefined => {
       const cell = cellOf(row, field);
-      if (cell && !cellText.safeParse(cell).success)
+      if (SPREADSHEET_ERROR.test(cell)) reject(`“${headerOf(field)}” holds the spreadsheet error ${cell}.`);
+      if (cell && (!cellText.safeParse(cell).success || /\p{Cc}/u.test(cell)))
         reject(`“${headerOf(field)}” is too long or has unreadable characters.`);
       return cell || undefined;
     };

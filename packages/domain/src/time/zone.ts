@@ -1,30 +1,44 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
+import { remember } from '../common/collections';
 import { addDays, MINUTE_MS, minutesOf, timeAt } from './plain-date';
 
 // For the server only: time-zone data is not reliable on Hermes, so the app reads wall time from the strings made here.
 
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 const MOST_REMEMBERED = 100_000;
-const offsetsByZone = new Map<string, Map<number, number>>();
+const quartersByZone = new Map<string, Map<number, Quarter>>();
 
-// Asking Intl costs more than the rest of a reply's row, and zones change offset only on a quarter hour.
-function offsetMinutes(instant: Date, zone: string): number {
-  let offsets = offsetsByZone.get(zone);
-  if (!offsets || offsets.size > MOST_REMEMBERED) {
-    offsets = new Map();
-    offsetsByZone.set(zone, offsets);
-  }
-  const quarter = Math.floor(instant.getTime() / QUARTER_HOUR_MS);
-  const offset = offsets.get(quarter) ?? Math.round(tzOffset(zone, instant));
-  offsets.set(quarter, offset);
-  return offset;
+/** How a quarter of an hour is written: "2027-03-14T15:", the minute at which it starts, and "-05:00". */
+interface Quarter {
+  hour: string;
+  minute: number;
+  offset: string;
 }
+
+// Asking Intl costs more than the rest of a reply's row, and zones are whole quarter hours apart.
+function quarterOf(time: number, zone: string): Quarter {
+  const quarters = remember(quartersByZone, zone, () => new Map());
+  if (quarters.size > MOST_REMEMBERED) quarters.clear();
+  const index = Math.floor(time / QUARTER_HOUR_MS);
+  return remember(quarters, index, () => {
+    const offset = Math.round(tzOffset(zone, new Date(time)) / 15) * 15;
+    const wall = new Date(index * QUARTER_HOUR_MS + offset * MINUTE_MS);
+    return {
+      hour: wall.toISOString().slice(0, 14),
+      minute: wall.getUTCMinutes(),
+      offset: `${offset < 0 ? '-' : '+'}${timeAt(Math.abs(offset))}`,
+    };
+  });
+}
+
+const padded = (value: number, digits: number): string => String(value).padStart(digits, '0');
 
 /** "2027-03-14T15:00:00-05:00" */
 export function clubIso(instant: Date, zone: string): string {
-  const offset = offsetMinutes(instant, zone);
-  const wall = new Date(instant.getTime() + offset * MINUTE_MS).toISOString().slice(0, -1).replace('.000', '');
-  return `${wall}${offset < 0 ? '-' : '+'}${timeAt(Math.abs(offset))}`;
+  const { hour, minute, offset } = quarterOf(instant.getTime(), zone);
+  const milliseconds = instant.getUTCMilliseconds();
+  const fraction = milliseconds > 0 ? `.${padded(milliseconds, 3)}` : '';
+  return `${hour}${padded(minute + (instant.getUTCMinutes() % 15), 2)}:${padded(instant.getUTCSeconds(), 2)}${fraction}${offset}`;
 }
 
 export function clubDate(instant: Date, zone: string): string {

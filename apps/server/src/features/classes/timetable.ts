@@ -10,6 +10,7 @@ import { actingFor } from '../../core/auth/acting-for';
 import { batched } from '../../core/batch';
 import { clubDays, today } from '../../core/club/current-club';
 import type { Call, Ctx } from '../../core/context';
+import { perApp } from '../../core/context';
 import { anyOf } from '../../core/database/rows';
 import { notFound, type Refusal } from '../../core/errors';
 import { Serialized, serialize } from '../../core/http/serialize';
@@ -17,7 +18,7 @@ import { opensAtFor } from '../bookings/public';
 import { loadStandings, waitlistPosition } from './class-store';
 import type { ClassRow } from './tables';
 
-type Listed = ClassRow & Named;
+type Listed = ClassRow & Named & { version: string };
 type Place = NonNullable<ClassView['mine']>;
 type Viewer = Omit<Booker, 'commitments'>;
 
@@ -28,14 +29,47 @@ interface Request {
   days: number;
 }
 
+// xmin is the transaction that last wrote a row, so this changes whenever the class or its instructor does.
+const VERSION = sql<string>`concat_ws(' ', classes.id, classes.xmin, members.xmin)`;
+const MOST_REMEMBERED = 50;
+
+/** What was last read for some days, and the replies made from it for members with no place in those classes. */
+interface Days {
+  version: string;
+  classes: Listed[];
+  shared: Map<string, { rows: string[]; page: Serialized }>;
+}
+
+const lastRead = perApp(() => new Map<string, Days>());
+
+/** Asks the database every time whether anything has changed, so a reply is never older than its request. */
+async function loadDays(ctx: Ctx, span: Span): Promise<Days> {
+  const known = lastRead(ctx.app);
+  const key = `${ctx.club.revision} ${span.startsAt.getTime()} ${span.endsAt.getTime()}`;
+  const { version } = await ctx.db
+    .selectFrom('classes')
+    .innerJoin('members', 'members.id', 'instructorId')
+    .select(sql<string>`coalesce(string_agg(${VERSION}, ',' order by starts_at, classes.id), '')`.as('version'))
+    .where('startsAt', '>=', span.startsAt)
+    .where('startsAt', '<', span.endsAt)
+    .executeTakeFirstOrThrow();
+  const days = known.get(key);
+  if (days?.version === version) return days;
+  const classes = await loadListed(ctx, span);
+  const fresh = { version: classes.map((session) => session.version).join(), classes, shared: new Map() };
+  if (known.size >= MOST_REMEMBERED) known.clear();
+  known.set(key, fresh);
+  return fresh;
+}
+
 function loadListed({ db }: Ctx, which: Span | { id: string }): Promise<Listed[]> {
   const all = db
     .selectFrom('classes')
     .innerJoin('members', 'members.id', 'instructorId')
     .selectAll('classes')
-    .select(['firstName', 'lastName'])
+    .select(['firstName', 'lastName', VERSION.as('version')])
     .orderBy('startsAt')
-    .orderBy('title');
+    .orderBy('classes.id');
   return (
     'id' in which
       ? all.where('classes.id', '=', which.id)
@@ -78,8 +112,8 @@ function toView(ctx: Ctx, session: Listed, viewer: Viewer, mine: Place | null = 
 async function answerTogether(requests: Request[]): Promise<Map<Request, Serialized | Refusal>> {
   const { call, from, days } = requests.at(-1) as Request;
   const memberIds = requests.map(({ memberId }) => memberId);
-  const [classes, viewers] = await Promise.all([
-    loadListed(call, clubDays(call, from, days)),
+  const [{ classes, shared }, viewers] = await Promise.all([
+    loadDays(call, clubDays(call, from, days)),
     loadStandings(call, memberIds),
   ]);
   const places = await loadPlaces(call, memberIds, classes);
@@ -87,12 +121,16 @@ async function answerTogether(requests: Request[]): Promise<Map<Request, Seriali
     serialize(classView, toView(call, session, viewer, mine), call.club.timeZone);
   const pageOfRows = (rows: string[]): Serialized =>
     new Serialized(Buffer.from(`{"items":[${rows.join()}],"next":null}`));
-  const shared = new Map<string, { rows: string[]; page: Serialized }>();
+  // Time changes a row only when its day opens or it starts, and both counts only ever grow.
+  const opened = classes.filter(
+    ({ startsAt }) => opensAtFor(call, startsAt, call.club.settings.classDaysAhead) <= call.now,
+  );
+  const moment = `${opened.length} ${classes.filter(({ startsAt }) => startsAt <= call.now).length}`;
 
   function answer({ memberId }: Request): Serialized | Refusal {
     const viewer = viewers.get(memberId);
     if (!viewer) return notFound('member');
-    const { rows, page } = remember(shared, `${viewer.status} ${viewer.blockedUntil}`, () => {
+    const { rows, page } = remember(shared, `${moment} ${viewer.status} ${viewer.blockedUntil}`, () => {
       const plain = classes.map((session) => rowOf(session, viewer));
       return { rows: plain, page: pageOfRows(plain) };
     });
@@ -108,7 +146,6 @@ async function answerTogether(requests: Request[]): Promise<Map<Request, Seriali
   return new Map(requests.map((request) => [request, answer(request)]));
 }
 
-// Batched, not cached: a reply is never older than its request.
 const timetableFor = batched<Request, Serialized>(async (_app, requests) => {
   const groups = groupBy(requests, ({ from, days }) => `${from} ${days}`);
   const answers = new Map((await Promise.all([...groups.values()].map(answerTogether))).flatMap((group) => [...group]));

@@ -40,7 +40,8 @@ function readText(file: Buffer): SheetRow[] {
   } catch {
     throw unreadable('This file’s text encoding is not supported. Save it as CSV UTF-8.');
   }
-  if (text.includes('\0')) throw unreadable('This is not a CSV or XLSX file. Save it as one of those.');
+  if (text.includes('\0'))
+    throw unreadable('This file holds NUL bytes, so it is not plain text. Save it as CSV or XLSX.');
   // Title rows mislead a count of separators, so the right one is the one that gives the best header.
   const scores = SEPARATORS.map((separator) =>
     Math.max(

@@ -26,23 +26,31 @@ export async function searchMembers(
   { q = '', status, cursor }: z.infer<typeof memberSearch>,
 ): Promise<Page<z.infer<typeof memberSummary>>> {
   const after = readCursor(cursor, [z.string(), id]);
-  let query = call.db
-    .selectFrom('members')
-    .selectAll()
-    .orderBy('sortName')
-    .orderBy('id')
-    .limit(PAGE_SIZE + 1);
+  let matching = call.db.selectFrom('members').selectAll();
   const words = q
     .replace(/^(\d{4}) (\d{1,4})$/, '$1$2')
     .split(/[\s,]+/)
     .filter(Boolean);
   for (const word of words.slice(0, MOST_SEARCH_WORDS)) {
-    query = query.where(
+    matching = matching.where(
       'searchText',
       'like',
-      sql<string>`'%' || searchable(${word.replace(/[\\%_]/g, '\\$&')}) || '%'`,
+      sql<string>`(select '%' || searchable(${word.replace(/[\\%_]/g, '\\$&')}) || '%')`,
     );
   }
+  // A letter or two match so many that walking the names in order fills a page at once. Anything longer is found by
+  // the search index and then sorted; left to itself, the planner would walk every name for it too.
+  const selective = words.some((word) => word.length > 2);
+  let query = call.db
+    .with(
+      (cte) => (selective ? cte('found').materialized() : cte('found')),
+      () => matching,
+    )
+    .selectFrom('found')
+    .selectAll()
+    .orderBy('sortName')
+    .orderBy('id')
+    .limit(PAGE_SIZE + 1);
   if (status) query = query.where('status', '=', status);
   if (after) query = query.where((eb) => eb(eb.refTuple('sortName', 'id'), '>', eb.tuple(...after)));
   const rows = (await query.execute()).map((row) => ({ ...row, photoUrl: photoUrl(call, row) }));
