@@ -9,10 +9,15 @@ async function demoPaths(member, manager) {
   const idOf = (kind) => bookings.find((booking) => booking.kind === kind).id;
   const [news] = (await must(member.get('/api/announcements'))).items;
   const { id } = await must(member.get('/api/me'));
+  const [program] = (await must(member.get('/api/programs'))).items;
+  const [payment] = (await must(member.get('/api/me/transactions'))).items;
   const staffPaths = [
     'members',
     `members/${id}`,
     'timetable',
+    'programs',
+    'payments',
+    'dues',
     'court-sheet',
     'courts',
     'closures',
@@ -32,6 +37,12 @@ async function demoPaths(member, manager) {
         '/book?what=courts',
         `/classes/${idOf('class')}`,
         `/reservations/${idOf('court')}`,
+        '/book?what=programs',
+        `/programs/${program.id}`,
+        '/packs',
+        '/account/billing',
+        '/account/transactions',
+        `/transactions/${payment.id}`,
         '/bookings',
         '/inbox',
         '/account',

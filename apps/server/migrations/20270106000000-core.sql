@@ -44,6 +44,9 @@ create table members (
   joined_on date,
   -- The day on which a frozen membership becomes active again by itself.
   frozen_until date,
+  -- The first day of a freeze that has not begun, and the last day of the membership.
+  frozen_from date,
+  ends_on date,
   -- As imported: the day on which the club's earlier system would have billed next, and what was owed there.
   next_payment_on date,
   opening_balance_cents integer not null default 0,

@@ -1,22 +1,29 @@
 import type { Feature } from './core/feature';
 import { accountsFeature } from './features/accounts/feature';
 import { announcementsFeature } from './features/announcements/feature';
+import { billingFeature } from './features/billing/feature';
+import { stripeFeature } from './features/billing/stripe-routes';
 import { bookingsFeature } from './features/bookings/feature';
 import { checkInFeature } from './features/check-in/feature';
 import { classesFeature } from './features/classes/feature';
 import { closuresFeature } from './features/closures/feature';
 import { clubFeature } from './features/club/feature';
 import { courtsFeature } from './features/courts/feature';
+import { duesFeature } from './features/dues/feature';
 import { memberImportFeature } from './features/member-import/feature';
 import { membersFeature } from './features/members/feature';
 import { membershipsFeature } from './features/memberships/feature';
 import { notificationsFeature } from './features/notifications/feature';
+import { programsFeature } from './features/programs/feature';
 
 /** The demo is filled, and daily work is done, in this order. */
 export const features: Feature[] = [
   membersFeature,
   accountsFeature,
   clubFeature,
+  billingFeature,
+  stripeFeature,
+  duesFeature,
   membershipsFeature,
   memberImportFeature,
   checkInFeature,
@@ -24,6 +31,7 @@ export const features: Feature[] = [
   classesFeature,
   courtsFeature,
   closuresFeature,
+  programsFeature,
   announcementsFeature,
   notificationsFeature,
 ];

@@ -13,7 +13,7 @@ const BROKEN = {
     select member_id from court_reservations where status = 'confirmed' and ends_at > :now group by 1 having count(*) > 2`,
   'a member in two things at once': `
     select a.member_id from agenda_entries a join agenda_entries b using (member_id)
-    where a.target_id < b.target_id and a.state = 'booked' and b.state = 'booked'
+    where a.target_id < b.target_id and 'program' not in (a.kind, b.kind) and a.state = 'booked' and b.state = 'booked'
       and a.starts_at < b.ends_at and b.starts_at < a.ends_at and least(a.ends_at, b.ends_at) > :now`,
   'counters that differ from the rows': `
     select id from classes c where (booked_count, waitlist_count) <> (
@@ -30,7 +30,8 @@ const BROKEN = {
       where status <> 'cancelled'
       union all
       select id, unnest(guest_ids || member_id), 'booked', starts_at from court_reservations where status = 'confirmed'
-    ), agenda as (select target_id, member_id, state, starts_at from agenda_entries where state <> 'cancelled')
+    ), agenda as (select target_id, member_id, state, starts_at from agenda_entries
+      where state <> 'cancelled' and kind in ('class', 'court'))
     (table truth except table agenda) union all (table agenda except table truth)`,
 };
 

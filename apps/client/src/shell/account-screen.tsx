@@ -1,6 +1,9 @@
 import CalendarPlusIcon from 'lucide-react-native/icons/calendar-plus';
+import CreditCardIcon from 'lucide-react-native/icons/credit-card';
+import DumbbellIcon from 'lucide-react-native/icons/dumbbell';
 import HistoryIcon from 'lucide-react-native/icons/history';
 import MegaphoneIcon from 'lucide-react-native/icons/megaphone';
+import ReceiptIcon from 'lucide-react-native/icons/receipt';
 import SlidersHorizontalIcon from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
 import { useSignedIn } from '@/core/signed-in';
@@ -15,6 +18,9 @@ export function AccountScreen(): ReactElement {
     <Screen title="Account">
       <MemberProfile member={useSignedIn().me} />
       <Group>
+        <ListRow title="Card and balance" icon={CreditCardIcon} href="/account/billing" />
+        <ListRow title="Transactions" icon={ReceiptIcon} href="/account/transactions" />
+        <ListRow title="Packs and lessons" icon={DumbbellIcon} href="/packs" />
         <ListRow title="Check-in history" icon={HistoryIcon} href="/account/check-ins" />
         <ListRow title="Communication preferences" icon={SlidersHorizontalIcon} href="/account/preferences" />
         <ListRow title="Calendar feed" icon={CalendarPlusIcon} href="/account/calendar" />

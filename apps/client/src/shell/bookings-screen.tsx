@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import CalendarCheckIcon from 'lucide-react-native/icons/calendar-check';
 import type { ReactElement } from 'react';
 import type { Schemas } from '@/core/api/client';
@@ -7,6 +8,7 @@ import { BookingRow } from '@/features/bookings/booking-row';
 import { useBookings } from '@/features/bookings/use-bookings';
 import { useCancelRegistration } from '@/features/classes/cancel-registration';
 import { useLeaveReservation } from '@/features/courts/leave-reservation';
+import { useCancelProgramPlace } from '@/features/programs/program-screen';
 import { Button } from '@/ui/button';
 import { choicesOf, Segmented } from '@/ui/choices';
 import { PagedList } from '@/ui/paged-list';
@@ -17,9 +19,14 @@ import { switchTo } from './destinations';
 export function BookingsScreen(): ReactElement {
   const now = useNow();
   const [when = 'upcoming', setWhen] = useUrlState<'upcoming' | 'past'>('when');
-  const cancel = { class: useCancelRegistration(), court: useLeaveReservation() };
+  const cancel = {
+    class: useCancelRegistration(),
+    court: useLeaveReservation(),
+    program: useCancelProgramPlace(),
+    lesson: { run: () => router.push('/packs') },
+  };
   function row(booking: Schemas['Booking']): ReactElement {
-    const cancellable = when === 'upcoming' && (booking.kind === 'court' || now < Date.parse(booking.startsAt));
+    const cancellable = when === 'upcoming' && (booking.kind !== 'class' || now < Date.parse(booking.startsAt));
     return (
       <BookingRow
         booking={booking}

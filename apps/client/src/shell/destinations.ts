@@ -7,15 +7,18 @@ import CalendarDaysIcon from 'lucide-react-native/icons/calendar-days';
 import CalendarOffIcon from 'lucide-react-native/icons/calendar-off';
 import CalendarPlusIcon from 'lucide-react-native/icons/calendar-plus';
 import ClipboardCheckIcon from 'lucide-react-native/icons/clipboard-check';
+import CreditCardIcon from 'lucide-react-native/icons/credit-card';
 import HouseIcon from 'lucide-react-native/icons/house';
 import InboxIcon from 'lucide-react-native/icons/inbox';
 import LayoutGridIcon from 'lucide-react-native/icons/layout-grid';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import MegaphoneIcon from 'lucide-react-native/icons/megaphone';
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
+import ReceiptIcon from 'lucide-react-native/icons/receipt';
 import ScanLineIcon from 'lucide-react-native/icons/scan-line';
 import SendIcon from 'lucide-react-native/icons/send';
 import SettingsIcon from 'lucide-react-native/icons/settings';
+import TrophyIcon from 'lucide-react-native/icons/trophy';
 import UploadIcon from 'lucide-react-native/icons/upload';
 import UserRoundIcon from 'lucide-react-native/icons/user-round';
 import UsersIcon from 'lucide-react-native/icons/users';
@@ -67,6 +70,27 @@ export const MANAGE: Destination[] = [
     detail: 'Who is on which court',
     icon: LayoutGridIcon,
     audience: 'staff',
+  },
+  {
+    href: '/manage/programs',
+    title: 'Programs',
+    detail: 'Lessons, training, events and leagues',
+    icon: TrophyIcon,
+    audience: 'staff',
+  },
+  {
+    href: '/manage/payments',
+    title: 'Failed payments',
+    detail: 'And refunds to hand over',
+    icon: ReceiptIcon,
+    audience: 'staff',
+  },
+  {
+    href: '/manage/dues',
+    title: 'Plans and dues',
+    detail: 'Prices and the daily run',
+    icon: CreditCardIcon,
+    audience: 'manager',
   },
   {
     href: '/manage/closures',
@@ -130,6 +154,9 @@ export const SIDEBAR: { title: string; destinations: Destination[] }[] = [
 /** Screens that open from a destination whose address is not the start of theirs. */
 const OPENS_FROM: Record<string, string> = {
   classes: '/book',
+  programs: '/book',
+  packs: '/account',
+  transactions: '/account',
   reservations: '/bookings',
   announcements: '/account',
   rosters: '/manage/timetable',

@@ -6,6 +6,7 @@ import LayoutGridIcon from 'lucide-react-native/icons/layout-grid';
 import type { ReactElement } from 'react';
 import { useSignedIn } from '@/core/signed-in';
 import { LatestAnnouncement } from '@/features/announcements/announcement-screens';
+import { Owed } from '@/features/billing/account-sections';
 import { BookingRow } from '@/features/bookings/booking-row';
 import { useBookings } from '@/features/bookings/use-bookings';
 import { CardShortcut } from '@/features/check-in/card-shortcut';
@@ -83,6 +84,7 @@ export function HomeScreen(): ReactElement {
         </Column>
         <Column gap={24}>
           <NextBookings />
+          <Owed />
           <LatestAnnouncement />
           <Marks />
         </Column>

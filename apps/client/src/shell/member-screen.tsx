@@ -3,6 +3,7 @@ import { api } from '@/core/api/client';
 import { useMay } from '@/core/signed-in';
 import { useRouteId, withId } from '@/core/url-state';
 import { ActivationSection } from '@/features/accounts/activation-section';
+import { MemberLedger } from '@/features/billing/account-sections';
 import { BookingRow } from '@/features/bookings/booking-row';
 import { useBookings } from '@/features/bookings/use-bookings';
 import { MemberVisits } from '@/features/check-in/check-in-history';
@@ -10,6 +11,7 @@ import { Marks } from '@/features/classes/marks';
 import { MemberProfile } from '@/features/members/member-profile';
 import { StaffHistory } from '@/features/memberships/staff-history';
 import { StatusButton } from '@/features/memberships/status-button';
+import { MemberPacks } from '@/features/programs/packs';
 import { Column, Group, Section, Split } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { QueryView } from '@/ui/states';
@@ -61,9 +63,11 @@ export function MemberScreen(): ReactElement {
             }}
           </QueryView>
           <MemberBookings memberId={memberId} />
+          <MemberPacks memberId={memberId} />
           <Marks memberId={memberId} />
         </Column>
         <Column gap={24}>
+          <MemberLedger memberId={memberId} />
           <MemberVisits memberId={memberId} />
           <StaffHistory memberId={memberId} />
         </Column>

@@ -54,3 +54,17 @@ const styles = StyleSheet.create({
   last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   content: { paddingBottom: 24 },
 });
+
+/** For a list that is fetched whole, and perhaps filtered here. */
+export function onePage<Item>(query: QueryState<unknown>, items: Item[] | undefined): PagedQuery<Item> {
+  const { error, dataUpdatedAt, refetch } = query;
+  return {
+    error,
+    dataUpdatedAt,
+    refetch,
+    data: items && { pages: [{ items }] },
+    hasNextPage: false,
+    isFetching: false,
+    fetchNextPage: refetch,
+  };
+}

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { type Config, readSettings } from '../core/config';
 import type { Services } from '../core/context';
 import { createMailer } from './mail/mailer';
+import { type StripeGateway, stripeGateway } from './payments/stripe';
 import { expoPush } from './push/expo-push';
 import { webPush } from './push/web-push';
 import { twilioSms } from './sms/twilio';
@@ -27,10 +28,22 @@ const twilioSettings = z
     from: read.TWILIO_FROM,
   }));
 
+const stripeSettings = z.object({
+  STRIPE_SECRET_KEY: z.string().regex(/^[sr]k_/, 'must start with sk_ or rk_'),
+  STRIPE_WEBHOOK_SECRET: z.string('must be set when STRIPE_SECRET_KEY is'),
+});
+
+function createStripe({ env }: Config): StripeGateway | undefined {
+  if (!env.STRIPE_SECRET_KEY) return undefined;
+  const { STRIPE_SECRET_KEY, STRIPE_WEBHOOK_SECRET } = readSettings(stripeSettings, env);
+  return stripeGateway(STRIPE_SECRET_KEY, STRIPE_WEBHOOK_SECRET);
+}
+
 export function createServices(config: Config): Services {
   const { EXPO_PUSH, EXPO_ACCESS_TOKEN, WEB_PUSH_CONTACT } = readSettings(settings, config.env);
   return {
     mail: createMailer(config),
+    stripe: createStripe(config),
     sms: config.env.TWILIO_ACCOUNT_SID ? twilioSms(readSettings(twilioSettings, config.env)) : undefined,
     push: {
       expo: EXPO_PUSH ? expoPush(EXPO_ACCESS_TOKEN) : undefined,

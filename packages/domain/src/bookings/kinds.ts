@@ -1,4 +1,4 @@
-export const BOOKING_KINDS = ['class', 'court'] as const;
+export const BOOKING_KINDS = ['class', 'court', 'program', 'lesson'] as const;
 export const BOOKING_STATES = ['booked', 'waitlisted', 'cancelled', 'attended', 'no_show'] as const;
 
 export type BookingKind = (typeof BOOKING_KINDS)[number];
@@ -6,5 +6,7 @@ export type BookingState = (typeof BOOKING_STATES)[number];
 
 /** The app's screen for a booking. */
 export function bookingLink(kind: BookingKind, targetId: string): string {
-  return `/${kind === 'class' ? 'classes' : 'reservations'}/${targetId}`;
+  return kind === 'lesson'
+    ? '/packs'
+    : `/${{ class: 'classes', court: 'reservations', program: 'programs' }[kind]}/${targetId}`;
 }

@@ -15,7 +15,9 @@ const visitor = memberSummary
   .pick({ id: true, firstName: true, lastName: true, memberNumber: true, membershipType: true, photoUrl: true })
   .nullable();
 
-export const scanView = outcome.extend({ alreadyAt: instant.nullable(), member: visitor }).meta({ id: 'Scan' });
+export const scanView = outcome
+  .extend({ alreadyAt: instant.nullable(), paymentOverdue: z.boolean(), member: visitor })
+  .meta({ id: 'Scan' });
 export const checkInView = outcome
   .extend({ id: z.int(), method: z.enum(['qr', 'manual']), counted: z.boolean(), member: visitor })
   .meta({ id: 'CheckIn' });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { clockTime, wholeNumber } from '../common/schemas';
+import { clockTime, price, wholeNumber } from '../common/schemas';
 
 /** Every rule's number that a manager can change. */
 export const clubSettings = z.object({
@@ -20,6 +20,13 @@ export const clubSettings = z.object({
   courtGuestLimit: wholeNumber(0, 7),
   courtLengths: z.array(wholeNumber(30, 240).multipleOf(30, 'Use whole half hours')).min(1, 'Choose a length').max(8),
   courtLateCancelHours: wholeNumber(0, 168),
+  courtLateFeeCents: price,
+  courtFeeGraceMinutes: wholeNumber(0, 240),
+
+  testPayments: z.boolean(),
+  duesFirstRetryDays: wholeNumber(1, 28),
+  duesSecondRetryDays: wholeNumber(1, 28),
+  lessonCancelHours: wholeNumber(0, 168),
 });
 export type ClubSettings = z.infer<typeof clubSettings>;
 
@@ -41,4 +48,11 @@ export const DEFAULT_SETTINGS: ClubSettings = {
   courtGuestLimit: 3,
   courtLengths: [60, 90],
   courtLateCancelHours: 12,
+  courtLateFeeCents: 0,
+  courtFeeGraceMinutes: 10,
+
+  testPayments: false,
+  duesFirstRetryDays: 3,
+  duesSecondRetryDays: 7,
+  lessonCancelHours: 12,
 };

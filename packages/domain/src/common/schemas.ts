@@ -78,3 +78,10 @@ export function blankable<Schema extends z.ZodType<string, string>>(
     .transform((value) => value || null)
     .pipe(schema.nullable());
 }
+
+/** Nothing, or an amount that a card can be charged: processors refuse less than 50 cents. */
+export const price = z
+  .int('Enter an amount')
+  .min(0, 'Enter an amount')
+  .max(99_999_999, 'This amount is too large')
+  .refine((cents) => cents === 0 || cents >= 50, 'Use $0, or at least $0.50');

@@ -1,4 +1,5 @@
-import { type Commitment, clashOf } from '../bookings/rules';
+import { type Commitment, clashOf, freeCancelUntil } from '../bookings/rules';
+import type { ClubSettings } from '../club/settings';
 import type { Denial } from '../common/denial';
 import { countOf } from '../format/names';
 import type { MemberStatus } from '../members/roles';
@@ -90,4 +91,14 @@ export function denyGuests(
   return bad < 0
     ? undefined
     : { code: 'guest_unavailable', message: `Guest ${bad + 1} cannot be added. Check the member number with them.` };
+}
+
+/** What cancelling costs now. A slip that is undone within minutes of booking is free. */
+export function lateFee(
+  { startsAt, createdAt }: { startsAt: Date; createdAt: Date },
+  settings: ClubSettings,
+  now: Date,
+): number {
+  const late = now > freeCancelUntil(startsAt, settings.courtLateCancelHours);
+  return late && now > plusMinutes(createdAt, settings.courtFeeGraceMinutes) ? settings.courtLateFeeCents : 0;
 }

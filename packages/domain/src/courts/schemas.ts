@@ -72,6 +72,8 @@ export const reservationView = reservationReply
     startsAt: instant,
     endsAt: instant,
     freeCancelUntil: instant,
+    /** What cancelling would cost now. */
+    lateFeeCents: z.int(),
     host: personView,
     /** Only the host and staff see the guests' numbers. */
     guests: z.array(personView.extend({ memberNumber: z.string().nullable() })),

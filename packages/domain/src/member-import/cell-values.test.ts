@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { readCents, statusOf } from './cell-values';
+import { readCents } from '../format/money';
+import { statusOf } from './cell-values';
 
 test('any amount reads back to the cent from American and German spreadsheets', () => {
   const written = (cents, locale) => (cents / 100).toLocaleString(locale, { style: 'currency', currency: 'USD' });

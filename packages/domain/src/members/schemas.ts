@@ -9,6 +9,7 @@ const details = z.object({
   phone: blankable(line(40)),
   birthDate: blankable(plainDate),
   joinedOn: blankable(plainDate),
+  endsOn: blankable(plainDate),
   membershipType: blankable(line(100)),
   keyTag: blankable(line(64).toUpperCase()),
   trainerId: blankable(id),
@@ -19,7 +20,11 @@ const details = z.object({
 export const newMember = details.partial().extend({ firstName: details.shape.firstName, lastName: requiredLine(100) });
 export type NewMember = z.infer<typeof newMember>;
 
-export const statusChange = z.object({ status: z.enum(MEMBER_STATUSES), frozenUntil: blankable(plainDate).optional() });
+export const statusChange = z.object({
+  status: z.enum(MEMBER_STATUSES),
+  frozenFrom: blankable(plainDate).optional(),
+  frozenUntil: blankable(plainDate).optional(),
+});
 export type StatusChange = z.infer<typeof statusChange>;
 
 export const memberChanges = details.extend(statusChange.shape).partial();
@@ -45,6 +50,8 @@ export const memberView = memberSummary
     birthDate: z.string().nullable(),
     joinedOn: z.string().nullable(),
     frozenUntil: z.string().nullable(),
+    frozenFrom: z.string().nullable(),
+    endsOn: z.string().nullable(),
     keyTag: z.string().nullable(),
     trainerId: id.nullable(),
     activated: z.boolean(),

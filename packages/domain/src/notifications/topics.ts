@@ -17,3 +17,8 @@ export function isEnabled(topic: Topic, channel: Channel, choice: boolean | unde
 export function smsConsentWording(clubName: string): string {
   return `By turning on a text switch you agree to automated texts on that topic from ${clubName}. It is not a condition of membership. Message rates may apply. Reply STOP to end them.`;
 }
+
+/** A push can be read on a locked screen, so it holds no amounts. */
+export function pushBody({ topic, body }: { topic: Topic; body: string }): string {
+  return topic === 'billing' ? 'Open the app for details.' : body;
+}

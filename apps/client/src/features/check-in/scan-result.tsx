@@ -9,6 +9,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Schemas } from '@/core/api/client';
 import { Avatar } from '@/ui/avatar';
+import { Banner } from '@/ui/banner';
 import { Column, Row } from '@/ui/layout';
 import { Press } from '@/ui/press';
 import { EmptyState } from '@/ui/states';
@@ -60,6 +61,9 @@ export function ScanResult({ result }: { result: DeskResult | undefined }): Reac
         </Text>
       </Row>
       {failed && <Text tone="onFill">{result.message}</Text>}
+      {!failed && result.paymentOverdue && (
+        <Banner tone="warning" text="A payment is overdue. Open their page to take it." />
+      )}
       {member && (
         <Press role="link" onPress={() => router.push(`/manage/members/${member.id}`)}>
           <Row gap={16}>

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { api, type Schemas } from '@/core/api/client';
-import { useToday } from '@/core/clock';
+import { useNow, useToday } from '@/core/clock';
 import { useSignedIn } from '@/core/signed-in';
 import { useUrlState } from '@/core/url-state';
 import { Badge } from '@/ui/badge';
@@ -15,7 +15,7 @@ import { Button } from '@/ui/button';
 import { Chip, DayStrip, SideScroll } from '@/ui/choices';
 import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
-import { PagedList } from '@/ui/paged-list';
+import { onePage, PagedList } from '@/ui/paged-list';
 import { EmptyState } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { classBadge, KIND_CHOICES } from './class-labels';
@@ -100,12 +100,7 @@ export function ClassList(): ReactElement {
       </SideScroll>
       <PagedList
         key={date}
-        query={{
-          ...timetable,
-          data: timetable.data && { pages: [{ items: sessions }] },
-          hasNextPage: false,
-          fetchNextPage: timetable.refetch,
-        }}
+        query={onePage(timetable, timetable.data && sessions)}
         keyOf={({ id }) => id}
         row={(session) => <ClassRow session={session} today={today} />}
         empty={

@@ -54,7 +54,13 @@ export function TimetableScreen(): ReactElement {
   const week = api.useQuery('get', '/api/classes', { params: { query: { from, days: 7 } } });
   const add = manager && <Button kind="primary" label="Add class" icon={PlusIcon} onPress={() => setAdding(true)} />;
   return (
-    <Screen title={staff ? 'Timetable' : 'Teaching'} back={staff ? '/manage' : undefined} inSidebar wide actions={add}>
+    <Screen
+      title={staff ? 'Timetable' : 'Teaching'}
+      back={staff ? '/manage' : undefined}
+      inSidebar
+      wide
+      actions={staff ? add : <Button label="Lessons" onPress={() => router.push('/packs')} />}
+    >
       <Stepper
         label={`${formatMonthDay(from)} – ${formatMonthDay(addDays(from, 6))}`}
         unit="week"

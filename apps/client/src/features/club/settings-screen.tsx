@@ -4,10 +4,10 @@ import { formatDuration } from '@club/domain/format/time';
 import type { ReactElement } from 'react';
 import { http } from '@/core/api/client';
 import { useSignedIn } from '@/core/signed-in';
-import { MultiSelectField } from '@/ui/form/choice-fields';
+import { MultiSelectField, ToggleField } from '@/ui/form/choice-fields';
 import { Pair } from '@/ui/form/field';
 import { Form } from '@/ui/form/form';
-import { NumberField, TextField } from '@/ui/form/text-fields';
+import { MoneyField, NumberField, TextField } from '@/ui/form/text-fields';
 import { TimeField } from '@/ui/form/time-fields';
 import { Card, Section } from '@/ui/layout';
 import { toast } from '@/ui/overlay-store';
@@ -58,6 +58,22 @@ export function SettingsScreen(): ReactElement {
             <Limit name="courtGuestLimit" label="Guests per reservation" />
             <Limit name="courtLateCancelHours" label="Hours before a game when cancelling is late" />
             <MultiSelectField name="settings.courtLengths" label="Lengths" choices={LENGTHS} />
+            <MoneyField name="settings.courtLateFeeCents" label="Late cancellation fee" />
+            <Limit name="courtFeeGraceMinutes" label="Minutes after booking with no fee" />
+          </Card>
+        </Section>
+        <Section title="Money">
+          <Card gap={16}>
+            <ToggleField
+              name="settings.testPayments"
+              label="Test payments"
+              hint="For trying the app without Stripe. Members can then settle bills with test cards, and no money moves."
+            />
+            <Pair>
+              <Limit name="duesFirstRetryDays" label="Retry after days" />
+              <Limit name="duesSecondRetryDays" label="And after days" />
+            </Pair>
+            <Limit name="lessonCancelHours" label="Hours before a lesson when cancelling uses it" />
           </Card>
         </Section>
       </Form>

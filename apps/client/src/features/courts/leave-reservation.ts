@@ -1,3 +1,4 @@
+import { formatMoney } from '@club/domain/format/money';
 import { formatWhen } from '@club/domain/format/time';
 import { dataOf, http } from '@/core/api/client';
 import { useSignedIn } from '@/core/signed-in';
@@ -9,7 +10,7 @@ import { useAction } from '@/ui/use-action';
 export function useLeaveReservation(onDroppedOut?: () => void): { run(reservationId: string): void; busy: boolean } {
   const { me, clockSkewMs } = useSignedIn();
   return useAction(async (reservationId: string) => {
-    const { guests, host, freeCancelUntil } = dataOf(
+    const { guests, host, freeCancelUntil, lateFeeCents } = dataOf(
       await http.GET('/api/court-reservations/{id}', withId(reservationId)),
     );
     if (guests.some(({ id }) => id === me.id)) {
@@ -29,7 +30,7 @@ export function useLeaveReservation(onDroppedOut?: () => void): { run(reservatio
     }
     const late = Date.now() + clockSkewMs > Date.parse(freeCancelUntil);
     const deadline = late
-      ? `Free cancellation ended ${formatWhen(freeCancelUntil)}, so this will be marked as a late cancellation.`
+      ? `Free cancellation ended ${formatWhen(freeCancelUntil)}, so this will be marked as a late cancellation${lateFeeCents > 0 ? ` and costs ${formatMoney(lateFeeCents)}` : ''}.`
       : `Cancelling is free until ${formatWhen(freeCancelUntil)}.`;
     const message = guests.length > 0 ? `${deadline} The guests will be told.` : deadline;
     if (
@@ -42,7 +43,13 @@ export function useLeaveReservation(onDroppedOut?: () => void): { run(reservatio
       }))
     )
       return;
-    await http.DELETE('/api/court-reservations/{id}', withId(reservationId));
+    const waive =
+      me.role === 'staff' &&
+      lateFeeCents > 0 &&
+      (await askFirst({ title: 'Waive the late fee?', confirm: 'Waive it', dismiss: 'Charge it' }));
+    await http.DELETE('/api/court-reservations/{id}', {
+      params: { path: { id: reservationId }, query: { waiveFee: String(waive) } },
+    });
     toast('Reservation cancelled');
   });
 }

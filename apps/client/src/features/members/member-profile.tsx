@@ -51,6 +51,8 @@ export function MemberProfile({ member, actions }: { member: Schemas['Member']; 
     Born: member.birthDate && formatDate(member.birthDate),
     'Key tag': member.keyTag,
     Trainer: trainer && fullName(trainer),
+    'Last day': member.endsOn && formatDate(member.endsOn),
+    'Frozen from': member.frozenFrom && formatDate(member.frozenFrom),
     'Active again on': member.frozenUntil && formatDate(member.frozenUntil),
   }).filter(([, value]) => value);
   return (

@@ -83,6 +83,11 @@ export function MemberSheet({ member, onClose }: { member?: Schemas['Member']; o
         </Pair>
         <DateField name="birthDate" label="Date of birth" />
         <DateField name="joinedOn" label="Member since" hint={member ? undefined : 'Left empty, today.'} />
+        <DateField
+          name="endsOn"
+          label="Last day of membership"
+          hint="No dues are billed after it, and the membership expires."
+        />
         {trainers.length > 0 && (
           <SelectField
             name="trainerId"

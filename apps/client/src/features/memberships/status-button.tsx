@@ -13,7 +13,14 @@ import { Sheet } from '@/ui/sheet';
 function FreezeEnd(): ReactElement | null {
   const [status] = useFormValue<MemberStatus>('status');
   return status === 'frozen' ? (
-    <DateField name="frozenUntil" label="Active again on" hint="Left empty, the freeze lasts until you lift it." />
+    <>
+      <DateField
+        name="frozenFrom"
+        label="Frozen from"
+        hint="Left empty, now. A later freeze releases bookings on the day that it begins."
+      />
+      <DateField name="frozenUntil" label="Active again on" hint="Left empty, the freeze lasts until you lift it." />
+    </>
   ) : null;
 }
 
@@ -30,7 +37,12 @@ export function StatusButton({ member }: { member: Schemas['Member'] }): ReactEl
       <Button label="Change status" onPress={() => setOpen(true)} />
       {open && (
         <Sheet title={`${member.firstName}’s status`} onClose={() => setOpen(false)}>
-          <Form schema={statusChange} initial={member} submit="Save status" onSubmit={save}>
+          <Form
+            schema={statusChange}
+            initial={member.frozenFrom ? { ...member, status: 'frozen' } : member}
+            submit="Save status"
+            onSubmit={save}
+          >
             <SelectField
               name="status"
               label="Status"

@@ -1,3 +1,4 @@
+import { formatMoney, readCents } from '@club/domain/format/money';
 import { useFormikContext } from 'formik';
 import { type ReactElement, useState } from 'react';
 import type { TextInputProps } from 'react-native';
@@ -91,6 +92,25 @@ export function NumberField(props: FieldProps): ReactElement {
         onChange={setValue}
         read={(text) => (/^\d+$/.test(text) ? Number(text) : text)}
         show={(shown) => String(shown ?? '')}
+      />
+    </Field>
+  );
+}
+
+/** Typed in dollars; its value is in cents. */
+export function MoneyField(props: FieldProps): ReactElement {
+  const [value, setValue] = useFormValue<number | string>(props.name);
+  const invalid = useFieldError(props.name) !== undefined;
+  return (
+    <Field {...props}>
+      <TypedInput
+        label={props.label}
+        invalid={invalid}
+        inputMode="decimal"
+        value={value}
+        onChange={setValue}
+        read={(text) => readCents(text) ?? text}
+        show={(shown) => (typeof shown === 'number' ? formatMoney(shown) : (shown ?? ''))}
       />
     </Field>
   );

@@ -2,7 +2,7 @@ import type { ClubSettings } from '@club/domain/club/settings';
 import type { MemberStatus, Role, StaffLevel } from '@club/domain/members/roles';
 import type { Generated, GeneratedAlways } from 'kysely';
 
-export type AuditArea = 'status' | 'roles' | 'accounts' | 'settings' | 'bookings';
+export type AuditArea = 'money' | 'status' | 'roles' | 'accounts' | 'settings' | 'bookings';
 
 /** The tables that every feature reads. A feature adds its own to this interface in its `tables.ts`. */
 export interface Tables {
@@ -31,6 +31,8 @@ export interface Tables {
     membershipType: string | null;
     joinedOn: string | null;
     frozenUntil: string | null;
+    frozenFrom: string | null;
+    endsOn: string | null;
     nextPaymentOn: string | null;
     openingBalanceCents: Generated<number>;
     trainerId: string | null;

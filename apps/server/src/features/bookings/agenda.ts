@@ -66,6 +66,8 @@ export async function loadCommitments({ db, now }: Ctx, memberIds: string[]): Pr
     .where('memberId', '=', anyOf(memberIds))
     .where('endsAt', '>', now)
     .where('state', 'in', ['booked', 'attended'])
+    // A program runs for weeks without filling them.
+    .where('kind', '<>', 'program')
     .execute();
   return groupBy(rows, ({ memberId }) => memberId);
 }

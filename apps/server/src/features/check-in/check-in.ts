@@ -63,6 +63,11 @@ export const checkIn = batchedWrite<ScanInput, Scan>(async (tx, scans) => {
     .selectFrom('members')
     .select(['id', 'memberNumber', 'keyTag', 'firstName', 'lastName', 'status', 'membershipType', 'photoVersion'])
     .select(sql<Date | null>`(select max(at) from check_ins where member_id = members.id and counted)`.as('lastVisit'))
+    .select(
+      sql<boolean>`exists (select from bills where member_id = members.id and status = 'open' and failed_on is not null)`.as(
+        'paymentOverdue',
+      ),
+    )
     .where('id', '=', anyOf(await lockVisitors(tx, lookups)))
     .execute();
   const byNumber = new Map(visitors.map((visitor) => [visitor.memberNumber, visitor]));
@@ -90,7 +95,12 @@ export const checkIn = batchedWrite<ScanInput, Scan>(async (tx, scans) => {
       reason: outcome.reason,
       counted,
     });
-    return { ...outcome, at: now, member: known ? { ...known, photoUrl: photoUrl({ ...tx, actor }, known) } : null };
+    return {
+      ...outcome,
+      at: now,
+      paymentOverdue: known?.paymentOverdue ?? false,
+      member: known ? { ...known, photoUrl: photoUrl({ ...tx, actor }, known) } : null,
+    };
   });
   await insertRows(db, 'checkIns', rows).execute();
   await publish(

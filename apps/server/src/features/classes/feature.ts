@@ -18,7 +18,6 @@ import { transactionOrPreview } from '../../core/database/transaction';
 import type { Feature } from '../../core/feature';
 import type { Api } from '../../core/http/api';
 import { cancelClass } from './cancel-class';
-import { cancelRegistration } from './cancel-registration';
 import { changeClass } from './change-class';
 import { createClass } from './create-class';
 import { addDemoClasses } from './demo';
@@ -56,11 +55,6 @@ function memberRoutes(api: Api): void {
       checkOverride(call, body.overrideReason);
       return register(call, { ...body, classId: params.id, memberId: actingFor(call, body.memberId) });
     },
-  );
-  api.delete(
-    '/api/registrations/:id',
-    { summary: 'Cancel a registration', access: 'signed-in', params: idParams, reply: registrationView },
-    (call, { params }) => cancelRegistration(call, params.id),
   );
   api.get(
     '/api/class-marks',

@@ -1,2 +1,2 @@
 export { cancelClassesDuring } from './cancel-class';
-export { releaseClassesOf } from './cancel-registration';
+export { cancelRegistration, releaseClassesOf } from './cancel-registration';

@@ -1,10 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import { combineImpacts, freeCancelUntil, NO_IMPACT } from '@club/domain/bookings/rules';
 import type { Impact } from '@club/domain/bookings/schemas';
+import { lateFee } from '@club/domain/courts/rules';
 import type { Court, ReservationReply } from '@club/domain/courts/schemas';
 import { audit } from '../../core/audit';
 import { actingFor } from '../../core/auth/acting-for';
+import { whenText } from '../../core/club/current-club';
 import type { Call, Tx } from '../../core/context';
 import { transaction } from '../../core/database/transaction';
+import { forbidden } from '../../core/errors';
+import { addFee } from '../billing/public';
 import { bookingNotice, onBehalfEntries, upcomingTargets } from '../bookings/public';
 import { notify } from '../notifications/public';
 import { removeGuest } from './change-reservation';
@@ -14,7 +19,7 @@ import { checkChangeable, lockReservation, lockReservations, saveReservation } f
 import type { ReservationRow } from './tables';
 
 /** Cancelling twice gives the same answer. */
-export function cancelReservation(call: Call, reservationId: string): Promise<ReservationReply> {
+export function cancelReservation(call: Call, reservationId: string, waiveFee = false): Promise<ReservationReply> {
   return transaction(call, async (tx) => {
     const reservation = await lockReservation(tx, reservationId);
     actingFor(tx, reservation.memberId);
@@ -25,6 +30,10 @@ export function cancelReservation(call: Call, reservationId: string): Promise<Re
       late: tx.now > freeCancelUntil(reservation.startsAt, tx.club.settings.courtLateCancelHours),
     } as const;
     const entries = await saveReservation(tx, reservation, changes);
+    if (waiveFee && tx.actor.role !== 'staff') throw forbidden('Only staff can waive a fee.');
+    const amountCents = waiveFee ? 0 : lateFee(reservation, tx.club.settings, tx.now);
+    const description = `Late cancellation, ${whenText(tx, reservation.startsAt)}`;
+    if (amountCents > 0) await addFee(tx, reservation.memberId, { id: randomUUID(), description, amountCents }, true);
     const others = entries.filter(({ memberId }) => memberId !== tx.actor.id);
     await notify(
       tx,

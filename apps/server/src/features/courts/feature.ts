@@ -12,6 +12,7 @@ import {
   reservationReply,
   reservationView,
 } from '@club/domain/courts/schemas';
+import { z } from 'zod';
 import { actingFor, checkOverride } from '../../core/auth/acting-for';
 import { wholeList } from '../../core/database/page';
 import { transactionOrPreview } from '../../core/database/transaction';
@@ -68,8 +69,14 @@ function memberRoutes(api: Api): void {
   );
   api.delete(
     '/api/court-reservations/:id',
-    { summary: 'Cancel a reservation', access: 'signed-in', params: idParams, reply: reservationReply },
-    (call, { params }) => cancelReservation(call, params.id),
+    {
+      summary: 'Cancel a reservation',
+      access: 'signed-in',
+      params: idParams,
+      query: z.object({ waiveFee: z.stringbool().optional() }),
+      reply: reservationReply,
+    },
+    (call, { params, query }) => cancelReservation(call, params.id, query.waiveFee),
   );
   api.put(
     '/api/court-reservations/:id/guests',

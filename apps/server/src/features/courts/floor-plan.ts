@@ -1,10 +1,13 @@
 import { groupOf, remember } from '@club/domain/common/collections';
-import { type Occupied, occupies, openHours } from '@club/domain/courts/rules';
+import { fitsIn, type Occupied, occupies, openHours } from '@club/domain/courts/rules';
 import type { Court } from '@club/domain/courts/schemas';
 import { DAY_MS } from '@club/domain/time/plain-date';
 import type { Span } from '@club/domain/time/span';
+import { clubDate } from '@club/domain/time/zone';
 import { sql } from 'kysely';
-import type { Ctx } from '../../core/context';
+import type { Ctx, Tx } from '../../core/context';
+import { lockRows } from '../../core/database/lock';
+import { conflict, notFound } from '../../core/errors';
 import type { ReservationRow } from './tables';
 
 /** The courts, and what occupies them during some stretch of time. */
@@ -67,4 +70,18 @@ export async function loadFloorPlan(ctx: Ctx, { startsAt, endsAt }: Span): Promi
     blocking: (court) => groupOf(blocking, court.id),
     add: (reservation) => occupy(asOccupied(reservation)),
   };
+}
+
+/** Locks the courts, and returns this one's name if it is open and nothing occupies it then. */
+export async function lockFreeCourt(tx: Tx, courtId: string, wanted: Span): Promise<string> {
+  await lockRows(tx, 'courts', 'all');
+  const plan = await loadFloorPlan(tx, wanted);
+  const court = plan.courts.find(({ id }) => id === courtId);
+  if (!court) throw notFound('court');
+  if (
+    !fitsIn(wanted, plan.hoursOf(court, clubDate(wanted.startsAt, tx.club.timeZone))) ||
+    plan.blocking(court).length > 0
+  )
+    throw conflict('slot_taken', 'That court is not free then.');
+  return court.name;
 }

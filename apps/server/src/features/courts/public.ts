@@ -1,2 +1,2 @@
 export { cancelReservationsWhere, releaseCourtsOf } from './cancel-reservation';
-export { loadCourts } from './floor-plan';
+export { loadCourts, lockFreeCourt } from './floor-plan';

@@ -1,5 +1,6 @@
 import { freeCancelUntil } from '@club/domain/bookings/rules';
 import { byId } from '@club/domain/common/collections';
+import { lateFee } from '@club/domain/courts/rules';
 import type { reservationView } from '@club/domain/courts/schemas';
 import type { z } from 'zod';
 import type { Call, Ctx, Tx } from '../../core/context';
@@ -95,6 +96,7 @@ export async function viewReservation(call: Call, reservationId: string): Promis
   return {
     ...reservation,
     courtName: court.name,
+    lateFeeCents: lateFee(reservation, call.club.settings, call.now),
     freeCancelUntil: freeCancelUntil(reservation.startsAt, call.club.settings.courtLateCancelHours),
     host: host as NonNullable<typeof host>,
     guests: guests.map((guest) => ({ ...guest, memberNumber: manages ? guest.memberNumber : null })),

@@ -10,6 +10,7 @@ import { anyOf, chunks, insertRows } from '../../core/database/rows';
 import { transaction } from '../../core/database/transaction';
 import { Refusal } from '../../core/errors';
 import { revokeLinks } from '../accounts/public';
+import { addOpeningBalances } from '../billing/public';
 import { lastMemberNumber, lockDirectory, lockMember, normalisePhone, setMemberColumns } from '../members/public';
 import { changeStatus } from '../memberships/public';
 
@@ -97,6 +98,10 @@ async function applySteps(tx: Tx, steps: Step[]): Promise<void> {
     if (columns.email) await revokeLinks(tx, existing.id);
     if (status) await changeStatus(tx, await lockMember(tx, existing.id), { status });
   }
+  await addOpeningBalances(
+    tx,
+    steps.map(({ result }) => result.memberNumber),
+  );
   // A household's payer is its oldest member; someone with no birth date counts as an adult, ahead of any child.
   const adultBy = `${Number(today(tx).slice(0, 4)) - 18}-01-01`;
   await sql`update households set payer_id = (

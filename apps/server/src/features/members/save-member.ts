@@ -1,5 +1,5 @@
 import { belongsTo, type Role, type Standing } from '@club/domain/members/roles';
-import type { MemberChanges, NewMember } from '@club/domain/members/schemas';
+import type { MemberChanges, NewMember, StatusChange } from '@club/domain/members/schemas';
 import { sql, type Updateable } from 'kysely';
 import { audit } from '../../core/audit';
 import { today } from '../../core/club/current-club';
@@ -11,7 +11,7 @@ import { conflict, forbidden, invalid, notFound } from '../../core/errors';
 import { normalisePhone } from './phone';
 import type { MemberRow } from './tables';
 
-type Details = Omit<MemberChanges, 'status' | 'frozenUntil'>;
+type Details = Omit<MemberChanges, keyof StatusChange>;
 
 /** Holds, until the transaction ends, the right to give out member numbers and to change who is a manager. */
 export async function lockDirectory({ db }: Tx): Promise<void> {

@@ -1,3 +1,4 @@
+import { NO_IMPACT } from '@club/domain/bookings/rules';
 import type { Impact } from '@club/domain/bookings/schemas';
 import type { MemberChanges, MemberView } from '@club/domain/members/schemas';
 import type { Call, Tx } from '../../core/context';
@@ -9,7 +10,7 @@ import { changeStatus } from './change-status';
 export async function editMember(
   tx: Tx<Call>,
   memberId: string,
-  { status, frozenUntil, ...details }: MemberChanges,
+  { status, frozenFrom, frozenUntil, ...details }: MemberChanges,
 ): Promise<MemberView & { impact: Impact }> {
   await lockDirectory(tx);
   const member = await lockMember(tx, memberId);
@@ -18,7 +19,7 @@ export async function editMember(
     await changeLoginEmail(tx, memberId, details.email);
   // A link that the desk made for a member must not open the account of someone who is now staff.
   if (await updateDetails(tx, member, details)) await revokeLinks(tx, memberId);
-  const outcome = await changeStatus(tx, member, { status: status ?? member.status, frozenUntil });
+  const outcome = status ? await changeStatus(tx, member, { status, frozenFrom, frozenUntil }) : NO_IMPACT;
   await publish(tx, ['/api/me'], [memberId]);
   return { ...(await loadMember(tx, memberId)), impact: outcome };
 }

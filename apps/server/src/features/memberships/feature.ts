@@ -5,7 +5,7 @@ import { historyEntry } from '@club/domain/memberships/schemas';
 import { transactionOrPreview } from '../../core/database/transaction';
 import type { Feature } from '../../core/feature';
 import type { Api } from '../../core/http/api';
-import { endFreezes } from './change-status';
+import { applyDatedChanges } from './change-status';
 import { editMember } from './edit-member';
 import { loadHistory } from './history';
 
@@ -37,4 +37,4 @@ function routes(api: Api): void {
 }
 
 /** Changes to a member that reach their sign-in and their bookings, which is why this stands above those features. */
-export const membershipsFeature: Feature = { name: 'memberships', routes, daily: { endFreezes } };
+export const membershipsFeature: Feature = { name: 'memberships', routes, daily: { applyDatedChanges } };

@@ -1,4 +1,5 @@
 import type { noticeView, unreadView } from '@club/domain/notifications/schemas';
+import { pushBody } from '@club/domain/notifications/topics';
 import { DAY_MS } from '@club/domain/time/plain-date';
 import { z } from 'zod';
 import type { Call, Ctx } from '../../core/context';
@@ -6,7 +7,7 @@ import { PAGE_SIZE, type Page, readCursor, toPage, wholeList } from '../../core/
 
 type NoticeView = z.infer<typeof noticeView>;
 
-const COLUMNS = ['seq', 'type', 'subjectId as id', 'title', 'body', 'link', 'createdAt', 'readAt'] as const;
+const COLUMNS = ['seq', 'topic', 'type', 'subjectId as id', 'title', 'body', 'link', 'createdAt', 'readAt'] as const;
 const MOST_UNREAD_COUNTED = 100;
 const KEEP_DAYS = 180;
 
@@ -54,7 +55,7 @@ export async function takePushQueue({ db, actor }: Call): Promise<Page<NoticeVie
     .where('pushQueued', '=', true)
     .returning(COLUMNS)
     .execute();
-  return wholeList(rows.sort((a, b) => a.seq - b.seq));
+  return wholeList(rows.map((row) => ({ ...row, body: pushBody(row) })).sort((a, b) => a.seq - b.seq));
 }
 
 export async function forgetOldNotices({ db, now }: Ctx): Promise<void> {

@@ -1,6 +1,6 @@
 import { groupBy } from '@club/domain/common/collections';
 import type { PushDevice } from '@club/domain/notifications/schemas';
-import { type Channel, isLocked } from '@club/domain/notifications/topics';
+import { type Channel, isLocked, pushBody } from '@club/domain/notifications/topics';
 import type { Ctx } from '../../core/context';
 import type { SendResult } from '../../services/push/push-channel';
 import { asSendFailure } from '../../services/send-failure';
@@ -25,7 +25,10 @@ const shorten = (text: string, length: number): string =>
   [...text].length > length ? `${[...text].slice(0, length - 3).join('')}...` : text;
 
 function sendMail(ctx: Ctx, { memberId, topic, email, title, body, link }: Outgoing): Promise<void> {
-  const action = { label: 'Open in the app', url: ctx.app.config.publicUrl + link };
+  const action = {
+    label: link === '/account/billing' ? 'Pay now' : 'Open in the app',
+    url: ctx.app.config.publicUrl + link,
+  };
   const unsubscribe = isLocked(topic, 'email') ? undefined : unsubscribeUrl(ctx, memberId, topic);
   return ctx.app.services.mail.send(email ?? '', {
     clubName: ctx.club.name,
@@ -53,10 +56,10 @@ async function sendPushes({ app, club }: Ctx, items: Outgoing[]): Promise<SendRe
       // The push has gone; a receipt that cannot be fetched is no reason to send it again.
       record(group, await app.services.push.expo?.receipts?.(tickets).catch(() => []));
     } else if (kind) {
-      const messages = group.map(({ device, title, body, type, subjectId, link }) => ({
+      const messages = group.map(({ device, title, body, topic, type, subjectId, link }) => ({
         device: device as PushDevice,
         title,
-        body: shorten(body, PUSH_BODY_LENGTH),
+        body: shorten(pushBody({ topic, body }), PUSH_BODY_LENGTH),
         data: { type, id: subjectId, link },
       }));
       record(group, await app.services.push[kind]?.send(club, messages));

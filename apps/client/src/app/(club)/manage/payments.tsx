@@ -1,0 +1,1 @@
+export { PaymentProblemsScreen as default } from '@/features/billing/billing-screens';

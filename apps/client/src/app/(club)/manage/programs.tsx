@@ -1,0 +1,1 @@
+export { ManageProgramsScreen as default } from '@/features/programs/program-admin';

@@ -1,0 +1,2 @@
+export { TestPaymentsNote } from './card-on-file';
+export { PaySheet } from './pay-sheet';

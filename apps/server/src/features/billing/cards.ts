@@ -1,0 +1,91 @@
+import { today } from '../../core/club/current-club';
+import type { Call, Ctx } from '../../core/context';
+import { lockRows } from '../../core/database/lock';
+import { anyOf } from '../../core/database/rows';
+import type { Tables } from '../../core/database/tables';
+import { transaction } from '../../core/database/transaction';
+import { conflict, invalid } from '../../core/errors';
+import { publish } from '../../core/live/publish';
+import type { PaymentGateway } from '../../services/payments/payment-gateway';
+import { testGateway } from '../../services/payments/test-gateway';
+
+/** Stripe if it is configured; otherwise the test gateway, but only where a manager has turned it on. */
+export function activeGateway({ app, club }: Ctx): PaymentGateway | undefined {
+  // The demo's invented members never reach a real gateway.
+  return (club.demo ? undefined : app.services.stripe) ?? (club.settings.testPayments ? testGateway : undefined);
+}
+
+export function requireGateway(ctx: Ctx): PaymentGateway {
+  const gateway = activeGateway(ctx);
+  if (!gateway) throw conflict('pay_at_desk', 'Pay at the desk: this club does not take cards in the app.');
+  return gateway;
+}
+
+/** What these members have on file with the active gateway, by member. */
+export async function loadWallets(ctx: Ctx, memberIds: string[]): Promise<Map<string, Tables['paymentMethods']>> {
+  const kind = activeGateway(ctx)?.kind;
+  const rows = kind
+    ? await ctx.db
+        .selectFrom('paymentMethods')
+        .selectAll()
+        .where('memberId', '=', anyOf(memberIds))
+        .where('gateway', '=', kind)
+        .execute()
+    : [];
+  return new Map(rows.map((row) => [row.memberId, row]));
+}
+
+export async function loadWallet(ctx: Ctx, memberId: string): Promise<Tables['paymentMethods'] | undefined> {
+  return (await loadWallets(ctx, [memberId])).get(memberId);
+}
+
+async function storeWallet({ db }: Ctx, wallet: Tables['paymentMethods']): Promise<void> {
+  await db
+    .insertInto('paymentMethods')
+    .values(wallet)
+    .onConflict((existing) => existing.column('memberId').doUpdateSet(wallet))
+    .execute();
+}
+
+export async function startCardSetup(call: Call, returnTo: string | undefined): Promise<{ url: string }> {
+  const { stripe } = call.app.services;
+  if (!stripe) throw conflict('no_hosted_form', 'This club does not save cards with Stripe.');
+  const memberId = call.actor.id;
+  const made = (await loadWallet(call, memberId))?.customerId ?? (await stripe.createCustomer(memberId));
+  const customerId = await transaction(call, async (tx) => {
+    await lockRows(tx, 'members', [memberId]);
+    const wallet = await loadWallet(tx, memberId);
+    if (!wallet) await storeWallet(tx, { memberId, gateway: 'stripe', customerId: made, card: null, enteredAt: null });
+    return wallet?.customerId ?? made;
+  });
+  return { url: await stripe.startCardSetup(call, customerId, returnTo) };
+}
+
+/** Safe to repeat, and in any order. Whatever failed on the old card is tried on the new one. */
+export async function saveCard(ctx: Ctx, memberId: string, token: string): Promise<void> {
+  const gateway = requireGateway(ctx);
+  const customerId = (await loadWallet(ctx, memberId))?.customerId;
+  const saved = await gateway.tokenizeCard(ctx, token, customerId);
+  if (!saved) throw invalid('token', 'This card was not saved. Try again.');
+  const replaced = await transaction(ctx, async (tx) => {
+    await lockRows(tx, 'members', [memberId]);
+    const current = await loadWallet(tx, memberId);
+    if (current?.card?.id === saved.card.id || (current?.enteredAt && current.enteredAt > saved.enteredAt))
+      return undefined;
+    await storeWallet(tx, { memberId, gateway: gateway.kind, customerId: customerId ?? memberId, ...saved });
+    await tx.db
+      .updateTable('bills')
+      .set({ chargeOn: today(tx) })
+      .where('memberId', '=', memberId)
+      .where('status', '=', 'open')
+      .where('failedOn', 'is not', null)
+      .execute();
+    await publish(tx, ['/api/billing'], [memberId]);
+    return current?.card;
+  });
+  // Detaching cannot be undone, so it comes last, and a failure only leaves an unused card at Stripe.
+  if (replaced)
+    await ctx.app.services.stripe
+      ?.detachCard(replaced.id)
+      .catch((err) => ctx.app.log.warn({ err }, 'an old card was not detached'));
+}

@@ -1,0 +1,5 @@
+export { addFee, addOpeningBalances } from './bills';
+export { beginCharge, earlierCharge, finishCharge, throwIfDeclined } from './charge';
+export { beginRefund, refundableCents } from './refunds';
+export { loadTransactions, programPaymentJob, settle, settleSoon } from './settle';
+export type { TransactionRow } from './tables';

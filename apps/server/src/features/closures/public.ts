@@ -1,0 +1,1 @@
+export { close, removeClosure } from './closures';

@@ -1,0 +1,1 @@
+export { billDues } from './dues';

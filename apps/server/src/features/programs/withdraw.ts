@@ -1,0 +1,57 @@
+import type { RegistrationView } from '@club/domain/classes/schemas';
+import { actingFor } from '../../core/auth/acting-for';
+import type { Call, Tx } from '../../core/context';
+import { transaction } from '../../core/database/transaction';
+import { conflict } from '../../core/errors';
+import { beginRefund, settle } from '../billing/public';
+import { bookingNotice } from '../bookings/public';
+import { cancelRegistration } from '../classes/public';
+import { notify } from '../notifications/public';
+import { endLesson } from './lessons';
+import {
+  findEnrolment,
+  loadLessons,
+  loadProgram,
+  lockEnrolment,
+  programEntry,
+  refundDue,
+  setEnrolmentStatus,
+} from './program-store';
+import type { Enrolment, ProgramRow } from './tables';
+
+/** Cancels a registration with its lessons to come, and begins any refund, whose id it returns. The caller holds the locks. */
+export async function withdraw(tx: Tx, program: ProgramRow, enrolment: Enrolment, byClub: boolean): Promise<string[]> {
+  const { charge, cents } = await refundDue(tx, program, enrolment, byClub);
+  for (const lesson of await loadLessons(tx, [enrolment.id]))
+    if (lesson.status === 'booked' && lesson.startsAt > tx.now) await endLesson(tx, program, enrolment, lesson, byClub);
+  await setEnrolmentStatus(tx, program, enrolment, 'cancelled');
+  if (tx.actor?.id !== enrolment.memberId || byClub) {
+    await notify(tx, [
+      bookingNotice(
+        tx,
+        programEntry(program, enrolment.memberId, 'cancelled'),
+        'program_cancelled',
+        'Your registration was cancelled',
+        cents > 0 ? 'A refund is on its way.' : '',
+      ),
+    ]);
+  }
+  return charge && cents > 0 ? [await beginRefund(tx, charge, cents)] : [];
+}
+
+/** Class and program registrations share this address. Cancelling twice gives the same answer. */
+export async function cancelAnyRegistration(call: Call, id: string): Promise<RegistrationView> {
+  const found = await findEnrolment(call, id);
+  if (!found) return cancelRegistration(call, id);
+  actingFor(call, found.memberId);
+  const refundIds = await transaction(call, async (tx) => {
+    const enrolment = await lockEnrolment(tx, found);
+    if (enrolment?.status === 'held')
+      throw conflict('payment_pending', 'Your payment is still being checked. Try again in a moment.');
+    return enrolment?.status === 'booked'
+      ? withdraw(tx, await loadProgram(tx, enrolment.programId), enrolment, false)
+      : [];
+  });
+  await settle(call, refundIds);
+  return { ok: true, id, status: 'cancelled', position: null, late: false };
+}
