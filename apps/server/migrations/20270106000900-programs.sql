@@ -24,6 +24,7 @@ create table program_registrations (
   member_id uuid not null references members,
   status text not null,
   sessions integer,
+  attendance text,
   created_at timestamptz not null
 );
 create unique index program_registrations_live on program_registrations (program_id, member_id)
@@ -43,3 +44,4 @@ create table lessons (
   status text not null
 );
 create index lessons_by_registration on lessons (registration_id);
+create index lessons_by_end on lessons (ends_at);

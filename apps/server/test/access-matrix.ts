@@ -192,6 +192,7 @@ export const MATRIX = {
     'program',
     async ({ owner }) => ({ body: { id: randomUUID(), priceCents: 12_000, memberId: (await giveCard(owner)).id } }),
   ],
+  'PUT /api/registrations/{id}/attendance': [STAFF, 'purchase', { attendance: 'attended' }],
   'GET /api/packs': [OWNER_AND_STAFF, null, forOwner],
   'POST /api/packs/{id}/lessons': [['ownTrainer', ...STAFF], 'purchase', () => ({ body: newLesson() })],
   'DELETE /api/lessons/{id}': [['ownTrainer', ...OWNER_AND_STAFF], 'lesson'],

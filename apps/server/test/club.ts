@@ -121,6 +121,7 @@ export async function openClub({ env = {}, setUp = true, now = START } = {}) {
   const club = {
     ...first,
     db: app.db,
+    databaseUrl: url,
     clock,
     closers,
     close,

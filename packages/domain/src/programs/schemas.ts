@@ -44,7 +44,9 @@ export const enrolmentView = z.object({
   checkoutUrl: z.string().nullable(),
 });
 
-export const participantView = personView.extend({ registrationId: id });
+export const attendanceInput = z.object({ attendance: z.enum(['attended', 'no_show']).nullable() });
+export type Attendance = z.infer<typeof attendanceInput>['attendance'];
+export const participantView = personView.extend({ registrationId: id, ...attendanceInput.shape });
 
 export const lessonInput = z.object({
   id,

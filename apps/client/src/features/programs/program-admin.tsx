@@ -8,10 +8,10 @@ import PlusIcon from 'lucide-react-native/icons/plus';
 import XIcon from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { api, http, type Schemas } from '@/core/api/client';
-import { useToday } from '@/core/clock';
+import { useNow, useToday } from '@/core/clock';
 import { useMay } from '@/core/signed-in';
 import { withId } from '@/core/url-state';
-import { previewThenSave } from '@/features/bookings/public';
+import { BOOKING_BADGES, previewThenSave } from '@/features/bookings/public';
 import { MemberPicker } from '@/features/members/public';
 import { Banner } from '@/ui/banner';
 import { Button, IconButton } from '@/ui/button';
@@ -27,6 +27,7 @@ import { ListRow } from '@/ui/list-row';
 import { askFirst } from '@/ui/overlay-store';
 import { goBack, Screen } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';
+import { Toggle } from '@/ui/toggle';
 import { useAction } from '@/ui/use-action';
 import { ProgramList } from './program-list';
 
@@ -136,6 +137,13 @@ export function ProgramAdmin({
     )
       goBack('/manage/programs');
   });
+  const started = useNow() >= Date.parse(program.startsAt) && !program.pack;
+  const mark = useAction(({ id, came }: { id: string; came: boolean }) =>
+    http.PUT('/api/registrations/{id}/attendance', {
+      ...withId(id),
+      body: { attendance: came ? 'attended' : 'no_show' },
+    }),
+  );
   const remove = useAction(async (person: Named & { registrationId: string }) => {
     const question = {
       title: `Cancel for ${fullName(person)}?`,
@@ -155,8 +163,23 @@ export function ProgramAdmin({
               key={person.registrationId}
               title={fullName(person)}
               href={`/manage/members/${person.id}`}
+              detail={person.attendance ? BOOKING_BADGES[person.attendance].label : undefined}
               action={
-                <IconButton label={`Cancel for ${fullName(person)}`} icon={XIcon} onPress={() => remove.run(person)} />
+                <Row>
+                  {started && (
+                    <Toggle
+                      bare
+                      label={`${fullName(person)} came`}
+                      value={person.attendance === 'attended'}
+                      onChange={(came) => mark.run({ id: person.registrationId, came })}
+                    />
+                  )}
+                  <IconButton
+                    label={`Cancel for ${fullName(person)}`}
+                    icon={XIcon}
+                    onPress={() => remove.run(person)}
+                  />
+                </Row>
               }
             />
           ))}

@@ -19,7 +19,9 @@ export async function editMember(
     await changeLoginEmail(tx, memberId, details.email);
   // A link that the desk made for a member must not open the account of someone who is now staff.
   if (await updateDetails(tx, member, details)) await revokeLinks(tx, memberId);
-  const outcome = status ? await changeStatus(tx, member, { status, frozenFrom, frozenUntil }) : NO_IMPACT;
+  const outcome = [status, frozenFrom, frozenUntil].some((part) => part !== undefined)
+    ? await changeStatus(tx, member, { status: status ?? member.status, frozenFrom, frozenUntil })
+    : NO_IMPACT;
   await publish(tx, ['/api/me'], [memberId]);
   return { ...(await loadMember(tx, memberId)), impact: outcome };
 }

@@ -75,7 +75,7 @@ export function listParticipants({ db }: Ctx, programId: string): Promise<z.infe
   return db
     .selectFrom('programRegistrations as registration')
     .innerJoin('members', 'members.id', 'memberId')
-    .select(['members.id', 'firstName', 'lastName', 'registration.id as registrationId'])
+    .select(['members.id', 'firstName', 'lastName', 'registration.id as registrationId', 'attendance'])
     .where('programId', '=', programId)
     .where('registration.status', '=', 'booked')
     .orderBy('sortName')

@@ -91,6 +91,7 @@ async function holdPlace(
     memberId,
     status: 'held',
     sessions: program.sessions,
+    attendance: null,
     createdAt: tx.now,
   };
   await tx.db.insertInto('programRegistrations').values(enrolment).execute();

@@ -3,6 +3,7 @@ import { registrationView } from '@club/domain/classes/schemas';
 import { closureInput } from '@club/domain/closures/schemas';
 import { forMember, idParams, ok, pageOf, previewQuery } from '@club/domain/common/schemas';
 import {
+  attendanceInput,
   enrolmentInput,
   enrolmentView,
   lessonInput,
@@ -20,7 +21,7 @@ import { listParticipants, listPrograms, viewProgram } from './catalogue';
 import { addDemoPrograms } from './demo';
 import { enrol, finishHeld } from './enrol';
 import { cancelLesson, listPacks, scheduleLesson } from './lessons';
-import { cancelProgram, holdCourts, saveProgram } from './manage-programs';
+import { cancelProgram, holdCourts, markAttendance, saveProgram } from './manage-programs';
 import { cancelAnyRegistration } from './withdraw';
 
 function memberRoutes(api: Api): void {
@@ -73,6 +74,17 @@ function memberRoutes(api: Api): void {
 }
 
 function staffRoutes(api: Api): void {
+  api.put(
+    '/api/registrations/:id/attendance',
+    {
+      summary: 'Record whether someone came to a program',
+      access: 'staff',
+      params: idParams,
+      body: attendanceInput,
+      reply: ok,
+    },
+    (call, { params, body }) => transaction(call, (tx) => markAttendance(tx, params.id, body.attendance)),
+  );
   api.post(
     '/api/packs/:id/lessons',
     {

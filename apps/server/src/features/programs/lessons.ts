@@ -1,11 +1,12 @@
 import { clashOf, denyClash, denyInactive, freeCancelUntil, ID_REUSED } from '@club/domain/bookings/rules';
 import { groupBy, groupOf } from '@club/domain/common/collections';
 import type { lessonInput, packView } from '@club/domain/programs/schemas';
-import { spanFrom } from '@club/domain/time/span';
+import { type Span, spanFrom } from '@club/domain/time/span';
 import { toInstant } from '@club/domain/time/zone';
 import type { z } from 'zod';
 import { actingFor } from '../../core/auth/acting-for';
 import type { Call, Tx } from '../../core/context';
+import { lockRows } from '../../core/database/lock';
 import { conflict, forbidden, invalid, notFound, refusalOf } from '../../core/errors';
 import { publish } from '../../core/live/publish';
 import { type AgendaEntry, bookingNotice, loadCommitments, putAgenda } from '../bookings/public';
@@ -78,6 +79,21 @@ async function lockPack(tx: Tx, packId: string): Promise<{ enrolment: Enrolment;
   return { enrolment, program: await loadProgram(tx, enrolment.programId) };
 }
 
+async function checkTrainerFree(tx: Tx, { trainerId }: ProgramRow, { startsAt, endsAt }: Span): Promise<void> {
+  await lockRows(tx, 'members', trainerId ? [trainerId] : []);
+  const other = await tx.db
+    .selectFrom('lessons')
+    .innerJoin('programRegistrations as pack', 'pack.id', 'registrationId')
+    .innerJoin('programs', 'programs.id', 'programId')
+    .select('lessons.id')
+    .where('trainerId', '=', trainerId)
+    .where('lessons.status', '=', 'booked')
+    .where('lessons.endsAt', '>', startsAt)
+    .where('lessons.startsAt', '<', endsAt)
+    .executeTakeFirst();
+  if (other) throw conflict('time_clash', 'The trainer has another lesson then.');
+}
+
 /** Takes one session. A court is held for it if that court is open and free. */
 export async function scheduleLesson(
   tx: Tx<Call>,
@@ -98,6 +114,7 @@ export async function scheduleLesson(
     denyClash(clashOf(groupOf(await loadCommitments(tx, [enrolment.memberId]), enrolment.memberId), wanted));
   if (denial) throw refusalOf(denial);
 
+  await checkTrainerFree(tx, program, wanted);
   const place = courtId ? await lockFreeCourt(tx, courtId, wanted) : 'At the club';
   const times = { startsAt: wanted.startsAt.toISOString(), endsAt: wanted.endsAt.toISOString() };
   const closureId = courtId ? (await close(tx, { courtIds: [courtId], ...times, reason: 'Lesson' })).id : null;

@@ -2,13 +2,13 @@ import type { Impact, savedWithImpact } from '@club/domain/bookings/schemas';
 import type { ClosureInput } from '@club/domain/closures/schemas';
 import { formatMoney } from '@club/domain/format/money';
 import { countOf } from '@club/domain/format/names';
-import type { ProgramInput, ProgramView } from '@club/domain/programs/schemas';
+import type { Attendance, ProgramInput, ProgramView } from '@club/domain/programs/schemas';
 import { toInstant } from '@club/domain/time/zone';
 import { sql } from 'kysely';
 import type { z } from 'zod';
 import type { Call, Tx } from '../../core/context';
 import { lockWithMembers } from '../../core/database/lock';
-import { conflict, invalid } from '../../core/errors';
+import { conflict, invalid, notFound } from '../../core/errors';
 import { publish } from '../../core/live/publish';
 import { loadTransactions, settleSoon } from '../billing/public';
 import { bookingNotice, putAgenda } from '../bookings/public';
@@ -16,7 +16,7 @@ import { close, removeClosure } from '../closures/public';
 import { loadMember } from '../members/public';
 import { notify } from '../notifications/public';
 import { viewProgram } from './catalogue';
-import { loadEnrolments, loadProgram, programEntry } from './program-store';
+import { findEnrolment, loadEnrolments, loadProgram, lockEnrolment, programEntry } from './program-store';
 import type { Enrolment, ProgramRow } from './tables';
 import { withdraw } from './withdraw';
 
@@ -61,7 +61,9 @@ export async function saveProgram(
   await tx.db.updateTable('programs').set(columns).where('id', '=', programId).execute();
   const entries = pack
     ? []
-    : booked.map(({ memberId }) => programEntry({ ...program, ...columns }, memberId, 'booked'));
+    : booked.map(({ memberId, attendance }) =>
+        programEntry({ ...program, ...columns }, memberId, attendance ?? 'booked'),
+      );
   await putAgenda(tx, entries);
   if (program.startsAt.getTime() !== columns.startsAt.getTime())
     await notify(
@@ -91,6 +93,18 @@ export async function cancelProgram(tx: Tx, programId: string): Promise<Impact> 
     notified: booked.map(({ memberId }) => memberId),
     warnings: total > 0 ? [`${formatMoney(total)} is refunded, in ${countOf(refundIds.length, 'refund')}.`] : [],
   };
+}
+
+/** A record only: it changes no payment and leads to no block. */
+export async function markAttendance(tx: Tx, registrationId: string, attendance: Attendance): Promise<void> {
+  const found = await findEnrolment(tx, registrationId);
+  const enrolment = found && (await lockEnrolment(tx, found));
+  if (enrolment?.status !== 'booked') throw notFound('registration');
+  await tx.db.updateTable('programRegistrations').set({ attendance }).where('id', '=', registrationId).execute();
+  if (!enrolment.sessions)
+    await putAgenda(tx, [
+      programEntry(await loadProgram(tx, enrolment.programId), enrolment.memberId, attendance ?? 'booked'),
+    ]);
 }
 
 /** A program holds courts by closing them to everyone else. A new hold replaces the old. */

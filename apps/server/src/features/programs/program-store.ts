@@ -84,7 +84,8 @@ export async function refundDue(
   { id, sessions }: Enrolment,
   byClub: boolean,
 ): Promise<{ charge: TransactionRow | undefined; cents: number }> {
-  const [charge] = await loadTransactions(ctx, [id]);
+  // The app chooses ids, so a free registration's could also be that of some other payment.
+  const charge = (await loadTransactions(ctx, [id])).find(({ kind }) => kind === 'program');
   if (!charge || (!byClub && ctx.now >= (program.refundUntil ?? program.startsAt))) return { charge, cents: 0 };
   const usedSessions = (await loadLessons(ctx, [id])).filter((lesson) => !isReturnable(ctx, lesson, byClub)).length;
   return {

@@ -1,4 +1,4 @@
-import type { ProgramInput } from '@club/domain/programs/schemas';
+import type { Attendance, ProgramInput } from '@club/domain/programs/schemas';
 import type { Span } from '@club/domain/time/span';
 import type { Generated, Selectable } from 'kysely';
 import type { Tables } from '../../core/database/tables';
@@ -27,6 +27,7 @@ export interface Enrolment {
   memberId: string;
   status: 'held' | 'booked' | 'cancelled';
   sessions: number | null;
+  attendance: Attendance;
   createdAt: Date;
 }
 

@@ -31,7 +31,8 @@ const CARD_ONLY = { currency: 'usd', allowed_payment_method_types: ['card' as co
 
 function fromIntent({ id, status, last_payment_error: error }: Stripe.PaymentIntent): Settlement {
   if (status === 'succeeded') return { status: 'paid', providerId: id };
-  return status === 'processing'
+  // An intent that is found while its request is still running has neither succeeded nor an error yet.
+  return status !== 'canceled' && !error
     ? { status: 'pending', providerId: id }
     : { status: 'failed', code: error?.decline_code ?? error?.code ?? 'not_completed' };
 }
