@@ -52,7 +52,8 @@ export function buildServer(): Promise<void> {
       platform: 'node',
       target: 'node20',
       logLevel: 'error',
-      external: ['@electric-sql/pglite', '@node-rs/argon2', 'pg-native'],
+      // These read files of their own at run time, so they are the package's dependencies.
+      external: ['@electric-sql/pglite', '@node-rs/argon2', 'expo-server-sdk', 'pg-native'],
       // The CommonJS libraries in the bundle still call require for Node's own modules.
       banner: {
         js: "#!/usr/bin/env node\nimport { createRequire as makeRequire } from 'node:module';\nconst require = makeRequire(import.meta.url);",

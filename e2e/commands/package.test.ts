@@ -16,7 +16,13 @@ test('the packed tarball installs without build tools, and serves the demo with 
   expect(readdirSync(join(folder, 'node_modules')).filter((name) => !name.startsWith('.'))).toEqual([
     '@electric-sql',
     '@node-rs',
+    'err-code',
+    'expo-server-sdk',
+    'promise-limit',
+    'promise-retry',
+    'retry',
     'sports-club-member-portal',
+    'undici',
   ]);
 
   const demo = clubPortal(['demo', '--data', join(folder, 'demo'), '--port', '0', '--members', '50'], {
