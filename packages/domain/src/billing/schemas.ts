@@ -21,7 +21,7 @@ export const cardSetupInput = z.object({
   returnTo: z
     .string()
     .max(200)
-    .regex(/^\/\w[\w/-]*$/)
+    .regex(/^\/(\w[\w/-]*)?$/)
     .optional(),
 });
 

@@ -78,40 +78,46 @@ export function TypedInput<Value>({ value, onChange, read, show, ...props }: Typ
   );
 }
 
-export function NumberField(props: FieldProps): ReactElement {
-  // Text that is no number is kept, so that the schema refuses it and it stays on screen.
-  const [value, setValue] = useFormValue<number | string>(props.name);
-  const invalid = useFieldError(props.name) !== undefined;
+// Text that is no number is kept as it is, so that the schema refuses it and it stays on screen.
+function NumericField({
+  read,
+  show,
+  inputMode,
+  ...field
+}: FieldProps & {
+  read(text: string): number | undefined;
+  show(value: number): string;
+  inputMode: 'numeric' | 'decimal';
+}): ReactElement {
+  const [value, setValue] = useFormValue<number | string | undefined>(field.name);
+  const invalid = useFieldError(field.name) !== undefined;
   return (
-    <Field {...props}>
+    <Field {...field}>
       <TypedInput
-        label={props.label}
+        label={field.label}
         invalid={invalid}
-        inputMode="numeric"
+        inputMode={inputMode}
         value={value}
         onChange={setValue}
-        read={(text) => (/^\d+$/.test(text) ? Number(text) : text)}
-        show={(shown) => String(shown ?? '')}
+        read={(text) => read(text) ?? text}
+        show={(shown) => (typeof shown === 'number' ? show(shown) : (shown ?? ''))}
       />
     </Field>
   );
 }
 
+export function NumberField(props: FieldProps): ReactElement {
+  return (
+    <NumericField
+      {...props}
+      inputMode="numeric"
+      read={(text) => (/^\d+$/.test(text) ? Number(text) : undefined)}
+      show={String}
+    />
+  );
+}
+
 /** Typed in dollars; its value is in cents. */
 export function MoneyField(props: FieldProps): ReactElement {
-  const [value, setValue] = useFormValue<number | string>(props.name);
-  const invalid = useFieldError(props.name) !== undefined;
-  return (
-    <Field {...props}>
-      <TypedInput
-        label={props.label}
-        invalid={invalid}
-        inputMode="decimal"
-        value={value}
-        onChange={setValue}
-        read={(text) => readCents(text) ?? text}
-        show={(shown) => (typeof shown === 'number' ? formatMoney(shown) : (shown ?? ''))}
-      />
-    </Field>
-  );
+  return <NumericField {...props} inputMode="decimal" read={readCents} show={formatMoney} />;
 }

@@ -1,4 +1,4 @@
-export { addFee, addOpeningBalances } from './bills';
+export { addFee, addOpeningBalances, chargeDueBills } from './bills';
 export { beginCharge, earlierCharge, finishCharge, throwIfDeclined } from './charge';
 export { beginRefund, refundableCents } from './refunds';
 export { loadTransactions, programPaymentJob, settle, settleSoon } from './settle';

@@ -5,7 +5,8 @@ import { today } from '../../core/club/current-club';
 import type { Ctx } from '../../core/context';
 import type { Feature } from '../../core/feature';
 import type { Api } from '../../core/http/api';
-import { describeDues, savePlan, switchDues } from './dues';
+import { chargeDueBills } from '../billing/public';
+import { billDues, describeDues, savePlan, switchDues } from './dues';
 
 function routes(api: Api): void {
   api.get(
@@ -40,4 +41,10 @@ async function addDemoPlans(ctx: Ctx): Promise<void> {
     .execute();
 }
 
-export const duesFeature: Feature = { name: 'dues', routes, fillDemo: addDemoPlans };
+/** The daily run is called by `memberships`, just before it changes the statuses that dues depend on. */
+export const duesFeature: Feature = {
+  name: 'dues',
+  routes,
+  fillDemo: addDemoPlans,
+  refreshDemo: (ctx) => billDues(ctx).then(() => chargeDueBills(ctx)),
+};
