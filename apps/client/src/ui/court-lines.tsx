@@ -15,7 +15,7 @@ export function CourtLines(): ReactElement {
           strokeWidth={1.5}
           fill="none"
         />
-        <Circle cx={268} cy={92} r={5} fill={fixed.accent} />
+        <Circle cx={350} cy={112} r={5} fill={fixed.accent} />
       </Svg>
     </View>
   );

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Column, Row } from './layout';
 import { Press } from './press';
 import { Text } from './text';
@@ -23,6 +23,9 @@ interface Props {
 export function ListRow({ title, detail, icon: Icon, leading, trailing, action, onPress, href }: Props): ReactElement {
   const colors = useColors();
   const open = href ? () => router.push(href) : onPress;
+  // On a small phone, or with large text, a badge beside the title would leave it no room.
+  const { width, fontScale } = useWindowDimensions();
+  const cramped = width / fontScale < 360;
   const content = (
     <>
       {Icon ? <Icon size={22} color={colors.brand} /> : leading}
@@ -33,8 +36,9 @@ export function ListRow({ title, detail, icon: Icon, leading, trailing, action, 
             {detail}
           </Text>
         ) : null}
+        {cramped && trailing ? <Row style={{ paddingTop: 4 }}>{trailing}</Row> : null}
       </Column>
-      {trailing}
+      {!cramped && trailing}
       {href && !trailing && !action && <ChevronRightIcon size={20} color={colors.muted} />}
     </>
   );

@@ -4,7 +4,7 @@ import QRCode from 'react-native-qrcode-svg';
 import { fixed, radius } from './theme';
 
 /** Black on white in both themes, with the margin that a scanner needs. */
-export function QrCode({ label, value, size = 256 }: { label: string; value: string; size?: number }): ReactElement {
+export function QrCode({ label, value, size = 240 }: { label: string; value: string; size?: number }): ReactElement {
   return (
     <View
       role="img"

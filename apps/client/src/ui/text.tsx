@@ -20,7 +20,7 @@ export function Text({ kind = 'body', tone = 'text', center, digits, level, styl
       {...props}
       style={[
         typeScale[kind],
-        { color, flexShrink: 1 },
+        { color, flexShrink: 1, minWidth: 0 },
         center && { textAlign: 'center' },
         digits && { fontVariant: ['tabular-nums'] },
         style,

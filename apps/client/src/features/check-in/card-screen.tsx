@@ -95,7 +95,7 @@ export function CardScreen(): ReactElement {
           <Text kind="label" style={{ color: fixed.accent }}>
             {club.name}
           </Text>
-          <Text kind="title" style={{ color: fixed.onGreen }}>
+          <Text kind="title" numberOfLines={2} style={{ color: fixed.onGreen }}>
             {fullName(me)}
           </Text>
           <Row wrap gap={12}>

@@ -154,7 +154,14 @@ export function ProgramAdmin({
     if (await askFirst(question)) await http.DELETE('/api/registrations/{id}', withId(person.registrationId));
   });
   return (
-    <Section title="Roster">
+    <Section title="For staff">
+      {useMay('manager') && (
+        <Row wrap>
+          <Button label="Edit" icon={PencilIcon} onPress={() => setSheet('edit')} />
+          <Button label="Hold courts" onPress={() => setSheet('hold')} />
+          <Button kind="danger" label="Cancel program" busy={cancel.busy} onPress={cancel.run} />
+        </Row>
+      )}
       <MemberPicker label="Register a member by name or number" onPick={({ id }) => onRegister(id)} />
       {roster.length > 0 && (
         <Group>
@@ -184,13 +191,6 @@ export function ProgramAdmin({
             />
           ))}
         </Group>
-      )}
-      {useMay('manager') && (
-        <Row wrap>
-          <Button label="Edit" icon={PencilIcon} onPress={() => setSheet('edit')} />
-          <Button label="Hold courts" onPress={() => setSheet('hold')} />
-          <Button kind="danger" label="Cancel program" busy={cancel.busy} onPress={cancel.run} />
-        </Row>
       )}
       {sheet === 'edit' && <ProgramSheet program={program} onClose={close} />}
       {sheet === 'hold' && <HoldSheet program={program} onClose={close} />}
