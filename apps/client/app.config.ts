@@ -17,6 +17,7 @@ const config: ExpoConfig = {
     // The cache holds the card's key, which belongs to this device alone.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/icon.png', backgroundColor: '#0F5C40' },
+    permissions: ['android.permission.health.READ_EXERCISE', 'android.permission.health.READ_STEPS'],
     blockedPermissions: [
       'READ_EXTERNAL_STORAGE',
       'WRITE_EXTERNAL_STORAGE',
@@ -47,6 +48,17 @@ const config: ExpoConfig = {
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-notifications',
+    [
+      '@kingstinct/react-native-healthkit',
+      {
+        NSHealthShareUsageDescription:
+          'Your workouts are added to your log. Your steps are read only while you have a steps goal or challenge.',
+        NSHealthUpdateUsageDescription: false,
+        background: false,
+      },
+    ],
+    'react-native-health-connect',
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
   ],
   extra: { eas: { projectId: EAS_PROJECT_ID } },
 };

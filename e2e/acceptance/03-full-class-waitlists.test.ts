@@ -1,6 +1,6 @@
 import { test } from 'vitest';
 import { addClass, registerAll } from '../../apps/server/test/steps';
-import { follow, press, see } from '../support/actions';
+import { follow, openMyBookings, press, see } from '../support/actions';
 import { openSite } from '../support/browser';
 
 test('with 10 of 10 booked, registering waitlists the member at position 1', async () => {
@@ -12,6 +12,6 @@ test('with 10 of 10 booked, registering waitlists the member at position 1', asy
   await see(phone, 'Waitlisted at position 1');
   await follow(phone, 'Home');
   await phone.getByRole('link', { name: /Spin.*Waitlisted/ }).waitFor();
-  await follow(phone, 'Bookings');
+  await openMyBookings(phone);
   await see(phone, 'Waitlisted: Spin');
 });

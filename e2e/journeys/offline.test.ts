@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { must } from '../../apps/server/test/club';
 import { addCourt, bookingsOf, reserve } from '../../apps/server/test/steps';
-import { follow, press, scanWithCamera, see, seeNoMore } from '../support/actions';
+import { keptOffline, openMyBookings, press, scanWithCamera, see, seeNoMore } from '../support/actions';
 import { openSite } from '../support/browser';
 
 test('the installed app reloads offline, with a card that scans and the bookings, and refuses to cancel', async () => {
@@ -11,14 +11,7 @@ test('the installed app reloads offline, with a card that scans and the bookings
   await must(member.delete('/api/me/push-queue'));
   const phone = await visit(member, '/', { serviceWorkers: 'allow' });
   await see(phone, 'Squash 1');
-  await expect
-    .poll(() =>
-      phone.evaluate(
-        () =>
-          Boolean(navigator.serviceWorker.controller) && localStorage.getItem('club-cache')?.includes('/api/me/card'),
-      ),
-    )
-    .toBe(true);
+  await keptOffline(phone, '/api/me/card');
   const devtools = await phone.context().newCDPSession(phone);
   const { installabilityErrors } = await devtools.send('Page.getInstallabilityErrors');
   expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
@@ -31,7 +24,7 @@ test('the installed app reloads offline, with a card that scans and the bookings
   await scanWithCamera(desk, phone);
   await see(desk, 'Allowed');
 
-  await follow(phone, 'Bookings');
+  await openMyBookings(phone);
   await see(phone, 'Not up to date');
   await press(phone, 'Cancel Squash');
   await phone

@@ -76,7 +76,30 @@ export async function bookClassAndCourt(page, title, court) {
   await press(page, `${court} at 10:00 am`);
   await press(page, 'Confirm');
   await see(page, 'Your court is booked.');
-  await follow(page, 'Bookings');
+  await openMyBookings(page);
   await see(page, `Today 10:00 am · ${court}`);
   await see(page, 'Tomorrow 6:30 pm · Studio A');
+}
+
+export async function logMeal(page, name, calories = '400') {
+  await press(page, 'Log a meal');
+  await fill(page, { 'What you ate': name, Calories: calories });
+  await press(page, 'Save meal');
+  await sheetCloses(page);
+}
+
+/** Waits until the app can start with no network, with the reply from `path` stored. */
+export const keptOffline = (page, path) =>
+  expect
+    .poll(() =>
+      page.evaluate(
+        (wanted) => Boolean(navigator.serviceWorker.controller) && localStorage.getItem('club-cache')?.includes(wanted),
+        path,
+      ),
+    )
+    .toBe(true);
+
+export async function openMyBookings(page) {
+  await follow(page, 'Home');
+  await press(page, 'My bookings');
 }

@@ -7,12 +7,15 @@ const ANDROID = {
   READ_CALENDAR: 'finding a calendar to add a booking to',
   VIBRATE: 'notifications and the desk’s result',
   WRITE_CALENDAR: 'Add to calendar',
+  'health.READ_EXERCISE': 'workouts from a linked tracker',
+  'health.READ_STEPS': 'a steps goal or challenge',
 };
 
 const IOS = [
   'NSCalendarsFullAccessUsageDescription',
   'NSCalendarsUsageDescription',
   'NSCameraUsageDescription',
+  'NSHealthShareUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
 

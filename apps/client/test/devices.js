@@ -58,3 +58,18 @@ jest.mock('expo-router', () => ({
   useFocusEffect: (effect) => require('react').useEffect(effect, [effect]),
   Redirect: 'Redirect',
 }));
+jest.mock('@kingstinct/react-native-healthkit', () => ({
+  isHealthDataAvailable: jest.fn(),
+  requestAuthorization: jest.fn(),
+  queryWorkoutSamplesWithAnchor: jest.fn(),
+  queryStatisticsCollectionForQuantity: jest.fn(),
+}));
+jest.mock('react-native-health-connect', () => ({
+  getSdkStatus: jest.fn(),
+  initialize: jest.fn(),
+  requestPermission: jest.fn(),
+  getGrantedPermissions: jest.fn(),
+  readRecords: jest.fn(),
+  getChanges: jest.fn(),
+  aggregateGroupByPeriod: jest.fn(),
+}));

@@ -4,6 +4,7 @@ import { announcementsFeature } from './features/announcements/feature';
 import { billingFeature } from './features/billing/feature';
 import { stripeFeature } from './features/billing/stripe-routes';
 import { bookingsFeature } from './features/bookings/feature';
+import { challengesFeature } from './features/challenges/feature';
 import { checkInFeature } from './features/check-in/feature';
 import { classesFeature } from './features/classes/feature';
 import { closuresFeature } from './features/closures/feature';
@@ -15,6 +16,7 @@ import { membersFeature } from './features/members/feature';
 import { membershipsFeature } from './features/memberships/feature';
 import { notificationsFeature } from './features/notifications/feature';
 import { programsFeature } from './features/programs/feature';
+import { trackingFeature } from './features/tracking/feature';
 
 /** The demo is filled, and daily work is done, in this order. */
 export const features: Feature[] = [
@@ -32,6 +34,8 @@ export const features: Feature[] = [
   courtsFeature,
   closuresFeature,
   programsFeature,
+  trackingFeature,
+  challengesFeature,
   announcementsFeature,
   notificationsFeature,
 ];

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { ANYONE, MANAGER, OWNER_AND_STAFF, SIGNED_IN, STAFF } from './access-people';
 import {
   CARD,
   CLOSURE,
@@ -14,20 +15,15 @@ import {
   things,
   unsubscribe,
 } from './access-things';
+import { TRAINING_ROWS } from './access-training';
 import { must, PASSWORD, ZONE } from './club';
 import { useFakeStripe } from './fake-stripe';
 import { giveCard } from './money';
 import { fixture, TOMORROW } from './steps';
 
-export const PEOPLE = ['anonymous', 'revoked', 'owner', 'otherMember', 'ownTrainer', 'otherTrainer', 'desk', 'manager'];
-const ANYONE = PEOPLE;
-export const SIGNED_IN = PEOPLE.slice(2);
-const STAFF = ['desk', 'manager'];
-const MANAGER = ['manager'];
-const OWNER_AND_STAFF = ['owner', ...STAFF];
-
 // Route: who may call it, the thing that its {id} names, and the rest of a valid request. Written by hand.
 export const MATRIX = {
+  ...TRAINING_ROWS,
   'GET /api/health': [ANYONE],
   'GET /api/openapi.json': [ANYONE],
   'GET /api/club': [ANYONE],

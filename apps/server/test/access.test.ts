@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import WebSocket from 'ws';
-import { MATRIX, PEOPLE, SIGNED_IN } from './access-matrix';
+import { MATRIX } from './access-matrix';
+import { PEOPLE, SIGNED_IN } from './access-people';
 import { things } from './access-things';
 import { must, openClub } from './club';
 import { openPayingClub } from './money';
@@ -33,7 +34,7 @@ test.each(Object.entries(MATRIX))('%s', async (route, [allowed, thing, rest]) =>
   const [method, path] = route.split(' ');
   for (const name of PEOPLE) {
     const cast = await castFor(club, name);
-    const address = thing ? path.replace('{id}', (await things[thing](cast)).id) : path;
+    const address = thing ? path.replace('{id}', (await (things[thing] ?? thing)(cast)).id) : path;
     const { url = address, query = '', body, headers } = typeof rest === 'function' ? await rest(cast) : { body: rest };
     const reply = await cast.caller[method.toLowerCase()](url + query, body, { headers });
     const expected = allowed.includes(name) ? [200] : SIGNED_IN.includes(name) ? [403, 404] : [401];

@@ -52,7 +52,7 @@ export function BookingsScreen(): ReactElement {
     </EmptyState>
   );
   return (
-    <Screen title="My bookings" fill>
+    <Screen title="My bookings" back="/" inSidebar fill>
       <Segmented label="Which bookings" choices={choicesOf(['upcoming', 'past'])} value={when} onChange={setWhen} />
       <PagedList key={when} query={useBookings(when)} keyOf={({ id }) => id} row={row} empty={empty} />
     </Screen>

@@ -8,8 +8,10 @@ import { useLiveUpdates } from '@/core/live-updates';
 import { useOnline } from '@/core/online';
 import { useSession } from '@/core/session';
 import { SignedInContext, useMay, useSignedIn } from '@/core/signed-in';
+import { useLogQueueSync } from '@/core/use-log-queue';
 import { useCalendarSync } from '@/features/bookings/calendar';
 import { usePushDelivery } from '@/features/notifications/use-push';
+import { useTrackingInBackground } from '@/features/tracking/use-background';
 import { Column } from '@/ui/layout';
 import { QueryView } from '@/ui/states';
 import { Text } from '@/ui/text';
@@ -18,7 +20,7 @@ import { mayOpen } from './destinations';
 import { Sidebar } from './sidebar';
 import { TabBar } from './tab-bar';
 
-const ROOT_SCREENS = ['index', 'book', 'bookings', 'desk', 'teaching', 'manage/index', 'account/index'];
+const ROOT_SCREENS = ['index', 'book', 'progress/index', 'trainer', 'clients/index', 'manage/index', 'account/index'];
 
 function Frame(): ReactElement {
   const colors = useColors();
@@ -29,6 +31,8 @@ function Frame(): ReactElement {
   useLiveUpdates();
   usePushDelivery();
   useCalendarSync();
+  useLogQueueSync();
+  useTrackingInBackground();
   if (!allowed) return <Redirect href="/" />;
   return (
     <View

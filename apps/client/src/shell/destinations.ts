@@ -6,12 +6,14 @@ import CalendarCheckIcon from 'lucide-react-native/icons/calendar-check';
 import CalendarDaysIcon from 'lucide-react-native/icons/calendar-days';
 import CalendarOffIcon from 'lucide-react-native/icons/calendar-off';
 import CalendarPlusIcon from 'lucide-react-native/icons/calendar-plus';
+import ChartLineIcon from 'lucide-react-native/icons/chart-line';
 import ClipboardCheckIcon from 'lucide-react-native/icons/clipboard-check';
 import CreditCardIcon from 'lucide-react-native/icons/credit-card';
 import HouseIcon from 'lucide-react-native/icons/house';
 import InboxIcon from 'lucide-react-native/icons/inbox';
 import LayoutGridIcon from 'lucide-react-native/icons/layout-grid';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
+import MedalIcon from 'lucide-react-native/icons/medal';
 import MegaphoneIcon from 'lucide-react-native/icons/megaphone';
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import ReceiptIcon from 'lucide-react-native/icons/receipt';
@@ -34,22 +36,27 @@ export interface Destination {
 const everyone = { audience: 'signed-in' } as const;
 const HOME = { href: '/', title: 'Home', icon: HouseIcon, ...everyone };
 const BOOK = { href: '/book', title: 'Book', icon: CalendarPlusIcon, ...everyone };
-const BOOKINGS = { href: '/bookings', title: 'Bookings', icon: CalendarCheckIcon, ...everyone };
+const PROGRESS = { href: '/progress', title: 'Progress', icon: ChartLineIcon, ...everyone };
 const ACCOUNT = { href: '/account', title: 'Account', icon: UserRoundIcon, ...everyone };
 const TEACHING: Destination = { href: '/teaching', title: 'Teaching', icon: ClipboardCheckIcon, audience: 'trainer' };
-const DESK: Destination = { href: '/desk', title: 'Desk', icon: ScanLineIcon, audience: 'staff' };
 
 export const TABS: Destination[] = [
   HOME,
   BOOK,
-  BOOKINGS,
+  PROGRESS,
   TEACHING,
-  DESK,
   { href: '/manage', title: 'Manage', icon: BriefcaseIcon, audience: 'staff' },
   ACCOUNT,
 ];
 
 export const MANAGE: Destination[] = [
+  {
+    href: '/desk',
+    title: 'Front desk',
+    detail: 'Scan cards and check members in',
+    icon: ScanLineIcon,
+    audience: 'staff',
+  },
   {
     href: '/manage/members',
     title: 'Members',
@@ -107,6 +114,13 @@ export const MANAGE: Destination[] = [
     audience: 'manager',
   },
   {
+    href: '/manage/challenges',
+    title: 'Challenges',
+    detail: 'Monthly targets, prizes and winners',
+    icon: MedalIcon,
+    audience: 'manager',
+  },
+  {
     href: '/manage/courts',
     title: 'Courts',
     detail: 'Sports, hours and shared floors',
@@ -143,17 +157,20 @@ export const SIDEBAR: { title: string; destinations: Destination[] }[] = [
       HOME,
       { href: '/card', title: 'Card', icon: QrCodeIcon, ...everyone },
       BOOK,
-      BOOKINGS,
+      { href: '/bookings', title: 'My bookings', icon: CalendarCheckIcon, ...everyone },
+      PROGRESS,
       { href: '/inbox', title: 'Inbox', icon: InboxIcon, ...everyone },
       ACCOUNT,
     ],
   },
-  { title: 'Work', destinations: [TEACHING, { ...DESK, title: 'Front desk' }, ...MANAGE] },
+  { title: 'Work', destinations: [TEACHING, ...MANAGE] },
 ];
 
 /** Screens that open from a destination whose address is not the start of theirs. */
 const OPENS_FROM: Record<string, string> = {
   classes: '/book',
+  challenges: '/progress',
+  desk: '/manage',
   programs: '/book',
   packs: '/account',
   transactions: '/account',

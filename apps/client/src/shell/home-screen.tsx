@@ -3,12 +3,14 @@ import type { LucideIcon } from 'lucide-react-native';
 import BellIcon from 'lucide-react-native/icons/bell';
 import DumbbellIcon from 'lucide-react-native/icons/dumbbell';
 import LayoutGridIcon from 'lucide-react-native/icons/layout-grid';
+import MedalIcon from 'lucide-react-native/icons/medal';
 import type { ReactElement } from 'react';
 import { useSignedIn } from '@/core/signed-in';
 import { LatestAnnouncement } from '@/features/announcements/announcement-screens';
 import { Owed } from '@/features/billing/account-sections';
 import { BookingRow } from '@/features/bookings/booking-row';
 import { useBookings } from '@/features/bookings/use-bookings';
+import { ActiveChallenges } from '@/features/challenges/challenge-row';
 import { CardShortcut } from '@/features/check-in/card-shortcut';
 import { Marks } from '@/features/classes/marks';
 import { Checklist } from '@/features/club/checklist';
@@ -21,7 +23,6 @@ import { Screen } from '@/ui/screen';
 import { QueryView } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { radius, useColors } from '@/ui/theme';
-import { switchTo } from './destinations';
 
 const NEXT_SHOWN = 3;
 
@@ -41,7 +42,10 @@ function Shortcut({ title, icon: Icon, href }: { title: string; icon: LucideIcon
 
 function NextBookings(): ReactElement {
   return (
-    <Section title="Up next" action={<Button kind="quiet" label="My bookings" onPress={() => switchTo('/bookings')} />}>
+    <Section
+      title="Up next"
+      action={<Button kind="quiet" label="My bookings" onPress={() => router.push('/bookings')} />}
+    >
       <QueryView query={useBookings('upcoming')}>
         {({ pages }) => {
           const next = pages[0]?.items.slice(0, NEXT_SHOWN) ?? [];
@@ -81,10 +85,14 @@ export function HomeScreen(): ReactElement {
             <Shortcut title="Book a class" icon={DumbbellIcon} href="/book" />
             <Shortcut title="Book a court" icon={LayoutGridIcon} href="/book?what=courts" />
           </Row>
+          <Row gap={12} style={{ alignItems: 'stretch' }}>
+            <Shortcut title="Challenges" icon={MedalIcon} href="/challenges" />
+          </Row>
         </Column>
         <Column gap={24}>
           <NextBookings />
           <Owed />
+          <ActiveChallenges />
           <LatestAnnouncement />
           <Marks />
         </Column>

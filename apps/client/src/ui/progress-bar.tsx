@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Press } from './press';
+import { Text } from './text';
 import { radius, useColors } from './theme';
 
 export function ProgressBar({ label, fraction }: { label: string; fraction: number }): ReactElement {
@@ -16,5 +18,32 @@ export function ProgressBar({ label, fraction }: { label: string; fraction: numb
     >
       <View style={{ height: 8, width: `${percent}%`, backgroundColor: colors.brand }} />
     </View>
+  );
+}
+
+/** A row of a Group that shows how far along something is. */
+export function Meter({
+  title,
+  detail,
+  fraction,
+  onPress,
+}: {
+  title: string;
+  detail: string;
+  fraction: number;
+  onPress(): void;
+}): ReactElement {
+  return (
+    <Press onPress={onPress} style={{ padding: 16, gap: 8, backgroundColor: useColors().surface, outlineOffset: -3 }}>
+      <Text kind="strong" digits>
+        {title}
+      </Text>
+      <View aria-hidden>
+        <ProgressBar label={title} fraction={Math.min(1, fraction)} />
+      </View>
+      <Text kind="detail" tone="muted">
+        {detail}
+      </Text>
+    </Press>
   );
 }

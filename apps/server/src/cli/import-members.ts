@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { matchColumns, type Sheet, squash } from '@club/domain/member-import/columns';
+import { type Sheet, squash } from '@club/domain/common/sheet';
+import { matchColumns } from '@club/domain/member-import/columns';
 import { DATE_FIELDS, IMPORT_FIELDS } from '@club/domain/member-import/fields';
 import { type ImportOptions, importReport } from '@club/domain/member-import/schemas';
 import { MEMBER_STATUSES } from '@club/domain/members/roles';

@@ -27,6 +27,10 @@ export const clubSettings = z.object({
   duesFirstRetryDays: wholeNumber(1, 28),
   duesSecondRetryDays: wholeNumber(1, 28),
   lessonCancelHours: wholeNumber(0, 168),
+  challengeJoinDay: wholeNumber(1, 31),
+  challengeGraceDays: wholeNumber(0, 14),
+  challengeWorkoutsPerDay: wholeNumber(1, 20),
+  challengeMinutesPerDay: wholeNumber(1, 1440),
 });
 export type ClubSettings = z.infer<typeof clubSettings>;
 
@@ -55,4 +59,8 @@ export const DEFAULT_SETTINGS: ClubSettings = {
   duesFirstRetryDays: 3,
   duesSecondRetryDays: 7,
   lessonCancelHours: 12,
+  challengeJoinDay: 20,
+  challengeGraceDays: 2,
+  challengeWorkoutsPerDay: 2,
+  challengeMinutesPerDay: 240,
 };

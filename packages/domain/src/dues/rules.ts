@@ -1,5 +1,5 @@
 import type { MemberStatus } from '../members/roles';
-import { daysBetween } from '../time/plain-date';
+import { addMonths, daysBetween } from '../time/plain-date';
 
 export interface Subscriber {
   id: string;
@@ -9,13 +9,6 @@ export interface Subscriber {
   endsOn: string | null;
   frozenFrom: string | null;
   frozenUntil: string | null;
-}
-
-/** The same day of a later month, or that month's last day if it is shorter. */
-export function addMonths(date: string, months: number): string {
-  const [year = 0, month = 1, day = 1] = date.split('-').map(Number);
-  const lastDay = new Date(Date.UTC(year, month + months, 0)).getUTCDate();
-  return new Date(Date.UTC(year, month - 1 + months, Math.min(day, lastDay))).toISOString().slice(0, 10);
 }
 
 /** The periods that start from `first` to `last`, both included. Each is counted from the anchor, so the 31st returns. */

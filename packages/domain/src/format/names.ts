@@ -27,3 +27,9 @@ export function countOf(count: number, one: string, many = `${one}s`): string {
 export function capitalise(word: string): string {
   return word.charAt(0).toUpperCase() + word.slice(1);
 }
+
+/** "Ana R." */
+export function shortName({ firstName, lastName }: Named): string {
+  const [initial] = lastName;
+  return initial ? `${firstName} ${initial}.` : firstName;
+}

@@ -1,6 +1,6 @@
+import { squash } from '../common/sheet';
 import type { Named } from '../format/names';
 import { MEMBER_STATUSES, type MemberStatus } from '../members/roles';
-import { squash } from './columns';
 
 const STATUS_WORDS: Record<MemberStatus, string[]> = {
   active: ['active', 'currentlyactive', 'current'],

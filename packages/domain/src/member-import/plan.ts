@@ -1,7 +1,7 @@
 import { groupOf } from '../common/collections';
+import { squash } from '../common/sheet';
 import { fullName, type Named } from '../format/names';
 import type { MemberStatus } from '../members/roles';
-import { squash } from './columns';
 import type { ImportRow } from './read-rows';
 import type { Rejection } from './schemas';
 

@@ -1,12 +1,13 @@
 import { groupBy } from '../common/collections';
 import { email, prose } from '../common/schemas';
+import { type Sheet, type SheetRow, squash } from '../common/sheet';
 import { readCents } from '../format/money';
 import { fullName, type Named } from '../format/names';
 import { toMemberNumber } from '../members/member-number';
 import type { MemberStatus } from '../members/roles';
 import { type DateOrder, orderOf, readDate } from '../time/typed-date';
 import { cleanCell, cleanId, splitName, statusOf } from './cell-values';
-import { matchColumns, type Sheet, type SheetRow, squash } from './columns';
+import { matchColumns } from './columns';
 import { DATE_FIELDS, type DateField, type ImportField } from './fields';
 import type { ImportOptions, ImportPreview } from './schemas';
 

@@ -12,8 +12,8 @@ import { MoneyField, TextField } from '@/ui/form/text-fields';
 import { Column, Group, Row, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { askFirst } from '@/ui/overlay-store';
+import { PagedGroup } from '@/ui/paged-group';
 import { Sheet } from '@/ui/sheet';
-import { QueryView } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { useAction } from '@/ui/use-action';
 import { useAccount } from './card-on-file';
@@ -95,27 +95,18 @@ export function Owed({ memberId }: { memberId?: string }): ReactElement {
 
 export function MemberLedger({ memberId }: { memberId: string }): ReactElement {
   const ledger = api.useInfiniteQuery('get', '/api/members/{id}/transactions', withId(memberId), PAGED);
-  const rows = ledger.data?.pages.flatMap(({ items }) => items) ?? [];
+
   const [feeId, setFeeId] = useState<string>();
   const close = (): void => setFeeId(undefined);
   return (
     <>
       <Owed memberId={memberId} />
       <Section title="Ledger" action={<Button kind="quiet" label="Add a fee" onPress={() => setFeeId(newId())} />}>
-        <QueryView query={ledger}>
-          {() =>
-            rows.length === 0 ? (
-              <Text tone="muted">No transactions</Text>
-            ) : (
-              <Group>
-                {rows.map((row) => (
-                  <TransactionRow key={row.id} transaction={row} />
-                ))}
-              </Group>
-            )
-          }
-        </QueryView>
-        {ledger.hasNextPage && <Button kind="quiet" label="Show earlier" onPress={ledger.fetchNextPage} />}
+        <PagedGroup
+          query={ledger}
+          empty="No transactions"
+          row={(row) => <TransactionRow key={row.id} transaction={row} />}
+        />
       </Section>
       {feeId && (
         <Sheet title="Add a fee" onClose={close}>

@@ -62,6 +62,16 @@ export function SettingsScreen(): ReactElement {
             <Limit name="courtFeeGraceMinutes" label="Minutes after booking with no fee" />
           </Card>
         </Section>
+        <Section title="Challenges">
+          <Card gap={16}>
+            <Limit name="challengeJoinDay" label="Last day of the month for joining" />
+            <Limit name="challengeGraceDays" label="Days for trackers to sync before winners are confirmed" />
+            <Pair>
+              <Limit name="challengeWorkoutsPerDay" label="Workouts a day" />
+              <Limit name="challengeMinutesPerDay" label="Minutes a day" />
+            </Pair>
+          </Card>
+        </Section>
         <Section title="Money">
           <Card gap={16}>
             <ToggleField

@@ -1,4 +1,6 @@
 import { formatMoney, readCents } from '@club/domain/format/money';
+import { readDecimal } from '@club/domain/format/numbers';
+import { fromKg, toKg, type Unit } from '@club/domain/tracking/units';
 import { useFormikContext } from 'formik';
 import { type ReactElement, useState } from 'react';
 import type { TextInputProps } from 'react-native';
@@ -78,46 +80,57 @@ export function TypedInput<Value>({ value, onChange, read, show, ...props }: Typ
   );
 }
 
-// Text that is no number is kept as it is, so that the schema refuses it and it stays on screen.
-function NumericField({
-  read,
-  show,
-  inputMode,
-  ...field
-}: FieldProps & {
+interface Numeric {
   read(text: string): number | undefined;
   show(value: number): string;
   inputMode: 'numeric' | 'decimal';
-}): ReactElement {
-  const [value, setValue] = useFormValue<number | string | undefined>(field.name);
-  const invalid = useFieldError(field.name) !== undefined;
+}
+
+export const WHOLE: Numeric = {
+  inputMode: 'numeric',
+  read: (text) => (/^\d+$/.test(text) ? Number(text) : undefined),
+  show: String,
+};
+export const DECIMAL: Numeric = { inputMode: 'decimal', read: readDecimal, show: String };
+
+/** Typed in the member's unit; its value is in kilograms. */
+export function weightIn(unit: Unit): Numeric {
+  const read = (text: string): number | undefined => {
+    const weight = readDecimal(text);
+    return weight && toKg(weight, unit);
+  };
+  return { inputMode: 'decimal', read, show: (kilograms) => String(fromKg(kilograms, unit)) };
+}
+
+// Text that is no number is kept as it is, so that the schema refuses it and it stays on screen.
+export function NumericInput({
+  name,
+  label,
+  as: { read, show, inputMode },
+}: FieldProps & { as: Numeric }): ReactElement {
+  const [value, setValue] = useFormValue<number | string | null | undefined>(name);
   return (
-    <Field {...field}>
-      <TypedInput
-        label={field.label}
-        invalid={invalid}
-        inputMode={inputMode}
-        value={value}
-        onChange={setValue}
-        read={(text) => read(text) ?? text}
-        show={(shown) => (typeof shown === 'number' ? show(shown) : (shown ?? ''))}
-      />
-    </Field>
+    <TypedInput
+      label={label}
+      invalid={useFieldError(name) !== undefined}
+      inputMode={inputMode}
+      value={value}
+      onChange={setValue}
+      read={(text) => read(text) ?? (text || null)}
+      show={(shown) => (typeof shown === 'number' ? show(shown) : (shown ?? ''))}
+    />
   );
 }
 
-export function NumberField(props: FieldProps): ReactElement {
+export function NumberField({ as = WHOLE, ...field }: FieldProps & { as?: Numeric }): ReactElement {
   return (
-    <NumericField
-      {...props}
-      inputMode="numeric"
-      read={(text) => (/^\d+$/.test(text) ? Number(text) : undefined)}
-      show={String}
-    />
+    <Field {...field}>
+      <NumericInput {...field} as={as} />
+    </Field>
   );
 }
 
 /** Typed in dollars; its value is in cents. */
 export function MoneyField(props: FieldProps): ReactElement {
-  return <NumericField {...props} inputMode="decimal" read={readCents} show={formatMoney} />;
+  return <NumberField {...props} as={{ inputMode: 'decimal', read: readCents, show: formatMoney }} />;
 }

@@ -13,7 +13,7 @@ type Key = (string | number | Date)[];
 /** Makes a page from a query limited to `PAGE_SIZE + 1` rows. `keyOf` gives the values that it is ordered by. */
 export function toPage<Item>(rows: Item[], keyOf: (row: Item) => Key): Page<Item> {
   const last = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
-  const next = last === undefined ? null : Buffer.from(JSON.stringify(keyOf(last))).toString('base64url');
+  const next = last === undefined ? null : toCursor(keyOf(last));
   return { items: rows.slice(0, PAGE_SIZE), next };
 }
 
@@ -33,4 +33,8 @@ export function readCursor<const Parts extends [z.ZodType, ...z.ZodType[]]>(
 /** A list that is short by nature and is sent whole. */
 export function wholeList<Item>(items: Item[]): Page<Item> {
   return { items, next: null };
+}
+
+export function toCursor(key: Key): string {
+  return Buffer.from(JSON.stringify(key)).toString('base64url');
 }

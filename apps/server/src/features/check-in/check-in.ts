@@ -12,6 +12,7 @@ import { batchedWrite } from '../../core/database/batched-write';
 import { lockRows } from '../../core/database/lock';
 import { anyOf, insertRows } from '../../core/database/rows';
 import type { Tables } from '../../core/database/tables';
+import { defineJob } from '../../core/jobs/job';
 import { publish } from '../../core/live/publish';
 import { deviceOf, verifiedClaim } from './card-key';
 
@@ -55,6 +56,9 @@ async function signedInDevices({ db, now }: Tx, lookups: Lookup[]): Promise<Set<
   return new Set(rows.map(({ id }) => deviceOf(id)));
 }
 
+/** Queued when members who are in a challenge have come in. */
+export const visitJob = defineJob<{ memberIds: string[] }>('check-in.visit');
+
 /** Every scan is stored, denied ones too, before it is answered. */
 export const checkIn = batchedWrite<ScanInput, Scan>(async (tx, scans) => {
   const { db, club, now } = tx;
@@ -68,6 +72,7 @@ export const checkIn = batchedWrite<ScanInput, Scan>(async (tx, scans) => {
         'paymentOverdue',
       ),
     )
+    .select(sql<boolean>`exists (select from challenge_entries where member_id = members.id and live)`.as('competing'))
     .where('id', '=', anyOf(await lockVisitors(tx, lookups)))
     .execute();
   const byNumber = new Map(visitors.map((visitor) => [visitor.memberNumber, visitor]));
@@ -103,6 +108,8 @@ export const checkIn = batchedWrite<ScanInput, Scan>(async (tx, scans) => {
     };
   });
   await insertRows(db, 'checkIns', rows).execute();
+  const memberIds = visitors.filter(({ competing, lastVisit }) => competing && lastVisit === now).map(({ id }) => id);
+  if (memberIds.length > 0) await visitJob.queue(tx, { memberIds });
   await publish(
     tx,
     ['/api/check-ins', '/api/me/check-ins'],

@@ -1,9 +1,9 @@
 import { groupBy } from '@club/domain/common/collections';
-import { addMonths, anchorOf, isBillableOn, periodsStarting } from '@club/domain/dues/rules';
+import { anchorOf, isBillableOn, periodsStarting } from '@club/domain/dues/rules';
 import type { duesSwitch, duesView, Plan, planInput } from '@club/domain/dues/schemas';
 import { formatMoney } from '@club/domain/format/money';
 import { formatDate } from '@club/domain/format/time';
-import { addDays } from '@club/domain/time/plain-date';
+import { addDays, addMonths } from '@club/domain/time/plain-date';
 import { type Insertable, sql } from 'kysely';
 import type { z } from 'zod';
 import { audit } from '../../core/audit';

@@ -1,4 +1,5 @@
-import type { Sheet } from '@club/domain/member-import/columns';
+import type { Sheet } from '@club/domain/common/sheet';
+import type {} from '@club/domain/member-import/columns';
 import { planImport, type Step } from '@club/domain/member-import/plan';
 import { readRows } from '@club/domain/member-import/read-rows';
 import type { ImportOptions, ImportPreview } from '@club/domain/member-import/schemas';

@@ -1,4 +1,5 @@
-import type { Sheet } from '@club/domain/member-import/columns';
+import type { Sheet } from '@club/domain/common/sheet';
+import type {} from '@club/domain/member-import/columns';
 import type { ImportOptions, ImportReport } from '@club/domain/member-import/schemas';
 import type { Generated } from 'kysely';
 

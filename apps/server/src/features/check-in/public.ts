@@ -1,0 +1,1 @@
+export { visitJob } from './check-in';

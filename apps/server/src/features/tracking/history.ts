@@ -1,0 +1,55 @@
+import { toInstant } from '@club/domain/time/zone';
+import { historyColumns } from '@club/domain/tracking/history-columns';
+import { readHistory } from '@club/domain/tracking/history-file';
+import { exerciseKey } from '@club/domain/tracking/rules';
+import type { historyQuery, historyReport } from '@club/domain/tracking/schemas';
+import type { z } from 'zod';
+import { today } from '../../core/club/current-club';
+import type { Call } from '../../core/context';
+import { lockRows } from '../../core/database/lock';
+import { chunks } from '../../core/database/rows';
+import { transaction } from '../../core/database/transaction';
+import { checkedSheet, readDelimited, unreadable } from '../../core/files/delimited';
+import { addImported, unknownAmong } from './imported-workouts';
+import { announceLogs } from './logs';
+import { keysOf, refreshRecords } from './records';
+
+export const LARGEST_HISTORY_MB = 15;
+const SAMPLE = 5;
+const MOST_REJECTIONS_LISTED = 100;
+const AT_A_TIME = 200;
+
+const countKnown = (headers: string[]): number => historyColumns(headers).size;
+
+/** A Strong or Hevy export. Importing it again adds nothing, so an interrupted import is finished by repeating it. */
+export async function importHistory(
+  call: Call,
+  file: Buffer,
+  { preview, unit }: z.infer<typeof historyQuery>,
+): Promise<z.infer<typeof historyReport>> {
+  const sheet = checkedSheet(readDelimited(file, countKnown), countKnown, 'workouts');
+  const { workouts, rejected, needsUnit, problem } = readHistory(sheet, unit, Number(today(call).slice(0, 4)));
+  if (problem) throw unreadable(problem);
+  const arrivals = workouts.map(({ start, ...workout }) => ({
+    ...workout,
+    sourceId: `${start} ${exerciseKey(workout.title)}`,
+    startedAt: toInstant(start, call.club.timeZone),
+  }));
+  const fresh = await unknownAmong(call, arrivals);
+  if (!preview && !needsUnit) {
+    for (const part of chunks(fresh, AT_A_TIME)) await transaction(call, (tx) => addImported(tx, 'file', part));
+    await transaction(call, async (tx) => {
+      await lockRows(tx, 'members', [tx.actor.id]);
+      await refreshRecords(tx, tx.actor.id, arrivals.flatMap(keysOf));
+      await announceLogs(tx, tx.actor.id, false);
+    });
+  }
+  return {
+    needsUnit,
+    added: fresh.length,
+    known: arrivals.length - fresh.length,
+    sets: fresh.flatMap(({ exercises }) => exercises).reduce((count, { sets }) => count + sets.length, 0),
+    sample: fresh.slice(0, SAMPLE),
+    rejected: rejected.slice(0, MOST_REJECTIONS_LISTED),
+  };
+}

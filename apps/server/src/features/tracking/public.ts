@@ -1,0 +1,1 @@
+export { activityJob } from './logs';

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { id, instant, pageQuery, prose, requiredLine, wholeNumber } from '../common/schemas';
+import { CHALLENGE_METRICS } from './kinds';
+
+export const challengeInput = z.object({
+  month: z.string('Choose a month').regex(/^2[01]\d\d-(0[1-9]|1[0-2])$/, 'Choose a month'),
+  title: requiredLine(100),
+  metric: z.enum(CHALLENGE_METRICS, 'Choose what counts'),
+  target: wholeNumber(1, 10_000_000),
+  prize: requiredLine(200),
+  prizeCount: wholeNumber(1, 100_000).nullable().default(null),
+  terms: prose(2000).default(''),
+});
+export type ChallengeInput = z.infer<typeof challengeInput>;
+
+const result = z.object({ progress: z.int(), completedAt: instant.nullable(), won: z.boolean() });
+
+export const challengeView = challengeInput
+  .extend({
+    id,
+    entrants: z.int(),
+    /** `judging` is after the month and its grace, until a manager confirms. */
+    state: z.enum(['upcoming', 'open', 'running', 'grace', 'judging', 'final']),
+    lastDay: z.string(),
+    mine: result.extend({ anonymous: z.boolean(), disqualifiedFor: z.string().nullable() }).nullable(),
+  })
+  .meta({ id: 'Challenge' });
+export type ChallengeView = z.infer<typeof challengeView>;
+
+export const challengesQuery = pageQuery.extend({ when: z.enum(['current', 'past']).default('current') });
+export const challengeDetail = challengeView.extend({ rules: z.array(z.string()), myRank: z.int().nullable() });
+
+/** Only managers get `memberId`, and full names. */
+export const leaderView = result
+  .extend({ rank: z.int(), name: z.string(), me: z.boolean(), memberId: id.nullable() })
+  .meta({ id: 'Leader' });
+
+export const entryInput = z.object({ anonymous: z.boolean().default(false) });
+export const disqualification = z.object({ memberId: id, reason: requiredLine(200) });

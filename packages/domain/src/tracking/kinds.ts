@@ -1,0 +1,27 @@
+export const LOG_KINDS = ['workout', 'nutrition', 'weight'] as const;
+export type LogKind = (typeof LOG_KINDS)[number];
+
+export const MEALS = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
+
+export const GOAL_METRICS = ['workouts_per_week', 'calories_per_day', 'weight_kg', 'steps_per_day'] as const;
+export type GoalMetric = (typeof GOAL_METRICS)[number];
+
+/** What a quick entry offers, and what the health stores' workout types become. */
+export const ACTIVITIES = [
+  'Tennis',
+  'Pickleball',
+  'Squash',
+  'Racquetball',
+  'Handball',
+  'Run',
+  'Walk',
+  'Cycle',
+  'Swim',
+  'Yoga',
+  'Strength',
+  'Workout',
+] as const;
+export type Activity = (typeof ACTIVITIES)[number];
+
+export const SYNC_DAYS = 7;
+export const WORKOUTS_PER_SYNC = 200;
