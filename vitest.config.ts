@@ -20,7 +20,7 @@ export default defineConfig({
   test: {
     maxWorkers: Math.min(4, availableParallelism()),
     projects: [
-      project('rules', ['packages/**/*.test.ts']),
+      project('rules', ['{packages,scripts}/**/*.test.ts']),
       project('embedded', ['apps/server/**/*.test.ts'], 'embedded'),
       project('postgres', ['apps/server/**/*.test.ts'], 'postgres'),
       project('races', ['apps/server/**/*.race.test.ts'], 'postgres'),

@@ -9,6 +9,7 @@ import { checkInFeature } from './features/check-in/feature';
 import { classesFeature } from './features/classes/feature';
 import { closuresFeature } from './features/closures/feature';
 import { clubFeature } from './features/club/feature';
+import { coachingFeature } from './features/coaching/feature';
 import { courtsFeature } from './features/courts/feature';
 import { duesFeature } from './features/dues/feature';
 import { memberImportFeature } from './features/member-import/feature';
@@ -17,6 +18,7 @@ import { membershipsFeature } from './features/memberships/feature';
 import { notificationsFeature } from './features/notifications/feature';
 import { programsFeature } from './features/programs/feature';
 import { trackingFeature } from './features/tracking/feature';
+import { videosFeature } from './features/videos/feature';
 
 /** The demo is filled, and daily work is done, in this order. */
 export const features: Feature[] = [
@@ -36,6 +38,8 @@ export const features: Feature[] = [
   programsFeature,
   trackingFeature,
   challengesFeature,
+  videosFeature,
+  coachingFeature,
   announcementsFeature,
   notificationsFeature,
 ];

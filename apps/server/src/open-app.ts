@@ -6,6 +6,7 @@ import type { Engine } from './core/database/engine';
 import { migrate } from './core/database/migrate';
 import { openQueue } from './core/jobs/queue';
 import { createLog } from './core/log';
+import { installClips } from './features/videos/library';
 
 const systemClock: Clock = { now: () => new Date() };
 
@@ -15,6 +16,7 @@ export async function openApp(config: Config, engine: Engine, services: Services
   const db = createDb(engine);
   await migrate(db);
   await ensureClub(db);
+  await installClips(db);
   return {
     config,
     clock,

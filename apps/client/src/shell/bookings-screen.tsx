@@ -3,6 +3,7 @@ import CalendarCheckIcon from 'lucide-react-native/icons/calendar-check';
 import type { ReactElement } from 'react';
 import type { Schemas } from '@/core/api/client';
 import { useNow } from '@/core/clock';
+import { switchTo } from '@/core/switch-to';
 import { useUrlState } from '@/core/url-state';
 import { BookingRow } from '@/features/bookings/booking-row';
 import { useBookings } from '@/features/bookings/use-bookings';
@@ -14,7 +15,6 @@ import { choicesOf, Segmented } from '@/ui/choices';
 import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
 import { EmptyState } from '@/ui/states';
-import { switchTo } from './destinations';
 
 export function BookingsScreen(): ReactElement {
   const now = useNow();

@@ -1,5 +1,4 @@
 import { type Audience, belongsTo, type Standing } from '@club/domain/members/roles';
-import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import BriefcaseIcon from 'lucide-react-native/icons/briefcase';
 import CalendarCheckIcon from 'lucide-react-native/icons/calendar-check';
@@ -9,12 +8,15 @@ import CalendarPlusIcon from 'lucide-react-native/icons/calendar-plus';
 import ChartLineIcon from 'lucide-react-native/icons/chart-line';
 import ClipboardCheckIcon from 'lucide-react-native/icons/clipboard-check';
 import CreditCardIcon from 'lucide-react-native/icons/credit-card';
+import DumbbellIcon from 'lucide-react-native/icons/dumbbell';
+import FlagIcon from 'lucide-react-native/icons/flag';
 import HouseIcon from 'lucide-react-native/icons/house';
 import InboxIcon from 'lucide-react-native/icons/inbox';
 import LayoutGridIcon from 'lucide-react-native/icons/layout-grid';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import MedalIcon from 'lucide-react-native/icons/medal';
 import MegaphoneIcon from 'lucide-react-native/icons/megaphone';
+import PlayIcon from 'lucide-react-native/icons/play';
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import ReceiptIcon from 'lucide-react-native/icons/receipt';
 import ScanLineIcon from 'lucide-react-native/icons/scan-line';
@@ -38,13 +40,16 @@ const HOME = { href: '/', title: 'Home', icon: HouseIcon, ...everyone };
 const BOOK = { href: '/book', title: 'Book', icon: CalendarPlusIcon, ...everyone };
 const PROGRESS = { href: '/progress', title: 'Progress', icon: ChartLineIcon, ...everyone };
 const ACCOUNT = { href: '/account', title: 'Account', icon: UserRoundIcon, ...everyone };
+const TRAINER = { href: '/trainer', title: 'Trainer', icon: DumbbellIcon, ...everyone };
+const CLIENTS: Destination = { href: '/clients', title: 'Clients', icon: UsersIcon, audience: 'trainer' };
 const TEACHING: Destination = { href: '/teaching', title: 'Teaching', icon: ClipboardCheckIcon, audience: 'trainer' };
 
 export const TABS: Destination[] = [
   HOME,
   BOOK,
   PROGRESS,
-  TEACHING,
+  TRAINER,
+  CLIENTS,
   { href: '/manage', title: 'Manage', icon: BriefcaseIcon, audience: 'staff' },
   ACCOUNT,
 ];
@@ -121,6 +126,20 @@ export const MANAGE: Destination[] = [
     audience: 'manager',
   },
   {
+    href: '/manage/videos',
+    title: 'Video library',
+    detail: 'Upload, link, edit and remove',
+    icon: PlayIcon,
+    audience: 'manager',
+  },
+  {
+    href: '/manage/reported',
+    title: 'Reported messages',
+    detail: 'From chats with trainers',
+    icon: FlagIcon,
+    audience: 'manager',
+  },
+  {
     href: '/manage/courts',
     title: 'Courts',
     detail: 'Sports, hours and shared floors',
@@ -159,11 +178,13 @@ export const SIDEBAR: { title: string; destinations: Destination[] }[] = [
       BOOK,
       { href: '/bookings', title: 'My bookings', icon: CalendarCheckIcon, ...everyone },
       PROGRESS,
+      TRAINER,
+      { href: '/videos', title: 'Videos', icon: PlayIcon, ...everyone },
       { href: '/inbox', title: 'Inbox', icon: InboxIcon, ...everyone },
       ACCOUNT,
     ],
   },
-  { title: 'Work', destinations: [TEACHING, ...MANAGE] },
+  { title: 'Work', destinations: [CLIENTS, TEACHING, ...MANAGE] },
 ];
 
 /** Screens that open from a destination whose address is not the start of theirs. */
@@ -186,11 +207,7 @@ export function isWithin(path: string, href: string): boolean {
 
 export function mayOpen(path: string, standing: Standing): boolean {
   if (path.startsWith('/rosters/')) return belongsTo('team', standing);
-  return [...TABS, ...MANAGE].every(({ href, audience }) => !isWithin(path, href) || belongsTo(audience, standing));
-}
-
-/** Leaves whatever was opened on top, so that screens do not pile up behind the tabs. */
-export function switchTo(href: string): void {
-  if (router.canDismiss()) router.dismissAll();
-  router.replace(href);
+  return [...TABS, TEACHING, ...MANAGE].every(
+    ({ href, audience }) => !isWithin(path, href) || belongsTo(audience, standing),
+  );
 }

@@ -4,6 +4,7 @@ import BellIcon from 'lucide-react-native/icons/bell';
 import DumbbellIcon from 'lucide-react-native/icons/dumbbell';
 import LayoutGridIcon from 'lucide-react-native/icons/layout-grid';
 import MedalIcon from 'lucide-react-native/icons/medal';
+import PlayIcon from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useSignedIn } from '@/core/signed-in';
 import { LatestAnnouncement } from '@/features/announcements/announcement-screens';
@@ -14,6 +15,7 @@ import { ActiveChallenges } from '@/features/challenges/challenge-row';
 import { CardShortcut } from '@/features/check-in/card-shortcut';
 import { Marks } from '@/features/classes/marks';
 import { Checklist } from '@/features/club/checklist';
+import { UnreadMessages } from '@/features/coaching/chat-link';
 import { useUnreadCount } from '@/features/notifications/use-push';
 import { Button, IconButton } from '@/ui/button';
 import { Column, Group, Row, Section, Split } from '@/ui/layout';
@@ -86,6 +88,7 @@ export function HomeScreen(): ReactElement {
             <Shortcut title="Book a court" icon={LayoutGridIcon} href="/book?what=courts" />
           </Row>
           <Row gap={12} style={{ alignItems: 'stretch' }}>
+            <Shortcut title="Videos" icon={PlayIcon} href="/videos" />
             <Shortcut title="Challenges" icon={MedalIcon} href="/challenges" />
           </Row>
         </Column>
@@ -93,6 +96,7 @@ export function HomeScreen(): ReactElement {
           <NextBookings />
           <Owed />
           <ActiveChallenges />
+          <UnreadMessages />
           <LatestAnnouncement />
           <Marks />
         </Column>

@@ -3,18 +3,19 @@ import { usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSignedIn } from '@/core/signed-in';
-import { useUnreadCount } from '@/features/notifications/use-push';
+import { switchTo } from '@/core/switch-to';
 import { Count } from '@/ui/badge';
 import { Column } from '@/ui/layout';
 import { Press } from '@/ui/press';
 import { Text } from '@/ui/text';
 import { fixed, radius } from '@/ui/theme';
-import { isWithin, SIDEBAR, switchTo } from './destinations';
+import { isWithin, SIDEBAR } from './destinations';
+import { useUnreadByDestination } from './use-unread';
 
 export function Sidebar(): ReactElement {
   const path = usePathname();
   const { me, club } = useSignedIn();
-  const unread = useUnreadCount();
+  const unread = useUnreadByDestination();
   const groups = SIDEBAR.map((group) => ({
     ...group,
     destinations: group.destinations.filter(({ audience }) => belongsTo(audience, me)),
@@ -47,7 +48,7 @@ export function Sidebar(): ReactElement {
                 <Text kind="label" style={{ color, flex: 1 }}>
                   {label}
                 </Text>
-                {href === '/inbox' && <Count count={unread} />}
+                <Count count={unread[href] ?? 0} />
               </Press>
             );
           })}

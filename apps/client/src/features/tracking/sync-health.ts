@@ -22,7 +22,7 @@ export async function syncHealth(accountId: string): Promise<void> {
     workouts,
     deletedIds,
     cursor: next,
-  } = await healthStore.readWorkouts(new Date(Date.now() - SYNC_DAYS * DAY_MS), cursor || undefined);
+  } = await healthStore.readWorkouts(new Date(Date.now() - SYNC_DAYS * DAY_MS), JSON.parse(cursor).next);
   let steps = stepsFrom ? await healthStore.readSteps(stepsFrom) : [];
   do {
     await http.POST('/api/me/health-link/syncs', {
@@ -34,14 +34,14 @@ export async function syncHealth(accountId: string): Promise<void> {
     });
     steps = [];
   } while (workouts.length + deletedIds.length > 0);
-  await AsyncStorage.setItem(cursorKey(accountId), next);
+  await AsyncStorage.setItem(cursorKey(accountId), JSON.stringify({ next }));
 }
 
 export async function linkHealth(accountId: string): Promise<Outcome> {
   const outcome = (await healthStore?.connect()) ?? 'unsupported';
   if (outcome !== 'ok') return outcome;
   await http.PUT('/api/me/health-link');
-  await AsyncStorage.setItem(cursorKey(accountId), '');
+  await AsyncStorage.setItem(cursorKey(accountId), '{}');
   await syncHealth(accountId);
   return outcome;
 }

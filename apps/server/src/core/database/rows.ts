@@ -51,3 +51,8 @@ export function chunks<T>(items: readonly T[], size: number): T[][] {
 export function brokenConstraint(error: unknown): string | undefined {
   return (error as { constraint?: string } | undefined)?.constraint;
 }
+
+/** The full name of the member whose id is in `column`, which must not be called `id`. */
+export function nameOf(column: string): RawBuilder<string> {
+  return sql<string>`(select trim(named.first_name || ' ' || named.last_name) from members named where named.id = ${sql.ref(column)})`;
+}

@@ -9,7 +9,8 @@ const CONTENT_SECURITY_POLICY = [
   "script-src 'self' 'wasm-unsafe-eval'",
   "style-src 'self' 'unsafe-inline'",
   "img-src 'self' data: blob:",
-  "media-src 'self' data: blob:",
+  // Staff can add a video by its address.
+  "media-src 'self' data: blob: https:",
   "connect-src 'self' data: blob:",
   "object-src 'none'",
   "base-uri 'none'",

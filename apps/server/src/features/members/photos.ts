@@ -4,16 +4,14 @@ import type { Call } from '../../core/context';
 import type { Tables } from '../../core/database/tables';
 import { transaction } from '../../core/database/transaction';
 import { invalid, notFound } from '../../core/errors';
+import { imageType } from '../../core/files/image-type';
 import { checkMayManage, lockMember, setMemberColumns } from './save-member';
 
 export const LARGEST_PHOTO_MB = 2;
 
-const SIGNATURES = { 'image/jpeg': 'ffd8ff', 'image/png': '89504e470d0a1a0a' };
-
 /** Null removes the photo. Each photo has a new address, so an old one is never shown from a cache. */
 export function savePhoto(call: Call, memberId: string, image: Buffer | null): Promise<void> {
-  const [contentType] =
-    Object.entries(SIGNATURES).find(([, start]) => image?.toString('hex', 0, 8).startsWith(start)) ?? [];
+  const contentType = image && imageType(image);
   if (image && !contentType) throw invalid('photo', 'Use a JPEG or PNG photo.');
   return transaction(call, async (tx) => {
     const member = await lockMember(tx, memberId);

@@ -22,6 +22,11 @@ export async function editMember(
   const outcome = [status, frozenFrom, frozenUntil].some((part) => part !== undefined)
     ? await changeStatus(tx, member, { status: status ?? member.status, frozenFrom, frozenUntil })
     : NO_IMPACT;
-  await publish(tx, ['/api/me'], [memberId]);
+  // A former trainer's open screens ask again, and are refused.
+  await publish(
+    tx,
+    ['/api/'],
+    [memberId, member.trainerId, details.trainerId].flatMap((id) => id ?? []),
+  );
   return { ...(await loadMember(tx, memberId)), impact: outcome };
 }

@@ -53,3 +53,15 @@ export async function withdrawAnnouncement(tx: Tx, announcementId: string): Prom
     .execute();
   await publish(tx, ['/api/me/notifications']);
 }
+
+export async function notifyManagers(tx: Tx, notice: Omit<Notice, 'memberId'>): Promise<void> {
+  const managers = await tx.db
+    .selectFrom('members')
+    .select('id')
+    .where(sql<boolean>`role = 'staff' and staff_level = 'manager'`)
+    .execute();
+  await notify(
+    tx,
+    managers.map(({ id }) => ({ ...notice, memberId: id })),
+  );
+}

@@ -29,6 +29,7 @@ async function confirm(tx: Tx, program: ProgramRow, enrolment: Enrolment): Promi
   await setEnrolmentStatus(tx, program, enrolment, 'booked');
   if (program.trainerId && !(await lockMember(tx, enrolment.memberId)).trainerId)
     await setMemberColumns(tx, enrolment.memberId, { trainerId: program.trainerId });
+  if (program.trainerId) await publish(tx, ['/api/coaching', '/api/clients'], [enrolment.memberId, program.trainerId]);
   await notify(tx, [
     bookingNotice(tx, programEntry(program, enrolment.memberId, 'booked'), 'program_booked', 'You’re registered'),
   ]);

@@ -22,7 +22,19 @@ export const activityJob = defineJob<{ memberIds: string[] }>('tracking.activity
 
 export async function announceLogs(tx: Tx, memberId: string, activity: boolean): Promise<void> {
   if (activity) await activityJob.queue(tx, { memberIds: [memberId] });
-  await publish(tx, [...LOG_KINDS.map((kind) => `/api/me/${kind}-logs`), '/api/me/progress'], [memberId]);
+  await publish(
+    tx,
+    [...LOG_KINDS.map((kind) => `/api/me/${kind}-logs`), '/api/me/progress', '/api/coaching'],
+    [memberId],
+  );
+  const sharing = await tx.db
+    .selectFrom('trackingProfiles')
+    .innerJoin('members', 'members.id', 'memberId')
+    .select('trainerId')
+    .where('memberId', '=', memberId)
+    .where('shareWithTrainer', '=', true)
+    .executeTakeFirst();
+  if (sharing?.trainerId) await publish(tx, ['/api/coaching'], [sharing.trainerId]);
 }
 
 // The three tables share every column that this file names, so one of them stands for all in the types.

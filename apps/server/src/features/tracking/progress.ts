@@ -7,6 +7,7 @@ import type { z } from 'zod';
 import { today } from '../../core/club/current-club';
 import type { Call, Ctx } from '../../core/context';
 import { conflict, invalid } from '../../core/errors';
+import type { LogRow } from './tables';
 
 type Day = z.infer<typeof dayView>;
 
@@ -24,10 +25,10 @@ export async function loadDailyTotals({ db }: Ctx, memberId: string, from: strin
   return rows;
 }
 
-function latestWeight(ctx: Ctx, memberId: string): Promise<{ id: string; weightKg: number } | undefined> {
+export function latestWeight(ctx: Ctx, memberId: string): Promise<LogRow<'weight'> | undefined> {
   return ctx.db
     .selectFrom('weightLogs')
-    .select(['id', 'weightKg'])
+    .selectAll()
     .where('memberId', '=', memberId)
     .where('date', '<=', today(ctx))
     .orderBy('date', 'desc')

@@ -1,1 +1,3 @@
-export { activityJob } from './logs';
+export { activityJob, listLogs } from './logs';
+export { loadProfile } from './profile';
+export { latestWeight } from './progress';

@@ -1,0 +1,1 @@
+export { ReportedScreen as default } from '@/features/coaching/reported-screen';

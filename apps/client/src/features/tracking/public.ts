@@ -1,0 +1,3 @@
+export { ExercisePicker } from './exercise-picker';
+export { useLogs } from './queries';
+export { type WorkoutDraft, WorkoutSheet } from './workout-sheet';

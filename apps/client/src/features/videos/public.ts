@@ -1,0 +1,1 @@
+export { useVideos, VideoRow } from './video-row';

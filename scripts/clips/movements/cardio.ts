@@ -1,0 +1,168 @@
+import { battleRopes, bike, box, frame, gloves, medicineBall, rower, skippingRope } from '../gear';
+import type { Movements } from '../movement';
+import { at, bend, cycle, flat, type Limb, type Limbs, type Pose, pose, swapped, tiptoe, via } from '../pose';
+import { HANGING, PALMS, PLANK_TOES, plank, stand } from '../stances';
+
+const PUMPING: Limbs = [bend(-40, 50), bend(40, 135)];
+const bothDown = via(pose(0, 90, 3, bend(0, 90), tiptoe(0, 10)));
+const kneeUp = pose(4, 99, 0, PUMPING, [at(42, 57, 25), tiptoe(0, 28)]);
+const heelUp = pose(3, 99, 5, PUMPING, [at(-26, 74, 140), tiptoe(0, 28)]);
+const loaded = (x = 0, floor = 0): Pose => pose(x - 22, floor + 58, 42, bend(-45, -35), flat(x, floor));
+const takeOff = via(pose(4, 101, 4, bend(110, 130), tiptoe(0, 38)), 0.5);
+const airborne = pose(4, 124, 0, bend(165, 170), at(4, 38, 45), { time: 0.5 });
+const crouch = pose(-46, 46.5, 74, bend(4), tiptoe(-28, 25), { round: 6 });
+const kickBack = via(pose(-45, 70, 103, at(8, 4), at(-80, 36, 70)), 0.5);
+const burpeePlank = plank(60, at(8, 4), [-122, 18.5]);
+const climbing = pose(-49, 54, 83, PALMS, [at(-62, 24, 65), PLANK_TOES]);
+const hopping = via(pose(-51, 68, 98, PALMS, at(-104, 32, 80)));
+const lunging = pose(0, 54, 5, PUMPING, [flat(42), tiptoe(-58, 70)]);
+const switching = via(pose(0, 114, 2, bend(0, 90), at(-2, 34, 35)));
+const guard = pose(0, 87, 8, [bend(18, 160), bend(35, 158)], [tiptoe(-32, 18), flat(24)], { nod: 6 });
+const spread = (hands: number, x: number, y: number, lift = 0): Pose =>
+  pose(0, y, 0, bend(hands, hands + 12), flat(x, lift));
+const ROWER_FEET = at(68, 34, -48);
+const legsDown = via(pose(-15, 42, 14, bend(68), ROWER_FEET), 0.6);
+
+export const CARDIO: Movements = {
+  'Jumping jack': {
+    cues: ['Arms all the way overhead', 'Land softly', 'Keep a steady beat'],
+    reps: 10,
+    front: true,
+    keys: [spread(6, 10, 92), via(spread(85, 24, 101, 9)), spread(168, 40, 86), via(spread(85, 24, 101, 9))],
+  },
+  'High knees': {
+    cues: ['Knees to hip height', 'Stay on the balls of your feet', 'Pump your arms'],
+    reps: 12,
+    keys: [kneeUp, bothDown, swapped(kneeUp), bothDown],
+  },
+  'Butt kicks': {
+    cues: ['Heels to your glutes', 'Knees point down', 'Quick, light steps'],
+    reps: 12,
+    keys: [heelUp, bothDown, swapped(heelUp), bothDown],
+  },
+  Burpee: {
+    cues: ['Hands down, feet back', 'Keep the plank straight', 'Jump and reach'],
+    reps: 3,
+    keys: [
+      pose(-28, 94, 0, HANGING, flat(-28)),
+      { ...crouch, time: 0.5 },
+      kickBack,
+      { ...burpeePlank, time: 0.4 },
+      { ...burpeePlank, time: 0.5 },
+      kickBack,
+      crouch,
+      via(pose(-26, 98, 6, bend(80, 100), tiptoe(-28, 30)), 0.5),
+      pose(-25, 120, 0, bend(170), at(-25, 34, 45), { time: 0.6 }),
+    ],
+  },
+  'Mountain climber': {
+    cues: ['Shoulders over your hands', 'Drive your knees forward', 'Keep your hips low'],
+    reps: 12,
+    keys: [climbing, hopping, swapped(climbing), hopping],
+  },
+  'Jump squat': {
+    cues: ['Load your hips', 'Jump tall', 'Land softly into the next'],
+    reps: 6,
+    keys: [loaded(), takeOff, airborne, takeOff],
+  },
+  'Jump lunge': {
+    cues: ['Switch legs in the air', 'Land with bent knees', 'Keep your chest up'],
+    reps: 6,
+    keys: [lunging, switching, swapped(lunging), switching],
+  },
+  'Box jump': {
+    cues: ['Swing your arms', 'Land quietly with both feet', 'Step down'],
+    reps: 3,
+    gear: [box(48, 102, 45)],
+    keys: [
+      stand(),
+      { ...loaded(), time: 0.4 },
+      via(pose(14, 100, 14, bend(120, 140), tiptoe(0, 40)), 0.4),
+      via(pose(36, 128, 22, bend(80, 100), at(42, 74, 15)), 0.4),
+      { ...loaded(64, 45), hands: bend(65, 85) },
+      pose(64, 139, 0, HANGING, flat(64, 45)),
+      via(pose(40, 108, 16, bend(20, 40), [flat(64, 45), at(10, 36, 30)]), 0.6),
+      pose(14, 90, 12, bend(10, 30), [flat(64, 45), flat(0)], { time: 0.4 }),
+      via(pose(4, 93, 4, HANGING, [at(24, 50, 15), flat(0)]), 0.4),
+    ],
+  },
+  'Jump rope': {
+    cues: ['Turn the rope with your wrists', 'Jump just high enough', 'Elbows close'],
+    reps: 18,
+    front: true,
+    gear: [skippingRope],
+    keys: [pose(0, 92, 0, bend(12, 55), flat(9)), pose(0, 104, 0, bend(12, 42), flat(9, 11))],
+  },
+  'Treadmill run': {
+    cues: ['Land under your hips', 'Relax your shoulders', 'Look ahead'],
+    reps: 15,
+    gear: [box(-85, 80, 12), frame([74, 12], [86, 122], [54, 118])],
+    keys: cycle((sin, cos) => {
+      const foot = (side: number): Limb =>
+        at(
+          34 * sin * side - 8,
+          23 + 34 * Math.max(0, (cos * 0.8 - sin * 0.6) * side) - 4 * Math.max(0, -cos * side),
+          70 * Math.max(0, (cos * 0.4 - sin * 0.7) * side),
+        );
+      return pose(
+        0,
+        99 + 3 * sin * sin,
+        8,
+        [bend(-8 - 36 * sin, 85 - 40 * sin), bend(-8 + 36 * sin, 85 + 40 * sin)],
+        [foot(1), foot(-1)],
+      );
+    }),
+  },
+  'Stationary bike': {
+    cues: ['Knee slightly bent at the bottom', 'Pedal in smooth circles', 'Keep your hips still'],
+    reps: 12,
+    gear: [bike],
+    keys: cycle((sin, cos) =>
+      pose(-3, 102, 40, at(66, 109), [at(12 + 16 * sin, 39 + 16 * cos, 10), at(12 - 16 * sin, 39 - 16 * cos, 10)], {
+        nod: -20,
+      }),
+    ),
+  },
+  'Rowing machine': {
+    cues: ['Legs, then back, then arms', 'Pull to your lower ribs', 'Return slowly'],
+    gear: [rower],
+    keys: [
+      pose(28, 42, 22, bend(70), ROWER_FEET, { time: 0.7 }),
+      legsDown,
+      pose(-18, 42, -22, bend(-28, 88), ROWER_FEET, { time: 0.9 }),
+      { ...legsDown, time: 1.2 },
+    ],
+  },
+  'Battle ropes': {
+    cues: ['Stay in a quarter squat', 'Alternate your arms fast', 'Send the waves to the anchor'],
+    reps: 18,
+    gear: [battleRopes],
+    keys: cycle((sin) =>
+      pose(-18, 76, 26, [bend(22 + 20 * sin, 80 + 35 * sin), bend(22 - 20 * sin, 80 - 35 * sin)], flat(0), {
+        nod: -15,
+      }),
+    ),
+  },
+  'Medicine ball slam': {
+    cues: ['Reach tall', 'Throw with your whole body', 'Squat to pick it up'],
+    reps: 5,
+    gear: [medicineBall],
+    keys: [
+      pose(-24, 44, 60, bend(10, 12), flat(0)),
+      via(pose(-4, 90, 6, bend(30, 120), flat(0))),
+      pose(4, 100, -3, bend(170, 180), tiptoe(0, 28), { time: 0.4 }),
+      via(pose(-14, 80, 32, bend(75, 85), flat(0)), 0.35),
+    ],
+  },
+  'Shadow boxing': {
+    cues: ['Jab, then cross', 'Hands back to your chin', 'Turn your back heel'],
+    reps: 8,
+    gear: [gloves],
+    keys: [
+      guard,
+      { ...guard, pivot: [4, 87], hands: [bend(18, 160), bend(94)] },
+      guard,
+      { ...guard, pivot: [9, 86], torso: 16, hands: [bend(95), bend(20, 160)], feet: [tiptoe(-32, 45), flat(24)] },
+    ],
+  },
+};

@@ -1,0 +1,64 @@
+import { barbell, bench, cable, dumbbell, dumbbells, frame, overheadCable, wideBar } from '../gear';
+import type { Movements } from '../movement';
+import { at, bend, flat, type Limb, type Limbs, type Point, type Pose, pose } from '../pose';
+import { stand } from '../stances';
+
+const TUCKED = bend(8, -35);
+const HEELS: Point = [110, 9];
+const underBar = (torso: number): Pose => pose(...HEELS, torso, at(-14, 92), at(...HEELS, -65), { reach: 87 });
+const hinged = (hands: Limbs): Pose => pose(-25, 84, 62, hands, flat(0));
+const onOneKnee = (hand: Limb): Pose => pose(-50, 90, 80, [hand, at(8, 44)], [flat(-58), bend(4, -90, 165)]);
+const seated = (hands: Limbs): Pose => pose(0, 50, 0, hands, flat(24));
+const ROW_FEET = at(76, 38, -62);
+
+export const PULLING: Movements = {
+  'Pull-up': {
+    cues: ['Start from a full hang', 'Drive your elbows down', 'Chin over the bar'],
+    front: true,
+    gear: [frame([-70, 2], [-70, 220], [70, 220], [70, 2])],
+    keys: [pose(0, 113, 0, at(32, 220), bend(0, -4)), pose(0, 162, 0, at(32, 220), bend(0, -4))],
+  },
+  'Chin-up': {
+    cues: ['Palms face you', 'Pull your chest to the bar', 'Lower all the way'],
+    gear: [frame([62, 2], [62, 220], [12, 220])],
+    keys: [pose(8, 111, 2, at(12, 220), TUCKED), pose(8, 162, -14, at(12, 220), bend(24, -20))],
+  },
+  'Inverted row': {
+    cues: ['Body straight from head to heels', 'Pull your chest to the bar', 'Squeeze your shoulder blades'],
+    gear: [frame([-14, 2], [-14, 100])],
+    keys: [underBar(-79), underBar(-62)],
+  },
+  'Lat pulldown': {
+    cues: ['Sit tall', 'Pull to your upper chest', 'Let the bar rise slowly'],
+    front: true,
+    gear: [overheadCable, bench(-24, 24, 44), wideBar],
+    keys: [seated(at(42, 152)), seated(at(42, 100))],
+  },
+  'Barbell row': {
+    cues: ['Hinge and hold still', 'Pull to your lower ribs', 'Keep your back flat'],
+    reps: 5,
+    gear: [barbell],
+    keys: [hinged(bend(-4)), hinged(bend(-88, 4))],
+  },
+  'One-arm dumbbell row': {
+    cues: ['Hand and knee on the bench', 'Pull your elbow to your hip', 'Do not twist'],
+    gear: [bench(-108, 22, 40), dumbbell],
+    keys: [onOneKnee(bend(0)), onOneKnee(bend(-105, 0))],
+  },
+  'Seated cable row': {
+    cues: ['Sit tall, knees soft', 'Pull to your stomach', 'Reach without rounding'],
+    gear: [bench(-28, 30, 34), frame([76, 2], [78, 24], [92, 52]), cable([112, 62])],
+    keys: [pose(0, 45, 12, bend(66), ROW_FEET), pose(0, 45, -4, bend(-24, 84), ROW_FEET)],
+  },
+  'Face pull': {
+    cues: ['Pull the rope to your eyes', 'Elbows high and wide', 'Use a light weight'],
+    reps: 5,
+    gear: [cable([98, 172])],
+    keys: [stand(bend(102), [flat(14), flat(-14)]), stand(bend(60, 178), [flat(14), flat(-14)], { torso: -3 })],
+  },
+  'Biceps curl': {
+    cues: ['Elbows stay by your sides', 'Do not swing', 'Lower slowly'],
+    gear: [dumbbells],
+    keys: [stand(bend(2, 8)), stand(bend(8, 150))],
+  },
+};
