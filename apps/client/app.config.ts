@@ -2,7 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 const { CLUB_APP_NAME = 'Club Portal', CLUB_APP_ID = 'org.example.clubportal', EAS_PROJECT_ID } = process.env;
 
-const cameraPermission = 'Staff use the camera to scan membership cards and to take members’ photos.';
+const cameraPermission = 'The camera takes the photo for a membership, and staff use it to scan cards.';
 
 const config: ExpoConfig = {
   name: CLUB_APP_NAME,
@@ -35,7 +35,7 @@ const config: ExpoConfig = {
       'expo-image-picker',
       {
         cameraPermission,
-        photosPermission: 'Staff can choose a member’s photo from the library.',
+        photosPermission: 'You can choose the photo for a membership from your library.',
         microphonePermission: false,
       },
     ],

@@ -11,12 +11,16 @@ import { closuresFeature } from './features/closures/feature';
 import { clubFeature } from './features/club/feature';
 import { coachingFeature } from './features/coaching/feature';
 import { courtsFeature } from './features/courts/feature';
+import { documentsFeature } from './features/documents/feature';
 import { duesFeature } from './features/dues/feature';
+import { householdsFeature } from './features/households/feature';
 import { memberImportFeature } from './features/member-import/feature';
 import { membersFeature } from './features/members/feature';
 import { membershipsFeature } from './features/memberships/feature';
 import { notificationsFeature } from './features/notifications/feature';
+import { privacyFeature } from './features/privacy/feature';
 import { programsFeature } from './features/programs/feature';
+import { reportsFeature } from './features/reports/feature';
 import { trackingFeature } from './features/tracking/feature';
 import { videosFeature } from './features/videos/feature';
 
@@ -25,6 +29,8 @@ export const features: Feature[] = [
   membersFeature,
   accountsFeature,
   clubFeature,
+  householdsFeature,
+  documentsFeature,
   billingFeature,
   stripeFeature,
   duesFeature,
@@ -41,5 +47,7 @@ export const features: Feature[] = [
   videosFeature,
   coachingFeature,
   announcementsFeature,
+  reportsFeature,
+  privacyFeature,
   notificationsFeature,
 ];

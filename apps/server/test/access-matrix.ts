@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { OFFICE_ROWS } from './access-office';
 import { ANYONE, MANAGER, OWNER_AND_STAFF, SIGNED_IN, STAFF } from './access-people';
 import {
   CARD,
@@ -24,6 +25,7 @@ import { fixture, TOMORROW } from './steps';
 // Route: who may call it, the thing that its {id} names, and the rest of a valid request. Written by hand.
 export const MATRIX = {
   ...TRAINING_ROWS,
+  ...OFFICE_ROWS,
   'GET /api/health': [ANYONE],
   'GET /api/openapi.json': [ANYONE],
   'GET /api/club': [ANYONE],
@@ -75,8 +77,8 @@ export const MATRIX = {
   'GET /api/members/{id}': [STAFF, 'member'],
   'PATCH /api/members/{id}': [STAFF, 'member', { status: 'frozen' }],
   'GET /api/members/{id}/history': [STAFF, 'member'],
-  'PUT /api/members/{id}/photo': [STAFF, 'member', JPEG],
-  'DELETE /api/members/{id}/photo': [STAFF, 'member'],
+  'PUT /api/members/{id}/photo': [OWNER_AND_STAFF, 'member', JPEG],
+  'DELETE /api/members/{id}/photo': [OWNER_AND_STAFF, 'member'],
   'GET /api/members/{id}/photos/{version}': [
     OWNER_AND_STAFF,
     null,
@@ -90,7 +92,7 @@ export const MATRIX = {
   'POST /api/member-imports/{id}/preview': [MANAGER, 'upload', {}],
   'POST /api/member-imports/{id}/run': [MANAGER, 'upload', {}],
 
-  'GET /api/me/card': [SIGNED_IN],
+  'GET /api/me/card': [['owner'], null, forOwner],
   'GET /api/me/check-ins': [SIGNED_IN],
   'GET /api/check-ins': [STAFF, null, forOwner],
   'POST /api/check-ins': [STAFF, null, { memberNumber: '1' }],
@@ -122,7 +124,7 @@ export const MATRIX = {
       },
     }),
   ],
-  'GET /api/classes/{id}': [SIGNED_IN, 'session'],
+  'GET /api/classes/{id}': [OWNER_AND_STAFF, 'session', forOwner],
   'PATCH /api/classes/{id}': [MANAGER, 'session', { capacity: 2 }],
   'DELETE /api/classes/{id}': [MANAGER, 'session'],
   'POST /api/classes/{id}/registrations': [
@@ -166,15 +168,15 @@ export const MATRIX = {
     }),
   ],
   'PUT /api/court-reservations/{id}/guests': [OWNER_AND_STAFF, 'reservation', {}],
-  'DELETE /api/court-reservations/{id}/guests/me': [['owner'], 'invitation'],
+  'DELETE /api/court-reservations/{id}/guests/me': [OWNER_AND_STAFF, 'invitation', forOwner],
   'GET /api/closures': [STAFF],
   'POST /api/closures': [MANAGER, null, CLOSURE],
   'PUT /api/closures/{id}': [MANAGER, 'closure', CLOSURE],
   'DELETE /api/closures/{id}': [MANAGER, 'closure'],
 
-  'GET /api/programs': [SIGNED_IN],
+  'GET /api/programs': [OWNER_AND_STAFF, null, forOwner],
   'POST /api/programs': [MANAGER, null, PROGRAM],
-  'GET /api/programs/{id}': [SIGNED_IN, 'program'],
+  'GET /api/programs/{id}': [OWNER_AND_STAFF, 'program', forOwner],
   'PUT /api/programs/{id}': [MANAGER, 'program', PROGRAM],
   'DELETE /api/programs/{id}': [MANAGER, 'program'],
   'GET /api/programs/{id}/roster': [STAFF, 'program'],

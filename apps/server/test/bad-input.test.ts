@@ -62,6 +62,7 @@ test('no request, valid or nearly valid, is answered with a server error', async
   for (const { path, method, parameters = [], requestBody } of operations.sort(
     (a, b) => (a.method === 'delete') - (b.method === 'delete'),
   )) {
+    // It would sign out the caller of every later request.
     if (path === '/api/sessions/current') continue;
     const request = fc.record({
       values: fc.tuple(

@@ -3,6 +3,7 @@ import CalendarCheckIcon from 'lucide-react-native/icons/calendar-check';
 import type { ReactElement } from 'react';
 import type { Schemas } from '@/core/api/client';
 import { useNow } from '@/core/clock';
+import { useSubject } from '@/core/subject';
 import { switchTo } from '@/core/switch-to';
 import { useUrlState } from '@/core/url-state';
 import { BookingRow } from '@/features/bookings/booking-row';
@@ -18,6 +19,7 @@ import { EmptyState } from '@/ui/states';
 
 export function BookingsScreen(): ReactElement {
   const now = useNow();
+  const { memberId } = useSubject();
   const [when = 'upcoming', setWhen] = useUrlState<'upcoming' | 'past'>('when');
   const cancel = {
     class: useCancelRegistration(),
@@ -54,7 +56,7 @@ export function BookingsScreen(): ReactElement {
   return (
     <Screen title="My bookings" back="/" inSidebar fill>
       <Segmented label="Which bookings" choices={choicesOf(['upcoming', 'past'])} value={when} onChange={setWhen} />
-      <PagedList key={when} query={useBookings(when)} keyOf={({ id }) => id} row={row} empty={empty} />
+      <PagedList key={when} query={useBookings(when, memberId)} keyOf={({ id }) => id} row={row} empty={empty} />
     </Screen>
   );
 }

@@ -10,11 +10,12 @@ import { useSession } from '@/core/session';
 import { SignedInContext, useMay, useSignedIn } from '@/core/signed-in';
 import { useLogQueueSync } from '@/core/use-log-queue';
 import { useCalendarSync } from '@/features/bookings/calendar';
+import { ActingForStrip } from '@/features/households/switcher';
 import { usePushDelivery } from '@/features/notifications/use-push';
 import { useTrackingInBackground } from '@/features/tracking/use-background';
 import { Column } from '@/ui/layout';
+import { NoticeStrip } from '@/ui/notice-strip';
 import { QueryView } from '@/ui/states';
-import { Text } from '@/ui/text';
 import { useColors, useIsDesktop } from '@/ui/theme';
 import { mayOpen } from './destinations';
 import { Sidebar } from './sidebar';
@@ -45,17 +46,8 @@ function Frame(): ReactElement {
     >
       {desktop && <Sidebar />}
       <Column grow role="main">
-        {!online && (
-          <Text
-            role="status"
-            kind="caption"
-            tone="warning"
-            center
-            style={{ backgroundColor: colors.warningSoft, padding: 8, flexShrink: 0 }}
-          >
-            You're offline. Your card still works.
-          </Text>
-        )}
+        {!online && <NoticeStrip tone="warning" text="You're offline. Your card still works." />}
+        <ActingForStrip />
         <Stack
           screenOptions={({ route }) => ({
             headerShown: false,

@@ -5,11 +5,14 @@ import CalendarCheckIcon from 'lucide-react-native/icons/calendar-check';
 import CalendarDaysIcon from 'lucide-react-native/icons/calendar-days';
 import CalendarOffIcon from 'lucide-react-native/icons/calendar-off';
 import CalendarPlusIcon from 'lucide-react-native/icons/calendar-plus';
+import ChartColumnIcon from 'lucide-react-native/icons/chart-column';
 import ChartLineIcon from 'lucide-react-native/icons/chart-line';
 import ClipboardCheckIcon from 'lucide-react-native/icons/clipboard-check';
 import CreditCardIcon from 'lucide-react-native/icons/credit-card';
 import DumbbellIcon from 'lucide-react-native/icons/dumbbell';
+import FileTextIcon from 'lucide-react-native/icons/file-text';
 import FlagIcon from 'lucide-react-native/icons/flag';
+import HistoryIcon from 'lucide-react-native/icons/history';
 import HouseIcon from 'lucide-react-native/icons/house';
 import InboxIcon from 'lucide-react-native/icons/inbox';
 import LayoutGridIcon from 'lucide-react-native/icons/layout-grid';
@@ -22,6 +25,7 @@ import ReceiptIcon from 'lucide-react-native/icons/receipt';
 import ScanLineIcon from 'lucide-react-native/icons/scan-line';
 import SendIcon from 'lucide-react-native/icons/send';
 import SettingsIcon from 'lucide-react-native/icons/settings';
+import SnowflakeIcon from 'lucide-react-native/icons/snowflake';
 import TrophyIcon from 'lucide-react-native/icons/trophy';
 import UploadIcon from 'lucide-react-native/icons/upload';
 import UserRoundIcon from 'lucide-react-native/icons/user-round';
@@ -98,6 +102,20 @@ export const MANAGE: Destination[] = [
     audience: 'staff',
   },
   {
+    href: '/manage/requests',
+    title: 'Requests',
+    detail: 'Freezes and cancellations to confirm',
+    icon: SnowflakeIcon,
+    audience: 'staff',
+  },
+  {
+    href: '/manage/reports',
+    title: 'Reports',
+    detail: 'Visits, classes, courts and money',
+    icon: ChartColumnIcon,
+    audience: 'manager',
+  },
+  {
     href: '/manage/dues',
     title: 'Plans and dues',
     detail: 'Prices and the daily run',
@@ -160,6 +178,14 @@ export const MANAGE: Destination[] = [
     icon: SendIcon,
     audience: 'manager',
   },
+  {
+    href: '/manage/documents',
+    title: 'Waiver and policies',
+    detail: 'What members sign and agree to',
+    icon: FileTextIcon,
+    audience: 'manager',
+  },
+  { href: '/manage/audit', title: 'Audit log', detail: 'Who changed what', icon: HistoryIcon, audience: 'manager' },
   {
     href: '/manage/settings',
     title: 'Settings',

@@ -7,6 +7,7 @@ import MedalIcon from 'lucide-react-native/icons/medal';
 import PlayIcon from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useSignedIn } from '@/core/signed-in';
+import { useSubject } from '@/core/subject';
 import { LatestAnnouncement } from '@/features/announcements/announcement-screens';
 import { Owed } from '@/features/billing/account-sections';
 import { BookingRow } from '@/features/bookings/booking-row';
@@ -16,6 +17,8 @@ import { CardShortcut } from '@/features/check-in/card-shortcut';
 import { Marks } from '@/features/classes/marks';
 import { Checklist } from '@/features/club/checklist';
 import { UnreadMessages } from '@/features/coaching/chat-link';
+import { Waivers } from '@/features/documents/waivers';
+import { FamilySwitcher } from '@/features/households/switcher';
 import { useUnreadCount } from '@/features/notifications/use-push';
 import { Button, IconButton } from '@/ui/button';
 import { Column, Group, Row, Section, Split } from '@/ui/layout';
@@ -48,7 +51,7 @@ function NextBookings(): ReactElement {
       title="Up next"
       action={<Button kind="quiet" label="My bookings" onPress={() => router.push('/bookings')} />}
     >
-      <QueryView query={useBookings('upcoming')}>
+      <QueryView query={useBookings('upcoming', useSubject().memberId)}>
         {({ pages }) => {
           const next = pages[0]?.items.slice(0, NEXT_SHOWN) ?? [];
           return (
@@ -82,6 +85,7 @@ export function HomeScreen(): ReactElement {
       <Checklist />
       <Split>
         <Column gap={12}>
+          <FamilySwitcher />
           <CardShortcut />
           <Row gap={12} style={{ alignItems: 'stretch' }}>
             <Shortcut title="Book a class" icon={DumbbellIcon} href="/book" />
@@ -94,6 +98,7 @@ export function HomeScreen(): ReactElement {
         </Column>
         <Column gap={24}>
           <NextBookings />
+          <Waivers />
           <Owed />
           <ActiveChallenges />
           <UnreadMessages />

@@ -8,9 +8,14 @@ import { BookingRow } from '@/features/bookings/booking-row';
 import { useBookings } from '@/features/bookings/use-bookings';
 import { MemberVisits } from '@/features/check-in/check-in-history';
 import { Marks } from '@/features/classes/marks';
+import { Waivers } from '@/features/documents/waivers';
+import { HouseholdSection } from '@/features/households/household-section';
 import { MemberProfile } from '@/features/members/member-profile';
+import { Notes } from '@/features/memberships/notes';
+import { MembershipSection } from '@/features/memberships/requests-screen';
 import { StaffHistory } from '@/features/memberships/staff-history';
 import { StatusButton } from '@/features/memberships/status-button';
+import { EraseMemberButton } from '@/features/privacy/data-screen';
 import { MemberPacks } from '@/features/programs/packs';
 import { Column, Group, Section, Split } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
@@ -62,6 +67,10 @@ export function MemberScreen(): ReactElement {
               );
             }}
           </QueryView>
+          <Waivers memberId={memberId} />
+          <MembershipSection memberId={memberId} />
+          <Notes memberId={memberId} />
+          <HouseholdSection memberId={memberId} />
           <MemberBookings memberId={memberId} />
           <MemberPacks memberId={memberId} />
           <Marks memberId={memberId} />
@@ -70,6 +79,7 @@ export function MemberScreen(): ReactElement {
           <MemberLedger memberId={memberId} />
           <MemberVisits memberId={memberId} />
           <StaffHistory memberId={memberId} />
+          {manager && query.data && <EraseMemberButton member={query.data} />}
         </Column>
       </Split>
     </Screen>

@@ -47,6 +47,12 @@ for (const [name, description] of [
 }
 
 program
+  .command('recover-manager <email>')
+  .description('make this login a manager, and print a link that sets its password')
+  .option('--data <dir>', 'the data folder', 'data')
+  .action(async (email, options) => (await import('./recover-manager')).recoverManagerCommand(email, options));
+
+program
   .command('openapi')
   .description('print the API’s OpenAPI document')
   .action(async () => (await import('./openapi')).printOpenApi());

@@ -1,6 +1,6 @@
+import type { AuditArea } from '@club/domain/reports/schemas';
 import type { Tx } from './context';
 import { insertRows } from './database/rows';
-import type { AuditArea } from './database/tables';
 
 export interface AuditEntry {
   area: AuditArea;

@@ -43,6 +43,8 @@ export interface Actor extends Standing {
   id: string;
   sessionId: string;
   status: MemberStatus;
+  /** Those in their household whom they may act for. */
+  dependantIds: string[];
 }
 
 /** The context of a signed-in request. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { email, instant } from '../common/schemas';
+import { email, id, instant } from '../common/schemas';
 
 const LONGEST_PASSWORD = 256;
 export const newPassword = z
@@ -22,3 +22,14 @@ export const activationInput = linkToken.extend({ password: newPassword, email: 
 
 export const resetRequest = z.object({ email });
 export const resetInput = linkToken.extend({ password: newPassword });
+
+export const passwordProof = z.object({ current: signInInput.shape.password });
+export const passwordChange = passwordProof.extend({ password: newPassword });
+export const emailChange = passwordProof.extend({ email });
+export const deviceView = z.object({
+  id,
+  device: z.string(),
+  current: z.boolean(),
+  createdAt: instant,
+  lastSeenAt: instant,
+});

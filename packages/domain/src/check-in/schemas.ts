@@ -16,7 +16,7 @@ const visitor = memberSummary
   .nullable();
 
 export const scanView = outcome
-  .extend({ alreadyAt: instant.nullable(), paymentOverdue: z.boolean(), member: visitor })
+  .extend({ alreadyAt: instant.nullable(), paymentOverdue: z.boolean(), waiverMissing: z.boolean(), member: visitor })
   .meta({ id: 'Scan' });
 export const checkInView = outcome
   .extend({ id: z.int(), method: z.enum(['qr', 'manual']), counted: z.boolean(), member: visitor })

@@ -7,6 +7,7 @@ const details = z.object({
   lastName: line(100),
   email: blankable(email),
   phone: blankable(line(40)),
+  emergencyContact: blankable(line(200)),
   birthDate: blankable(plainDate),
   joinedOn: blankable(plainDate),
   endsOn: blankable(plainDate),
@@ -47,6 +48,7 @@ export const memberSummary = personView
 export const memberView = memberSummary
   .extend({
     phone: z.string().nullable(),
+    emergencyContact: z.string().nullable(),
     birthDate: z.string().nullable(),
     joinedOn: z.string().nullable(),
     frozenUntil: z.string().nullable(),
@@ -62,3 +64,6 @@ export type MemberView = z.infer<typeof memberView>;
 export const memberSearch = pageQuery.extend({ q: line(100).optional(), status: z.enum(MEMBER_STATUSES).optional() });
 
 export const teamMember = personView.extend({ role: z.enum(ROLES) });
+
+/** What members change for themselves. */
+export const ownDetails = details.pick({ firstName: true, lastName: true, phone: true, emergencyContact: true });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instant } from '../common/schemas';
+import { blankable, id, instant, line, plainDate, prose } from '../common/schemas';
 
 export const historyEntry = z.object({
   id: z.int(),
@@ -8,3 +8,40 @@ export const historyEntry = z.object({
   reason: z.string().nullable(),
   by: z.string().nullable(),
 });
+
+export const auditView = historyEntry.extend({ memberId: id.nullable(), member: z.string().nullable() });
+
+export const requestInput = z
+  .object({
+    kind: z.enum(['freeze', 'cancel']),
+    /** A freeze's first day, or a cancelled membership's last. */
+    effectiveOn: plainDate,
+    until: blankable(plainDate).default(null),
+    reason: line(200).default(''),
+  })
+  .refine(({ effectiveOn, until }) => !until || until > effectiveOn, {
+    path: ['until'],
+    error: 'Choose a day after the freeze begins',
+  });
+export type RequestInput = z.infer<typeof requestInput>;
+
+export const requestView = z
+  .object({
+    id,
+    memberId: id,
+    member: z.string(),
+    kind: z.enum(['freeze', 'cancel']),
+    effectiveOn: z.string(),
+    until: z.string().nullable(),
+    reason: z.string(),
+  })
+  .meta({ id: 'MembershipRequest' });
+export const decisionInput = z.object({ confirm: z.boolean(), note: line(200).default('') });
+
+export const membershipView = z.object({
+  nextBill: z.object({ on: z.string(), amountCents: z.int(), paidByMe: z.boolean() }).nullable(),
+  request: requestView.nullable(),
+});
+
+export const noteInput = z.object({ body: prose(1000).min(1, 'This is required') });
+export const noteView = noteInput.extend({ id, author: z.string(), createdAt: instant });

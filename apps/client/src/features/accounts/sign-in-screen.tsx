@@ -1,5 +1,5 @@
 import { resetRequest, signInInput } from '@club/domain/accounts/schemas';
-import { Redirect } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { api, dataOf, http } from '@/core/api/client';
 import { setSession, useSession } from '@/core/session';
@@ -8,6 +8,7 @@ import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Form } from '@/ui/form/form';
 import { EmailField, PasswordField } from '@/ui/form/text-fields';
+import { Row } from '@/ui/layout';
 import { WelcomeScreen } from '@/ui/welcome-screen';
 
 function ResetRequest({ onBack }: { onBack(): void }): ReactElement {
@@ -61,6 +62,10 @@ export function SignInScreen(): ReactElement {
         <PasswordField />
       </Form>
       <Button kind="quiet" label="Forgot your password?" onPress={() => setForgot(true)} />
+      <Row wrap style={{ justifyContent: 'center' }}>
+        <Button kind="quiet" label="Privacy policy" onPress={() => router.push('/legal/privacy')} />
+        <Button kind="quiet" label="Terms of use" onPress={() => router.push('/legal/terms')} />
+      </Row>
     </WelcomeScreen>
   );
 }

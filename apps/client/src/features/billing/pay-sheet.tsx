@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ApiError, codeOf } from '@/core/api/api-error';
 import { newId } from '@/core/new-id';
+import { useSubject } from '@/core/subject';
 import { openPage } from '@/platform/outside-page';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -30,7 +31,8 @@ interface Props {
 }
 
 export function PaySheet({ title, amountCents, memberId, pay, onClose }: Props): ReactElement {
-  const account = useAccount(memberId);
+  const { memberId: dependantId } = useSubject();
+  const account = useAccount(memberId ?? dependantId);
   const attempt = useRef<PaymentInput>(undefined);
   const [checking, setChecking] = useState(false);
   const send = useMutation({

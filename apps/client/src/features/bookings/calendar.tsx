@@ -3,6 +3,7 @@ import CalendarPlusIcon from 'lucide-react-native/icons/calendar-plus';
 import { type ReactElement, useEffect } from 'react';
 import type { Schemas } from '@/core/api/client';
 import { useSignedIn } from '@/core/signed-in';
+import { useSubject } from '@/core/subject';
 import { addToCalendar, syncCalendar } from '@/platform/calendar';
 import type { CalendarEvent } from '@/platform/calendar-event';
 import type { Outcome } from '@/platform/outcome';
@@ -23,8 +24,10 @@ function toEvent(booking: Booking, clubName: string): CalendarEvent {
   return { id, title: calendarTitle(booking), location: `${place}, ${clubName}`, startsAt, endsAt };
 }
 
-export function AddToCalendar({ booking }: { booking: Booking }): ReactElement {
+export function AddToCalendar({ booking }: { booking: Booking }): ReactElement | null {
   const { me, club } = useSignedIn();
+  // The phone's calendar follows the member's own bookings only.
+  if (useSubject().memberId) return null;
   const add = (): unknown =>
     addToCalendar(me.id, toEvent(booking, club.name)).then(
       (outcome) => toast(TOASTS[outcome]),

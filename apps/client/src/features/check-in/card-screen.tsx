@@ -9,6 +9,8 @@ import { isUnanswered } from '@/core/api/api-error';
 import { useNow } from '@/core/clock';
 import { useOnline } from '@/core/online';
 import { useSignedIn } from '@/core/signed-in';
+import { useSubject } from '@/core/subject';
+import { FamilySwitcher } from '@/features/households/public';
 import { StatusBadge } from '@/features/members/public';
 import { brightenScreen } from '@/platform/screen-light';
 import { Badge } from '@/ui/badge';
@@ -42,7 +44,7 @@ function useBrightScreen(): void {
 }
 
 function RotatingCode({ device, secret, offline }: { device: string; secret: string; offline: boolean }): ReactElement {
-  const { me } = useSignedIn();
+  const { subject: me } = useSubject();
   const now = useNow(1000);
   const left = WINDOW_MS - (now % WINDOW_MS);
   return (
@@ -83,12 +85,14 @@ function RotatingCode({ device, secret, offline }: { device: string; secret: str
 }
 
 export function CardScreen(): ReactElement {
-  const { me, club } = useSignedIn();
-  const card = useCardKey();
+  const { club } = useSignedIn();
+  const { subject: me, memberId } = useSubject();
+  const card = useCardKey(memberId);
   const offline = !useOnline() || isUnanswered(card.error);
   useBrightScreen();
   return (
     <Screen title="Membership card" back="/" inSidebar>
+      <FamilySwitcher />
       <View style={styles.card}>
         <Column gap={4} style={styles.head}>
           <CourtLines />

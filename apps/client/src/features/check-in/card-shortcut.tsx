@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSignedIn } from '@/core/signed-in';
+import { useDependants, useSubject } from '@/core/subject';
 import { CourtLines } from '@/ui/court-lines';
 import { Column, Row } from '@/ui/layout';
 import { Press } from '@/ui/press';
@@ -11,12 +11,21 @@ import { Text } from '@/ui/text';
 import { fixed, radius } from '@/ui/theme';
 import { useCardKey } from './use-card-key';
 
+function KeepKey({ memberId }: { memberId?: string }): null {
+  useCardKey(memberId);
+  return null;
+}
+
 export function CardShortcut(): ReactElement {
-  const { me } = useSignedIn();
-  useCardKey();
+  const { subject: me } = useSubject();
+  const dependants = useDependants();
   return (
     <Press role="link" onPress={() => router.push('/card')} style={styles.card}>
       <CourtLines />
+      <KeepKey />
+      {dependants.map(({ id }) => (
+        <KeepKey key={id} memberId={id} />
+      ))}
       <Row style={{ justifyContent: 'space-between' }} top>
         <Text kind="label" style={{ color: fixed.accent }}>
           {`Membership card · ${me.status === 'active' ? 'tap to check in' : me.status}`}

@@ -64,6 +64,9 @@ export function ScanResult({ result }: { result: DeskResult | undefined }): Reac
       {!failed && result.paymentOverdue && (
         <Banner tone="warning" text="A payment is overdue. Open their page to take it." />
       )}
+      {!failed && result.waiverMissing && (
+        <Banner tone="warning" text="The waiver is not signed. They can sign it on Home in the app." />
+      )}
       {member && (
         <Press role="link" onPress={() => router.push(`/manage/members/${member.id}`)}>
           <Row gap={16}>

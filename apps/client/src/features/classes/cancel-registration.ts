@@ -1,6 +1,7 @@
 import { formatWhen } from '@club/domain/format/time';
 import { dataOf, http } from '@/core/api/client';
 import { useSignedIn } from '@/core/signed-in';
+import { useSubject, withIdFor } from '@/core/subject';
 import { withId } from '@/core/url-state';
 import { askFirst, toast } from '@/ui/overlay-store';
 import { useAction } from '@/ui/use-action';
@@ -8,8 +9,9 @@ import { useAction } from '@/ui/use-action';
 /** Asks first, with the real deadline. The class is fetched afresh, because a waitlist place may just have become a booking. */
 export function useCancelRegistration(): { run(classId: string): void; busy: boolean } {
   const { clockSkewMs } = useSignedIn();
+  const { memberId } = useSubject();
   return useAction(async (classId: string) => {
-    const { title, mine, freeCancelUntil } = dataOf(await http.GET('/api/classes/{id}', withId(classId)));
+    const { title, mine, freeCancelUntil } = dataOf(await http.GET('/api/classes/{id}', withIdFor(classId, memberId)));
     if (!mine) return;
     const waiting = mine.status === 'waitlisted';
     const late = Date.now() + clockSkewMs > Date.parse(freeCancelUntil);

@@ -9,6 +9,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { api, type Schemas } from '@/core/api/client';
 import { useNow, useToday } from '@/core/clock';
 import { useSignedIn } from '@/core/signed-in';
+import { useSubject } from '@/core/subject';
 import { useUrlState } from '@/core/url-state';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
@@ -61,7 +62,12 @@ export function ClassList(): ReactElement {
   const { kind, instructorId } = useFilters();
   // A week is fetched at once, so that moving along the strip is instant.
   const from = addDays(today, Math.max(0, Math.floor(daysBetween(today, date) / 8) * 8));
-  const timetable = api.useQuery('get', '/api/classes', { params: { query: { from } } }, { refetchInterval: 60_000 });
+  const timetable = api.useQuery(
+    'get',
+    '/api/classes',
+    { params: { query: { from, memberId: useSubject().memberId } } },
+    { refetchInterval: 60_000 },
+  );
   const instructors = new Map(timetable.data?.items.map((session) => [session.instructorId, session.instructorName]));
   const teacher = instructors.has(instructorId ?? '') ? instructorId : null;
   const sessions = (timetable.data?.items ?? []).filter(

@@ -11,6 +11,7 @@ import { api, dataOf, http, type Schemas } from '@/core/api/client';
 import { useNow, useToday } from '@/core/clock';
 import { newId } from '@/core/new-id';
 import { useSignedIn } from '@/core/signed-in';
+import { useSubject, withIdFor } from '@/core/subject';
 import { useRouteId, withId } from '@/core/url-state';
 import { AddToCalendar } from '@/features/bookings/public';
 import { EnablePush } from '@/features/notifications/public';
@@ -29,14 +30,17 @@ import { KIND_CHOICES } from './class-labels';
 import { Marks } from './marks';
 
 function ClassAction({ session }: { session: Schemas['Class'] }): ReactElement {
-  const { me } = useSignedIn();
+  const { subject, memberId } = useSubject();
   const today = useToday();
   const now = useNow(1000);
   // Kept until it is answered, so that a retry is the same request.
   const requestId = useRef(newId());
   const register = useAction(async () => {
     const { status } = dataOf(
-      await http.POST('/api/classes/{id}/registrations', { ...withId(session.id), body: { id: requestId.current } }),
+      await http.POST('/api/classes/{id}/registrations', {
+        ...withId(session.id),
+        body: { id: requestId.current, memberId },
+      }),
     );
     requestId.current = newId();
     if (status === 'cancelled') toast('That booking was cancelled. Register again if you want a place.');
@@ -58,7 +62,7 @@ function ClassAction({ session }: { session: Schemas['Class'] }): ReactElement {
     cancelled: 'This class was cancelled',
     started: now < Date.parse(session.endsAt) ? 'This class has started' : 'This class is over',
     blocked: `Booking is paused until ${formatDay(session.blockedUntil ?? today)}`,
-    inactive: `Your membership is ${me.status}`,
+    inactive: `Your membership is ${subject.status}`,
   };
   return (
     <Button
@@ -94,7 +98,9 @@ function MyPlace({ session }: { session: Schemas['Class'] }): ReactElement | nul
 export function ClassScreen(): ReactElement {
   const today = useToday();
   const { me, club } = useSignedIn();
-  const query = api.useQuery('get', '/api/classes/{id}', withId(useRouteId()), { refetchInterval: 60_000 });
+  const query = api.useQuery('get', '/api/classes/{id}', withIdFor(useRouteId(), useSubject().memberId), {
+    refetchInterval: 60_000,
+  });
   const session = query.data;
   const runsIt = session && (me.role === 'staff' || me.id === session.instructorId);
   return (

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { api, http } from '@/core/api/client';
 import { useToday } from '@/core/clock';
 import { useSignedIn } from '@/core/signed-in';
+import { useSubject } from '@/core/subject';
 import { withId } from '@/core/url-state';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -16,7 +17,10 @@ import { useAction } from '@/ui/use-action';
 export function Marks({ memberId }: { memberId?: string }): ReactElement | null {
   const today = useToday();
   const { noShowLimit, noShowWindowDays } = useSignedIn().club.settings;
-  const marks = api.useQuery('get', '/api/class-marks', { params: { query: { memberId } } }).data;
+  const dependantId = useSubject().memberId;
+  const marks = api.useQuery('get', '/api/class-marks', {
+    params: { query: { memberId: memberId ?? dependantId } },
+  }).data;
   const forgive = useAction((id: string) =>
     http.DELETE('/api/class-marks/{id}', withId(id)).then(() => toast('Forgiven')),
   );

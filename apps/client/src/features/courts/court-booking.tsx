@@ -9,6 +9,7 @@ import { type ReactElement, useState } from 'react';
 import { api } from '@/core/api/client';
 import { useNow, useToday } from '@/core/clock';
 import { useSignedIn } from '@/core/signed-in';
+import { useSubject } from '@/core/subject';
 import { useUrlState } from '@/core/url-state';
 import { Banner } from '@/ui/banner';
 import { Chips, choicesOf, DayStrip, Stepper } from '@/ui/choices';
@@ -42,7 +43,8 @@ function BookableGrid({ grid, onBehalf }: { grid: Grid; onBehalf?: boolean }): R
 const REFRESH = { placeholderData: keepPreviousData, refetchInterval: 60_000 };
 
 export function CourtBooking(): ReactElement {
-  const { me, club } = useSignedIn();
+  const { club } = useSignedIn();
+  const { status } = useSubject().subject;
   const today = useToday();
   const now = useNow(1000);
   const [date = today, setDate] = useUrlState('day');
@@ -65,10 +67,10 @@ export function CourtBooking(): ReactElement {
             value={date}
             onChange={setDate}
           />
-          {me.status !== 'active' && (
+          {status !== 'active' && (
             <Banner
               tone="warning"
-              text={`Your membership is ${me.status}, so you cannot book. The front desk can help.`}
+              text={`Your membership is ${status}, so you cannot book. The front desk can help.`}
             />
           )}
           {now < Date.parse(grid.opensAt) ? (

@@ -2,6 +2,7 @@ import { formatMoney } from '@club/domain/format/money';
 import { formatWhen } from '@club/domain/format/time';
 import { dataOf, http } from '@/core/api/client';
 import { useSignedIn } from '@/core/signed-in';
+import { useSubject, withIdFor } from '@/core/subject';
 import { withId } from '@/core/url-state';
 import { askFirst, toast } from '@/ui/overlay-store';
 import { useAction } from '@/ui/use-action';
@@ -9,11 +10,12 @@ import { useAction } from '@/ui/use-action';
 /** The host, or staff, cancels; a guest drops out. Either is asked first, with the real deadline. */
 export function useLeaveReservation(onDroppedOut?: () => void): { run(reservationId: string): void; busy: boolean } {
   const { me, clockSkewMs } = useSignedIn();
+  const { subject, memberId } = useSubject();
   return useAction(async (reservationId: string) => {
     const { guests, host, freeCancelUntil, lateFeeCents } = dataOf(
       await http.GET('/api/court-reservations/{id}', withId(reservationId)),
     );
-    if (guests.some(({ id }) => id === me.id)) {
+    if (guests.some(({ id }) => id === subject.id)) {
       if (
         !(await askFirst({
           title: 'Drop out of this game?',
@@ -24,7 +26,7 @@ export function useLeaveReservation(onDroppedOut?: () => void): { run(reservatio
         }))
       )
         return;
-      await http.DELETE('/api/court-reservations/{id}/guests/me', withId(reservationId));
+      await http.DELETE('/api/court-reservations/{id}/guests/me', withIdFor(reservationId, memberId));
       toast('You dropped out');
       return onDroppedOut?.();
     }

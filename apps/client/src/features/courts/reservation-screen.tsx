@@ -6,6 +6,7 @@ import { type ReactElement, useState } from 'react';
 import { api } from '@/core/api/client';
 import { useNow, useToday } from '@/core/clock';
 import { useSignedIn } from '@/core/signed-in';
+import { useSubject } from '@/core/subject';
 import { useRouteId, withId } from '@/core/url-state';
 import { AddToCalendar } from '@/features/bookings/public';
 import { Avatar } from '@/ui/avatar';
@@ -20,6 +21,7 @@ import { GuestsSheet, MoveSheet } from './reservation-sheets';
 
 export function ReservationScreen(): ReactElement {
   const { me } = useSignedIn();
+  const { subject } = useSubject();
   const today = useToday();
   const now = useNow();
   const [sheet, setSheet] = useState<'guests' | 'move'>();
@@ -27,8 +29,8 @@ export function ReservationScreen(): ReactElement {
   const leave = useLeaveReservation(() => goBack('/bookings'));
   const found = query.error ? undefined : query.data;
   const live = found?.status === 'confirmed' && now < Date.parse(found.endsAt);
-  const isGuest = found?.guests.some(({ id }) => id === me.id);
-  const playing = isGuest || found?.host.id === me.id;
+  const isGuest = found?.guests.some(({ id }) => id === subject.id);
+  const playing = isGuest || found?.host.id === subject.id;
   return (
     <Screen
       title={found?.courtName ?? 'Court'}

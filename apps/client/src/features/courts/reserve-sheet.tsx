@@ -9,6 +9,7 @@ import { http } from '@/core/api/client';
 import { useToday } from '@/core/clock';
 import { newId } from '@/core/new-id';
 import { useSignedIn } from '@/core/signed-in';
+import { useSubject } from '@/core/subject';
 import { withOverride } from '@/features/bookings/public';
 import { MemberPicker } from '@/features/members/public';
 import { Banner } from '@/ui/banner';
@@ -46,10 +47,11 @@ export function ReserveSheet({
   onBehalf?: boolean;
   onClose(): void;
 }): ReactElement {
-  const { me, club } = useSignedIn();
+  const { club } = useSignedIn();
+  const { subject } = useSubject();
   const today = useToday();
   const [slot, setSlot] = useState(picked);
-  const [host, setHost] = useState<(Named & { id: string }) | undefined>(onBehalf ? undefined : me);
+  const [host, setHost] = useState<(Named & { id: string }) | undefined>(onBehalf ? undefined : subject);
   const [guests, setGuests] = useState<Guest[]>([]);
   const [draft, setDraft] = useState('');
   const [wanted, setWanted] = useState(60);

@@ -16,6 +16,7 @@ import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { useAction } from '@/ui/use-action';
 import { MemberSheet } from './member-sheet';
+import { OwnDetailsSheet } from './own-details-sheet';
 import { describeStanding, StatusBadge } from './status-badge';
 
 function PhotoSheet({ member, onClose }: { member: Schemas['Member']; onClose(): void }): ReactElement {
@@ -38,15 +39,25 @@ function PhotoSheet({ member, onClose }: { member: Schemas['Member']; onClose():
   );
 }
 
-/** A member's details. With `actions`, staff can also edit them. */
-export function MemberProfile({ member, actions }: { member: Schemas['Member']; actions?: ReactNode }): ReactElement {
+/** A member's details, which they can edit if these are their `own`, and staff can if there are `actions`. */
+export function MemberProfile({
+  member,
+  own,
+  actions,
+}: {
+  member: Schemas['Member'];
+  own?: boolean;
+  actions?: ReactNode;
+}): ReactElement {
   const [editing, setEditing] = useState<'details' | 'photo'>();
   const trainer = api
     .useQuery('get', '/api/team', {}, { enabled: useMay('staff') })
     .data?.items.find(({ id }) => id === member.trainerId);
+  const DetailsSheet = own ? OwnDetailsSheet : MemberSheet;
   const facts = Object.entries({
     'E-mail': member.email,
     Phone: member.phone,
+    Emergency: member.emergencyContact,
     'Member since': member.joinedOn && formatDate(member.joinedOn),
     Born: member.birthDate && formatDate(member.birthDate),
     'Key tag': member.keyTag,
@@ -81,14 +92,14 @@ export function MemberProfile({ member, actions }: { member: Schemas['Member']; 
           </Row>
         ))}
       </Column>
-      {actions && (
+      {(own || actions) && (
         <Row wrap>
           <Button label="Edit" icon={PencilIcon} onPress={() => setEditing('details')} />
           <Button label="Photo" icon={CameraIcon} onPress={() => setEditing('photo')} />
           {actions}
         </Row>
       )}
-      {editing === 'details' && <MemberSheet member={member} onClose={() => setEditing(undefined)} />}
+      {editing === 'details' && <DetailsSheet member={member} onClose={() => setEditing(undefined)} />}
       {editing === 'photo' && <PhotoSheet member={member} onClose={() => setEditing(undefined)} />}
     </Card>
   );

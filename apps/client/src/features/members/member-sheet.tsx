@@ -77,7 +77,9 @@ export function MemberSheet({ member, onClose }: { member?: Schemas['Member']; o
           hint={lockedEmail ? 'They sign in with this, so only a manager can change it.' : 'Optional.'}
         />
         <TextField name="phone" label="Phone" inputMode="tel" autoComplete="off" />
+        <TextField name="emergencyContact" label="Emergency contact" autoComplete="off" />
         <Pair>
+          {' '}
           <TextField name="membershipType" label="Membership" />
           <TextField name="keyTag" label="Key tag" autoCapitalize="characters" />
         </Pair>

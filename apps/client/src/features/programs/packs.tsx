@@ -10,6 +10,7 @@ import { api, http, type Schemas } from '@/core/api/client';
 import { useNow, useToday } from '@/core/clock';
 import { newId } from '@/core/new-id';
 import { useSignedIn } from '@/core/signed-in';
+import { useSubject } from '@/core/subject';
 import { withId } from '@/core/url-state';
 import { Button } from '@/ui/button';
 import { SelectField } from '@/ui/form/choice-fields';
@@ -57,7 +58,7 @@ function PackCard({ pack }: { pack: Pack }): ReactElement {
   const { me } = useSignedIn();
   const [today, now] = [useToday(), useNow()];
   const [scheduling, setScheduling] = useState(false);
-  const own = pack.member.id === me.id;
+  const own = pack.member.id === useSubject().subject.id;
   const cancel = useAction(async ({ id, freeCancelUntil: deadline }: Pack['lessons'][number]) => {
     const returned = (me.role === 'trainer' && !own) || now <= Date.parse(deadline);
     const message = returned
@@ -113,7 +114,7 @@ export function MemberPacks({ memberId }: { memberId: string }): ReactElement | 
 export function PacksScreen(): ReactElement {
   return (
     <Screen title="Packs and lessons" back="/account">
-      <QueryView query={api.useQuery('get', '/api/packs')}>
+      <QueryView query={api.useQuery('get', '/api/packs', { params: { query: { memberId: useSubject().memberId } } })}>
         {({ items }) =>
           items.length > 0 ? (
             items.map((pack) => <PackCard key={pack.id} pack={pack} />)

@@ -5,6 +5,7 @@ import { PROGRAM_KINDS } from '@club/domain/programs/schemas';
 import TrophyIcon from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { api, type Schemas } from '@/core/api/client';
+import { useSubject } from '@/core/subject';
 import { useUrlState } from '@/core/url-state';
 import { Badge, type BadgeProps } from '@/ui/badge';
 import { Chips, choicesOf } from '@/ui/choices';
@@ -23,7 +24,7 @@ export function describeDates({ startsAt, endsAt, pack }: Schemas['Program']): s
 
 export function ProgramList(): ReactElement {
   const [kind, setKind] = useUrlState<Schemas['Program']['kind']>('kind');
-  const query = api.useQuery('get', '/api/programs');
+  const query = api.useQuery('get', '/api/programs', { params: { query: { memberId: useSubject().memberId } } });
   const programs = query.data?.items.filter((program) => program.kind === (kind ?? program.kind));
   const badgeOf = ({ mine, pack, registeredCount, capacity, priceCents }: Schemas['Program']): BadgeProps =>
     mine && !pack

@@ -11,6 +11,7 @@ import { api, dataOf, http, type Schemas } from '@/core/api/client';
 import { useNow } from '@/core/clock';
 import { newId } from '@/core/new-id';
 import { useSignedIn } from '@/core/signed-in';
+import { useSubject, withIdFor } from '@/core/subject';
 import { useRouteId, withId } from '@/core/url-state';
 import { PaySheet } from '@/features/billing/public';
 import { Banner } from '@/ui/banner';
@@ -26,8 +27,9 @@ import { ProgramAdmin } from './program-admin';
 import { describeDates, priceText } from './program-list';
 
 export function useCancelProgramPlace(): { run(programId: string): void; busy: boolean } {
+  const { memberId } = useSubject();
   return useAction(async (programId: string) => {
-    const { title, mine, priceCents } = dataOf(await http.GET('/api/programs/{id}', withId(programId)));
+    const { title, mine, priceCents } = dataOf(await http.GET('/api/programs/{id}', withIdFor(programId, memberId)));
     if (!mine) return;
     const message =
       mine.refundCents > 0
@@ -52,11 +54,12 @@ export function ProgramScreen(): ReactElement {
   const { me } = useSignedIn();
   const path = withId(useRouteId());
   const now = useNow();
-  const query = api.useQuery('get', '/api/programs/{id}', path);
+  const { subject } = useSubject();
+  const query = api.useQuery('get', '/api/programs/{id}', withIdFor(path.params.path.id, subject.id));
   const program = query.data;
   const [buyer, setBuyer] = useState<{ memberId?: string }>();
   const cancel = useCancelProgramPlace();
-  const enrol = (input: PaymentInput, memberId?: string) =>
+  const enrol = (input: PaymentInput, memberId = subject.id) =>
     http
       .POST('/api/programs/{id}/registrations', {
         ...path,
@@ -81,7 +84,7 @@ export function ProgramScreen(): ReactElement {
       cancelled && 'This was cancelled',
       mine?.status === 'held' && 'Checking your payment',
       now >= Date.parse(endsAt) && 'This has ended',
-      me.status !== 'active' && `Your membership is ${me.status}`,
+      subject.status !== 'active' && `Your membership is ${subject.status}`,
       !mine && registeredCount >= capacity && 'Full',
     ].find(Boolean);
     return (

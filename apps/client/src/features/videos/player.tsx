@@ -15,7 +15,10 @@ const SAVE_EVERY_SECONDS = 5;
 /** Starts where the member stopped, on whichever device. Watching to the end starts it over next time. */
 export function Player({ video }: { video: Video }): ReactElement {
   const player = useRef<VideoRef>(null);
-  const position = useRef({ now: video.positionSec, saved: video.positionSec, loaded: false });
+  const position = useRef({ now: video.positionSec, saved: video.positionSec });
+  const [loaded, setLoaded] = useState(false);
+  // Browsers start a video by themselves only if it has no sound.
+  const silent = video.source === 'clip';
   const [source] = useState({ uri: addressOf(video.url) });
   const [state, setState] = useState<'new' | 'ready' | 'failed'>('new');
   const save = useCallback(() => {
@@ -34,7 +37,7 @@ export function Player({ video }: { video: Video }): ReactElement {
     return save;
   }, [save]);
   function moveTo(time: number): void {
-    if (!position.current.loaded) return;
+    if (!loaded) return;
     position.current.now = time > video.durationSec - 1 ? 0 : Math.floor(time);
     if (Math.abs(position.current.now - position.current.saved) >= SAVE_EVERY_SECONDS) save();
   }
@@ -55,12 +58,13 @@ export function Player({ video }: { video: Video }): ReactElement {
           ref={player}
           source={source}
           controls
-          muted={video.source === 'clip'}
+          muted={silent}
+          paused={!(silent && loaded)}
           resizeMode="contain"
           style={StyleSheet.absoluteFill}
           onLoad={() => {
             player.current?.seek(position.current.now);
-            position.current.loaded = true;
+            setLoaded(true);
           }}
           onProgress={({ currentTime }) => moveTo(currentTime)}
           onPlaybackStateChanged={({ isPlaying }) => isPlaying || save()}

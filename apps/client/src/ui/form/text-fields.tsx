@@ -134,3 +134,15 @@ export function NumberField({ as = WHOLE, ...field }: FieldProps & { as?: Numeri
 export function MoneyField(props: FieldProps): ReactElement {
   return <NumberField {...props} as={{ inputMode: 'decimal', read: readCents, show: formatMoney }} />;
 }
+
+export function CurrentPasswordField(): ReactElement {
+  return (
+    <TextField
+      name="current"
+      label="Current password"
+      secureTextEntry
+      autoCapitalize="none"
+      autoComplete="current-password"
+    />
+  );
+}

@@ -1,9 +1,12 @@
 import type { Call } from '../context';
 import { forbidden } from '../errors';
 
-/** The member whom a request is for: the caller, or anyone if the caller is staff. */
-export function actingFor({ actor }: Call, memberId: string = actor.id): string {
-  if (memberId !== actor.id && actor.role !== 'staff') throw forbidden();
+export const isOwnFamily = ({ actor }: Call, memberId: string): boolean =>
+  memberId === actor.id || actor.dependantIds.includes(memberId);
+
+/** The member whom a request is for: the caller, a dependant of theirs, or anyone if the caller is staff. */
+export function actingFor(call: Call, memberId: string = call.actor.id): string {
+  if (!isOwnFamily(call, memberId) && call.actor.role !== 'staff') throw forbidden();
   return memberId;
 }
 

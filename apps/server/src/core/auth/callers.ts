@@ -1,8 +1,10 @@
 import { DAY_MS } from '@club/domain/time/plain-date';
+import { sql } from 'kysely';
 import { batched } from '../batch';
 import { contextOf } from '../club/current-club';
 import type { App, Call } from '../context';
 import { anyOf } from '../database/rows';
+import { dependantIdsOn } from './family';
 import { hashToken } from './tokens';
 
 /** A sign-in ends when it has not been used for this long, or at its `expiresAt`. */
@@ -18,6 +20,7 @@ export async function loadCalls(app: App, by: 'tokenHash' | 'id', keys: string[]
     .select((eb) => [
       eb('lastSeenAt', '<', new Date(now.getTime() - DAY_MS)).as('unseenToday'),
       eb.selectFrom('club').select('revision').as('revision'),
+      dependantIdsOn(sql<string>`(select ${now}::timestamptz at time zone time_zone from club)`).as('dependantIds'),
     ])
     .where(`sessions.${by}`, '=', anyOf([...new Set(keys)]))
     .where('expiresAt', '>', now)
@@ -31,8 +34,14 @@ export async function loadCalls(app: App, by: 'tokenHash' | 'id', keys: string[]
 
   const { db, club } = await contextOf(app, rows[0]?.revision ?? undefined);
   const calls = new Map<string, Call>();
-  for (const { key, id, sessionId, role, staffLevel, status } of rows) {
-    calls.set(key, { app, db, club, now, actor: { id, sessionId, role, staffLevel, status } });
+  for (const { key, id, sessionId, role, staffLevel, status, dependantIds } of rows) {
+    calls.set(key, {
+      app,
+      db,
+      club,
+      now,
+      actor: { id, sessionId, role, staffLevel, status, dependantIds: dependantIds ?? [] },
+    });
   }
   return keys.map((key) => calls.get(key));
 }

@@ -1,8 +1,11 @@
 import type pg from 'pg';
 import { z } from 'zod';
 
-// A backup is gzipped lines: a header, then `table <tab> JSON array of rows`, then END. It holds values, not database
-// files, so it opens in either kind of database and in any later version of them.
+// A backup is gzipped lines: a header, then `table <tab> JSON array of rows`, then `upload/name <tab> base64` for each
+// piece of an uploaded file, then END. It holds values, not database files, so it opens in either kind of database and
+// in any later version of them.
+
+export const UPLOAD = 'upload/';
 
 export const END = 'end';
 

@@ -3,11 +3,13 @@ import { createInterface } from 'node:readline';
 import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import type pg from 'pg';
+import type { Config } from '../config';
 import { createDb } from '../database/database';
 import { type Engine, withClient } from '../database/engine';
 import { migrate } from '../database/migrate';
 import { OperatorError } from '../errors';
-import { backupHeader, END, lastMigration, listTables } from './format';
+import { backupHeader, END, lastMigration, listTables, UPLOAD } from './format';
+import { restorePiece } from './uploads';
 
 function linesIn(file: string): AsyncIterable<string> {
   // pipeline hands a failure of the file on to the last stream, where the reader sees it.
@@ -33,7 +35,12 @@ async function checkEmpty(client: pg.ClientBase, migration: string): Promise<voi
   }
 }
 
-async function load(client: pg.ClientBase, file: string, onTable: (name: string) => void): Promise<void> {
+async function load(
+  client: pg.ClientBase,
+  config: Config,
+  file: string,
+  onTable: (name: string) => void,
+): Promise<void> {
   const tables = await listTables(client);
   // Rows arrive in no helpful order, so foreign keys are taken off and then put back, which checks them all.
   const { rows: keys } = await client.query(`
@@ -47,10 +54,15 @@ async function load(client: pg.ClientBase, file: string, onTable: (name: string)
     const tab = line.indexOf('\t');
     if (tab < 0) continue;
     const table = line.slice(0, tab);
+    const first = table !== previous;
+    if (first) onTable(table);
+    previous = table;
+    if (table.startsWith(UPLOAD)) {
+      await restorePiece(config, table.slice(UPLOAD.length), line.slice(tab + 1), first);
+      continue;
+    }
     const columns = tables.get(table);
     if (!columns) throw new OperatorError(`${file} holds a table that this version does not have.`);
-    if (table !== previous) onTable(table);
-    previous = table;
     await client.query(
       `insert into ${table} (${columns}) select ${columns} from json_populate_recordset(null::${table}, $1)`,
       [line.slice(tab + 1)],
@@ -64,7 +76,12 @@ async function load(client: pg.ClientBase, file: string, onTable: (name: string)
 }
 
 /** The rows go into the schema that they were saved from, in one transaction, and are then migrated like any others. */
-export async function restoreBackup(engine: Engine, file: string, onTable: (name: string) => void): Promise<void> {
+export async function restoreBackup(
+  engine: Engine,
+  config: Config,
+  file: string,
+  onTable: (name: string) => void,
+): Promise<void> {
   const migration = await verify(file);
   const db = createDb(engine);
   await withClient(engine, (client) => checkEmpty(client, migration));
@@ -72,7 +89,7 @@ export async function restoreBackup(engine: Engine, file: string, onTable: (name
   await withClient(engine, async (client) => {
     await client.query('begin');
     try {
-      await load(client, file, onTable);
+      await load(client, config, file, onTable);
       await client.query('commit');
     } catch (error) {
       await client.query('rollback');

@@ -1,8 +1,7 @@
 import type { ClubSettings } from '@club/domain/club/settings';
 import type { MemberStatus, Role, StaffLevel } from '@club/domain/members/roles';
+import type { AuditArea } from '@club/domain/reports/schemas';
 import type { Generated, GeneratedAlways } from 'kysely';
-
-export type AuditArea = 'money' | 'status' | 'roles' | 'accounts' | 'settings' | 'bookings';
 
 /** The tables that every feature reads. A feature adds its own to this interface in its `tables.ts`. */
 export interface Tables {
@@ -15,7 +14,12 @@ export interface Tables {
     secret: string;
     revision: Generated<string>;
   };
-  households: { id: Generated<string>; externalId: string | null; payerId: string | null };
+  households: {
+    id: Generated<string>;
+    externalId: string | null;
+    payerId: string | null;
+    payerChosen: Generated<boolean>;
+  };
   members: {
     id: Generated<string>;
     memberNumber: string;
@@ -37,6 +41,10 @@ export interface Tables {
     openingBalanceCents: Generated<number>;
     trainerId: string | null;
     householdId: string | null;
+    dependant: Generated<boolean>;
+    emergencyContact: string | null;
+    leftOn: string | null;
+    deletedAt: Date | null;
     photoVersion: number | null;
     createdAt: Date;
     searchText: GeneratedAlways<string>;

@@ -2,7 +2,6 @@ import { type Engine, withClient } from './engine';
 
 /** The embedded database has no autovacuum and no checkpointer. Tables go one at a time, so bookings get their turn. */
 export async function tidyEmbedded(engine: Engine): Promise<void> {
-  if (engine.kind !== 'embedded') return;
   const { rows } = await withClient(engine, (client) =>
     client.query(`select oid::regclass::text as name from pg_class
       where relkind = 'r' and relnamespace::regnamespace::text in ('public', 'pgboss')`),

@@ -1,5 +1,7 @@
 import { setMaxListeners } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
+import { backUpNightly } from '../backup/nightly';
+import { answerSnapshotRequests } from '../backup/snapshot';
 import { contextOf } from '../club/current-club';
 import type { App } from '../context';
 import { tidyEmbedded } from '../database/upkeep';
@@ -10,6 +12,7 @@ const JOB_WORKERS = 3;
 const JOB_POLL_MS = 750;
 const SWEEP_MS = 10_000;
 const DAILY_CHECK_MS = 60_000;
+const BACKUP_CHECK_MS = 15 * 60_000;
 const TIDY_MS = 5 * 60_000;
 
 /** Starts jobs, sweeps and daily work. The function it returns stops them and waits for what is running. */
@@ -32,7 +35,13 @@ export function startBackground(app: App, features: Feature[]): () => Promise<vo
     ),
     ...sweepsOf(features).map((sweep) => repeat(SWEEP_MS, () => contextOf(app).then(sweep))),
     repeat(DAILY_CHECK_MS, () => contextOf(app).then(daily)),
-    repeat(TIDY_MS, () => tidyEmbedded(app.engine), SWEEP_MS),
+    ...(app.engine.kind === 'embedded'
+      ? [
+          repeat(TIDY_MS, () => tidyEmbedded(app.engine), SWEEP_MS),
+          repeat(JOB_POLL_MS, () => answerSnapshotRequests(app)),
+          repeat(BACKUP_CHECK_MS, () => contextOf(app).then(backUpNightly), BACKUP_CHECK_MS),
+        ]
+      : []),
   ];
   return async () => {
     stop.abort();

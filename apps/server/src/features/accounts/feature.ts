@@ -3,19 +3,24 @@ import {
   activationLink,
   activationRequest,
   activationView,
+  deviceView,
+  emailChange,
   linkToken,
+  passwordChange,
   resetInput,
   resetRequest,
   sessionView,
   signInInput,
 } from '@club/domain/accounts/schemas';
-import { idParams, ok } from '@club/domain/common/schemas';
+import { idParams, ok, pageOf } from '@club/domain/common/schemas';
 import { clearSessionCookie } from '../../core/auth/session-cookie';
+import { wholeList } from '../../core/database/page';
 import { transaction } from '../../core/database/transaction';
 import type { Feature } from '../../core/feature';
 import type { Api } from '../../core/http/api';
 import { activate, describeActivation, issueActivation } from './activation';
 import { sendAccountMail } from './logins';
+import { changeOwnEmail, changePassword, listDevices, signOutDevice } from './own-account';
 import { resetJob, resetPassword, sendResetLink } from './password-reset';
 import { endSessions, forgetExpired, handOverSession, signIn } from './sessions';
 
@@ -68,9 +73,40 @@ function routes(api: Api): void {
   );
 }
 
+function ownAccountRoutes(api: Api): void {
+  api.put(
+    '/api/me/password',
+    {
+      summary: 'Change my password, and sign my other devices out',
+      access: 'signed-in',
+      body: passwordChange,
+      reply: ok,
+    },
+    (call, { body }) => changePassword(call, body),
+  );
+  api.put(
+    '/api/me/email',
+    { summary: 'Change the address that I sign in with', access: 'signed-in', body: emailChange, reply: ok },
+    (call, { body }) => changeOwnEmail(call, body),
+  );
+  api.get(
+    '/api/me/sessions',
+    { summary: 'My signed-in devices', access: 'signed-in', reply: pageOf(deviceView) },
+    async (call) => wholeList(await listDevices(call)),
+  );
+  api.delete(
+    '/api/me/sessions/:id',
+    { summary: 'Sign one of them out', access: 'signed-in', params: idParams, reply: ok },
+    (call, { params }) => signOutDevice(call, params.id),
+  );
+}
+
 export const accountsFeature: Feature = {
   name: 'accounts',
-  routes,
+  routes(api) {
+    routes(api);
+    ownAccountRoutes(api);
+  },
   jobs: [sendAccountMail, sendResetLink],
   daily: { forgetExpired },
 };

@@ -34,7 +34,7 @@ export async function changeLoginEmail(tx: Tx<Call>, memberId: string, email: st
   await revokeLinks(tx, memberId);
   const login = await tx.db.selectFrom('logins').select('email').where('memberId', '=', memberId).executeTakeFirst();
   if (!login) return;
-  if (!belongsTo('manager', tx.actor))
+  if (memberId !== tx.actor.id && !belongsTo('manager', tx.actor))
     throw forbidden('Only a manager can change the e-mail address that someone signs in with.');
   if (!email) throw invalid('email', 'This member signs in with their e-mail address, so it cannot be empty.');
   await tx.db.updateTable('logins').set({ email }).where('memberId', '=', memberId).execute().catch(explainTakenEmail);

@@ -12,6 +12,7 @@ import { lockRows } from '../../core/database/lock';
 import { transaction } from '../../core/database/transaction';
 import { Refusal } from '../../core/errors';
 import { publishSessionsEnded } from '../../core/live/publish';
+import { deviceName } from './device-name';
 import { hashPassword } from './passwords';
 import { countAttempt, forgetAttempts } from './throttle';
 
@@ -75,7 +76,16 @@ export async function forgetExpired({ db, now }: Ctx): Promise<void> {
 }
 
 /** A phone keeps the token from the reply; a browser keeps the cookie. */
-export function handOverSession({ app }: Ctx, reply: FastifyReply, token: string): { token: string } {
+export async function handOverSession(
+  { app, db }: Ctx,
+  reply: FastifyReply,
+  token: string,
+): Promise<{ token: string }> {
+  await db
+    .updateTable('sessions')
+    .set({ device: deviceName(reply.request.headers['user-agent']) })
+    .where('tokenHash', '=', hashToken(token))
+    .execute();
   setSessionCookie(app.config, reply, token, SESSION_LIFETIME_MS);
   return { token };
 }

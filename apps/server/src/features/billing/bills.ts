@@ -17,7 +17,7 @@ import { transaction } from '../../core/database/transaction';
 import { conflict, forbidden, notFound } from '../../core/errors';
 import { inTurns } from '../../core/jobs/in-turns';
 import { notify } from '../notifications/public';
-import { activeGateway, loadWallets } from './cards';
+import { activeGateway, loadPayingWallets } from './cards';
 import { beginCharge, earlierCharge, finishCharge, pendingCharge, throwIfDeclined } from './charge';
 import { toTransactionView } from './ledger';
 import { settle } from './settle';
@@ -136,7 +136,7 @@ async function beginDueCharges(tx: Tx): Promise<string[] | undefined> {
     found.map(({ memberId }) => memberId),
   );
   const bills = await due.where('id', '=', anyOf(found.map(({ id }) => id))).execute();
-  const wallets = await loadWallets(
+  const wallets = await loadPayingWallets(
     tx,
     bills.map(({ memberId }) => memberId),
   );
@@ -182,4 +182,31 @@ export function chargeDueBills(ctx: Ctx): Promise<void> {
     await settle(current, ids ?? []);
     return ids !== undefined;
   });
+}
+
+/** For a freeze or cancellation that is confirmed after its date. Unpaid dues go; the lines returned name those already paid. */
+export async function dropDuesBetween(tx: Tx, memberId: string, from: string, until: string | null): Promise<string[]> {
+  const bills = await tx.db
+    .selectFrom('bills')
+    .select(['id', 'description', isBeingPaid.as('paid')])
+    .where(sql<boolean>`kind = 'dues'`)
+    .where('membershipId', '=', memberId)
+    .where('periodOn', '>=', from)
+    .where('periodOn', '<', until ?? '9999-01-01')
+    .where('status', '<>', 'waived')
+    .execute();
+  await tx.db
+    .updateTable('bills')
+    .set({ status: 'waived', chargeOn: null })
+    .where('id', '=', anyOf(bills.filter(({ paid }) => !paid).map(({ id }) => id)))
+    .execute();
+  await audit(
+    tx,
+    bills
+      .filter(({ paid }) => !paid)
+      .map(({ description }) => ({ area: 'money', summary: `Waived ${description}`, memberId })),
+  );
+  return bills.map(
+    ({ description, paid }) => `${description}: ${paid ? 'already paid, so a manager should refund it' : 'waived'}.`,
+  );
 }

@@ -1,3 +1,4 @@
+import { guardianIdOn, paidForBy } from '../../core/auth/family';
 import { today } from '../../core/club/current-club';
 import type { Call, Ctx } from '../../core/context';
 import { lockRows } from '../../core/database/lock';
@@ -76,16 +77,34 @@ export async function saveCard(ctx: Ctx, memberId: string, token: string): Promi
     await tx.db
       .updateTable('bills')
       .set({ chargeOn: today(tx) })
-      .where('memberId', '=', memberId)
+      .where('memberId', '=', anyOf([...(await paidForBy(tx, memberId)).keys()]))
       .where('status', '=', 'open')
       .where('failedOn', 'is not', null)
       .execute();
     await publish(tx, ['/api/billing'], [memberId]);
     return current?.card;
   });
-  // Detaching cannot be undone, so it comes last, and a failure only leaves an unused card at Stripe.
-  if (replaced)
-    await ctx.app.services.stripe
-      ?.detachCard(replaced.id)
-      .catch((err) => ctx.app.log.warn({ err }, 'an old card was not detached'));
+  if (replaced) await detachCard(ctx, replaced.id);
+}
+
+/** Detaching cannot be undone, so it comes last, and a failure only leaves an unused card at Stripe. */
+export async function detachCard({ app }: Ctx, cardId: string): Promise<void> {
+  await app.services.stripe?.detachCard(cardId).catch((err) => app.log.warn({ err }, 'an old card was not detached'));
+}
+
+/** The card that each of these members is charged on: for a dependant, their household's payer's. */
+export async function loadPayingWallets(
+  ctx: Ctx,
+  memberIds: string[],
+): Promise<Map<string, Tables['paymentMethods'] | undefined>> {
+  const members = await ctx.db
+    .selectFrom('members')
+    .select(['id', guardianIdOn(today(ctx)).as('payerId')])
+    .where('id', '=', anyOf(memberIds))
+    .execute();
+  const wallets = await loadWallets(
+    ctx,
+    members.map(({ id, payerId }) => payerId ?? id),
+  );
+  return new Map(members.map(({ id, payerId }) => [id, wallets.get(payerId ?? id)]));
 }

@@ -7,7 +7,7 @@ import { audit } from '../../core/audit';
 import type { Call, Ctx, Tx } from '../../core/context';
 import type { Tables } from '../../core/database/tables';
 import { conflict, forbidden, Refusal, refusalOf } from '../../core/errors';
-import { loadWallet, requireGateway } from './cards';
+import { loadPayingWallets, requireGateway } from './cards';
 import { concludeTransactions, firstCheckAt, loadTransactions, settle } from './settle';
 import type { TransactionRow } from './tables';
 
@@ -57,7 +57,7 @@ export async function beginCharge(tx: Tx<Call>, { id, method, hosted }: PaymentI
     await concludeTransactions(tx, [row]);
   } else {
     const { kind } = requireGateway(tx);
-    const wallet = await loadWallet(tx, owed.memberId);
+    const wallet = (await loadPayingWallets(tx, [owed.memberId])).get(owed.memberId);
     if (!wallet?.card) throw conflict('no_card', 'Add a card first.');
     await tx.db
       .insertInto('transactions')

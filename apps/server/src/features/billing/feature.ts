@@ -21,7 +21,7 @@ import { makeTestToken } from '../../services/payments/test-gateway';
 import { lockMember } from '../members/public';
 import { addFee, chargeDueBills, payBill, waiveBill } from './bills';
 import { requireGateway, saveCard, startCardSetup } from './cards';
-import { addDemoCards } from './demo';
+import { addDemoCards, addDemoSales } from './demo';
 import { listProblems, listTransactions } from './ledger';
 import { handOver, refundCharge } from './refunds';
 import { settleOverdue } from './settle';
@@ -140,4 +140,5 @@ export const billingFeature: Feature = {
   },
   sweeps: { chargeDueBills, settleOverdue },
   fillDemo: addDemoCards,
+  refreshDemo: addDemoSales,
 };

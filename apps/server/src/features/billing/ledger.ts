@@ -4,6 +4,7 @@ import { id } from '@club/domain/common/schemas';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { actingFor } from '../../core/auth/acting-for';
+import { paidForBy } from '../../core/auth/family';
 import type { Call, Ctx } from '../../core/context';
 import { PAGE_SIZE, type Page, readCursor, toPage } from '../../core/database/page';
 import { notFound } from '../../core/errors';
@@ -21,21 +22,29 @@ export async function loadOwnTransaction(call: Call, id: string): Promise<Transa
   return row;
 }
 
+/** A dependant's row, in their payer's list, says whose it is. */
+export function namingWhose<Row extends { memberId: string; description: string }>(
+  family: Map<string, string | undefined>,
+  row: Row,
+): Row {
+  const name = family.get(row.memberId);
+  return name ? { ...row, description: `${row.description} (${name})` } : row;
+}
+
 export async function listTransactions(
-  { db }: Ctx,
+  ctx: Ctx,
   memberId: string,
   cursor: string | undefined,
 ): Promise<Page<TransactionView>> {
   const [before] = readCursor(cursor, [z.int()]) ?? [Number.MAX_SAFE_INTEGER];
-  const rows = await db
-    .selectFrom('transactions')
-    .selectAll()
-    .where('memberId', '=', memberId)
-    .where('number', '<', before)
-    .orderBy('number', 'desc')
-    .limit(PAGE_SIZE + 1)
-    .execute();
-  return toPage(rows.map(toTransactionView), ({ number }) => [number]);
+  const family = await paidForBy(ctx, memberId);
+  const { rows } = await sql<TransactionRow>`select own.* from unnest(${[...family.keys()]}::uuid[]) as person,
+    lateral (select * from transactions where member_id = person and number < ${before} order by number desc limit ${PAGE_SIZE + 1}) own
+    order by number desc limit ${PAGE_SIZE + 1}`.execute(ctx.db);
+  return toPage(
+    rows.map((row) => toTransactionView(namingWhose(family, row))),
+    ({ number }) => [number],
+  );
 }
 
 /** Bills that failed, and refunds that staff must pay by hand. */

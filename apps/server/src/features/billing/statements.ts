@@ -6,34 +6,37 @@ import { formatDate } from '@club/domain/format/time';
 import escapeHtml from 'escape-html';
 import { sql } from 'kysely';
 import type { z } from 'zod';
+import { paidForBy } from '../../core/auth/family';
 import { mediaUrl } from '../../core/auth/media-url';
 import { inClubTime } from '../../core/club/current-club';
 import type { Call, Ctx } from '../../core/context';
+import { anyOf } from '../../core/database/rows';
 import { notFound } from '../../core/errors';
 import { stationery } from '../../services/mail/letter';
 import { loadMember } from '../members/public';
 import { isBeingPaid } from './bills';
-import { activeGateway, loadWallet } from './cards';
-import { loadOwnTransaction, toTransactionView } from './ledger';
+import { activeGateway, loadPayingWallets } from './cards';
+import { loadOwnTransaction, namingWhose, toTransactionView } from './ledger';
 import { refundableCents } from './refunds';
 import type { TransactionRow } from './tables';
 
 const hasReceipt = ({ status }: TransactionRow): boolean => status === 'paid' || status === 'refunded';
 
 export async function loadAccount(ctx: Ctx, memberId: string): Promise<z.infer<typeof accountView>> {
+  const family = await paidForBy(ctx, memberId);
   const bills = await ctx.db
     .selectFrom('bills')
     .selectAll()
     .select(isBeingPaid.as('paying'))
-    .where('memberId', '=', memberId)
+    .where('memberId', '=', anyOf([...family.keys()]))
     .where(sql<boolean>`status = 'open'`)
     .orderBy('createdAt')
     .execute();
-  const card = (await loadWallet(ctx, memberId))?.card ?? null;
+  const card = (await loadPayingWallets(ctx, [memberId])).get(memberId)?.card ?? null;
   return {
     gateway: activeGateway(ctx)?.kind ?? null,
     card,
-    bills,
+    bills: bills.map((bill) => namingWhose(family, bill)),
     balanceCents: bills.reduce((total, { amountCents }) => total + amountCents, 0),
   };
 }

@@ -5,8 +5,10 @@ import { line } from '@club/domain/common/schemas';
 import { toMemberNumber } from '@club/domain/members/member-number';
 import { type Insertable, sql } from 'kysely';
 import type { z } from 'zod';
+import { dependantIdsOn } from '../../core/auth/family';
 import { photoUrl } from '../../core/auth/media-url';
 import type { Club } from '../../core/club/club';
+import { today } from '../../core/club/current-club';
 import type { Tx } from '../../core/context';
 import { batchedWrite } from '../../core/database/batched-write';
 import { lockRows } from '../../core/database/lock';
@@ -14,6 +16,7 @@ import { anyOf, insertRows } from '../../core/database/rows';
 import type { Tables } from '../../core/database/tables';
 import { defineJob } from '../../core/jobs/job';
 import { publish } from '../../core/live/publish';
+import { waiverMissing } from '../documents/public';
 import { deviceOf, verifiedClaim } from './card-key';
 
 type Scan = z.infer<typeof scanView>;
@@ -44,16 +47,22 @@ async function lockVisitors(tx: Tx, lookups: Lookup[]): Promise<string[]> {
   return ids;
 }
 
-async function signedInDevices({ db, now }: Tx, lookups: Lookup[]): Promise<Set<string>> {
+/** `device memberId` for each card that these sign-ins may show now: their own, and their dependants'. */
+async function cardsOnDevices(tx: Tx, lookups: Lookup[]): Promise<Set<string>> {
   const devices = lookups.flatMap(({ claim }) => claim?.device ?? []);
   if (devices.length === 0) return new Set();
-  const rows = await db
+  const rows = await tx.db
     .selectFrom('sessions')
-    .select('id')
-    .where('id', '=', anyOf(devices))
-    .where('expiresAt', '>', now)
+    .innerJoin('members', 'members.id', 'memberId')
+    .select(['sessions.id', 'memberId', dependantIdsOn(today(tx)).as('dependantIds')])
+    .where('sessions.id', '=', anyOf(devices))
+    .where('expiresAt', '>', tx.now)
     .execute();
-  return new Set(rows.map(({ id }) => deviceOf(id)));
+  return new Set(
+    rows.flatMap(({ id, memberId, dependantIds }) =>
+      [memberId, ...(dependantIds ?? [])].map((holder) => `${deviceOf(id)} ${holder}`),
+    ),
+  );
 }
 
 /** Queued when members who are in a challenge have come in. */
@@ -73,18 +82,19 @@ export const checkIn = batchedWrite<ScanInput, Scan>(async (tx, scans) => {
       ),
     )
     .select(sql<boolean>`exists (select from challenge_entries where member_id = members.id and live)`.as('competing'))
+    .select(waiverMissing.as('waiverMissing'))
     .where('id', '=', anyOf(await lockVisitors(tx, lookups)))
     .execute();
   const byNumber = new Map(visitors.map((visitor) => [visitor.memberNumber, visitor]));
   const byTag = new Map(visitors.map((visitor) => [visitor.keyTag, visitor]));
-  const devices = await signedInDevices(tx, lookups);
+  const cards = await cardsOnDevices(tx, lookups);
 
   const rows: Insertable<Tables['checkIns']>[] = [];
   const replies = lookups.map(({ claim, memberNumber = '', keyTag = '', actor }): Scan => {
     // A whole member number wins over a key tag, and a key tag over a number typed without its zeros.
     const numbered = byNumber.get(memberNumber);
     const known = (keyTag === memberNumber ? numbered : undefined) ?? byTag.get(keyTag) ?? numbered;
-    const staleCode = claim !== undefined && !(isFresh(claim, now) && devices.has(claim.device));
+    const staleCode = claim !== undefined && !(isFresh(claim, now) && cards.has(`${claim.device} ${known?.id}`));
     const outcome = decideScan(
       { status: known?.status, staleCode, lastVisit: known?.lastVisit ?? null },
       club.settings.checkInRepeatMinutes,
@@ -104,6 +114,7 @@ export const checkIn = batchedWrite<ScanInput, Scan>(async (tx, scans) => {
       ...outcome,
       at: now,
       paymentOverdue: known?.paymentOverdue ?? false,
+      waiverMissing: known?.waiverMissing ?? false,
       member: known ? { ...known, photoUrl: photoUrl({ ...tx, actor }, known) } : null,
     };
   });

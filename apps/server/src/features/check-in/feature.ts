@@ -1,5 +1,7 @@
 import { cardView, checkInView, scanInput, scanView } from '@club/domain/check-in/schemas';
 import { forMember, pageOf, pageQuery } from '@club/domain/common/schemas';
+import { isOwnFamily } from '../../core/auth/acting-for';
+import { forbidden } from '../../core/errors';
 import type { Feature } from '../../core/feature';
 import type { Api } from '../../core/http/api';
 import { loadMember } from '../members/public';
@@ -11,9 +13,15 @@ import { listCheckIns } from './history';
 function routes(api: Api): void {
   api.get(
     '/api/me/card',
-    { summary: 'The key from which this device makes card codes', access: 'signed-in', reply: cardView },
-    async (call) => {
-      const { memberNumber } = await loadMember(call, call.actor.id);
+    {
+      summary: 'The key from which this device makes card codes',
+      access: 'signed-in',
+      query: forMember,
+      reply: cardView,
+    },
+    async (call, { query: { memberId = call.actor.id } }) => {
+      if (!isOwnFamily(call, memberId)) throw forbidden();
+      const { memberNumber } = await loadMember(call, memberId);
       const device = deviceOf(call.actor.sessionId);
       return { device, key: cardKey(call.club, memberNumber, device) };
     },

@@ -39,8 +39,8 @@ function memberRoutes(api: Api): void {
   );
   api.get(
     '/api/classes/:id',
-    { summary: 'One class', access: 'signed-in', params: idParams, reply: classView },
-    (call, { params }) => viewClass(call, params.id),
+    { summary: 'One class', access: 'signed-in', params: idParams, query: forMember, reply: classView },
+    async (call, { params, query }) => viewClass(call, params.id, actingFor(call, query.memberId)),
   );
   api.post(
     '/api/classes/:id/registrations',

@@ -159,8 +159,7 @@ export async function listClasses(
   return timetableFor(call.app, { call, memberId: actingFor(call, memberId), from, days });
 }
 
-export async function viewClass(call: Call, classId: string): Promise<ClassView> {
-  const memberId = call.actor.id;
+export async function viewClass(call: Call, classId: string, memberId = call.actor.id): Promise<ClassView> {
   const [session] = await loadListed(call, { id: classId });
   const viewer = (await loadStandings(call, [memberId])).get(memberId);
   if (!session || !viewer) throw notFound('class');

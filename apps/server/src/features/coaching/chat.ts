@@ -94,7 +94,7 @@ export function sendMessage(call: Call, memberId: string, { id, body }: z.infer<
         topic: 'trainer',
         type: 'message',
         id,
-        title: `New message from ${me.firstName}`,
+        title: me.id === memberId ? 'New message from a client' : 'New message from your trainer',
         body: 'Open the app to read it.',
         link: `/chat/${memberId}`,
       },

@@ -30,12 +30,12 @@ export async function removeGuest(tx: Tx, reservation: ReservationRow, guestId: 
   return hostEntry;
 }
 
-export function dropOut(call: Call, reservationId: string): Promise<void> {
+export function dropOut(call: Call, reservationId: string, guestId: string): Promise<void> {
   return transaction(call, async (tx) => {
     const reservation = await lockReservation(tx, reservationId);
-    if (!reservation.guestIds.includes(tx.actor.id)) throw forbidden('You are not a guest in this reservation.');
+    if (!reservation.guestIds.includes(guestId)) throw forbidden('You are not a guest in this reservation.');
     checkChangeable(tx, reservation);
-    await removeGuest(tx, reservation, tx.actor.id);
+    await removeGuest(tx, reservation, guestId);
   });
 }
 

@@ -85,8 +85,8 @@ function memberRoutes(api: Api): void {
   );
   api.delete(
     '/api/court-reservations/:id/guests/me',
-    { summary: 'Drop out as a guest', access: 'signed-in', params: idParams, reply: ok },
-    (call, { params }) => dropOut(call, params.id),
+    { summary: 'Drop out as a guest', access: 'signed-in', params: idParams, query: forMember, reply: ok },
+    async (call, { params, query }) => dropOut(call, params.id, actingFor(call, query.memberId)),
   );
 }
 

@@ -5,6 +5,7 @@ import { SLOT_MINUTES, SPORTS } from '@club/domain/courts/sports';
 import { fullName, type Named } from '@club/domain/format/names';
 import { minutesIn, plusMinutes, type Span, spanFrom } from '@club/domain/time/span';
 import type { z } from 'zod';
+import { isOwnFamily } from '../../core/auth/acting-for';
 import { clubDays, today } from '../../core/club/current-club';
 import type { Call, Ctx } from '../../core/context';
 import { anyOf } from '../../core/database/rows';
@@ -56,7 +57,7 @@ export async function loadGrid(
         reservationId,
         label: fullName(host) + (reservation.guestIds.length > 0 ? ` +${reservation.guestIds.length}` : ''),
       };
-    return playerIdsOf(reservation).includes(call.actor.id)
+    return playerIdsOf(reservation).some((playerId) => isOwnFamily(call, playerId))
       ? { ...block, kind: 'mine', label: 'Yours', reservationId }
       : block;
   }

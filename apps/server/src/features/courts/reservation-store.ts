@@ -3,6 +3,7 @@ import { byId } from '@club/domain/common/collections';
 import { lateFee } from '@club/domain/courts/rules';
 import type { reservationView } from '@club/domain/courts/schemas';
 import type { z } from 'zod';
+import { isOwnFamily } from '../../core/auth/acting-for';
 import type { Call, Ctx, Tx } from '../../core/context';
 import { lockWithMembers } from '../../core/database/lock';
 import { anyOf } from '../../core/database/rows';
@@ -77,8 +78,8 @@ export async function saveReservation(
 
 export async function viewReservation(call: Call, reservationId: string): Promise<z.infer<typeof reservationView>> {
   const reservation = await loadReservation(call, reservationId);
-  const manages = call.actor.role === 'staff' || reservation.memberId === call.actor.id;
-  if (!manages && !reservation.guestIds.includes(call.actor.id))
+  const manages = call.actor.role === 'staff' || isOwnFamily(call, reservation.memberId);
+  if (!manages && !reservation.guestIds.some((guestId) => isOwnFamily(call, guestId)))
     throw forbidden('You are not playing in this reservation.');
   const people = byId(
     await call.db

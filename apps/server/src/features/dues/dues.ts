@@ -12,12 +12,17 @@ import type { Ctx } from '../../core/context';
 import { chunks, insertRows } from '../../core/database/rows';
 import type { Tables } from '../../core/database/tables';
 import { transaction } from '../../core/database/transaction';
-import { conflict } from '../../core/errors';
+import { conflict, notFound } from '../../core/errors';
 
 type DuesBill = Insertable<Tables['bills']>;
 
 /** The bills for periods that start from `first` to `last`, and that have not been billed. */
-async function billsBetween(ctx: Ctx, first: string, last: string): Promise<DuesBill[]> {
+async function billsBetween(
+  ctx: Ctx,
+  first: string,
+  last: string,
+  only?: { memberId: string; householdId: string | null },
+): Promise<DuesBill[]> {
   const subscribers = await ctx.db
     .selectFrom('members')
     .innerJoin('plans', (on) => on.on(sql<boolean>`fold(plans.name) = fold(membership_type)`))
@@ -38,6 +43,9 @@ async function billsBetween(ctx: Ctx, first: string, last: string): Promise<Dues
       'perHousehold',
     ])
     .where('priceCents', '>', 0)
+    .where(
+      only ? sql<boolean>`(members.id = ${only.memberId} or household_id = ${only.householdId})` : sql<boolean>`true`,
+    )
     .orderBy(sql`members.id = payer_id`, 'desc')
     .orderBy('memberNumber')
     .execute();
@@ -46,6 +54,7 @@ async function billsBetween(ctx: Ctx, first: string, last: string): Promise<Dues
     .select(['membershipId', 'periodUntil'])
     .where(sql<boolean>`kind = 'dues'`)
     .where('periodUntil', '>', first)
+    .where(only ? sql<boolean>`membership_id in (${only.memberId}, ${only.householdId})` : sql<boolean>`true`)
     .execute();
   const paidUp = groupBy(billed, ({ membershipId }) => membershipId);
 
@@ -143,4 +152,19 @@ export function savePlan(ctx: Ctx, plan: z.infer<typeof planInput>): Promise<Pla
       .returningAll()
       .executeTakeFirstOrThrow();
   });
+}
+
+/** The first bill to come for this member's own membership, or for their household's. */
+export async function nextDuesOf(ctx: Ctx, memberId: string): Promise<DuesBill | undefined> {
+  if (!(await ctx.db.selectFrom('duesRuns').selectAll().executeTakeFirst())) return undefined;
+  const { householdId } = await ctx.db
+    .selectFrom('members')
+    .select('householdId')
+    .where('id', '=', memberId)
+    .executeTakeFirstOrThrow(() => notFound('member'));
+  const bills = await billsBetween(ctx, today(ctx), addMonths(today(ctx), 24), { memberId, householdId });
+  return (
+    bills.find(({ membershipId }) => membershipId === memberId) ??
+    bills.find(({ membershipId }) => membershipId === householdId)
+  );
 }

@@ -1,1 +1,1 @@
-export { billDues } from './dues';
+export { billDues, nextDuesOf } from './dues';

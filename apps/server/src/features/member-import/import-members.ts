@@ -12,6 +12,7 @@ import { transaction } from '../../core/database/transaction';
 import { Refusal } from '../../core/errors';
 import { revokeLinks } from '../accounts/public';
 import { addOpeningBalances } from '../billing/public';
+import { settlePayers } from '../households/public';
 import { lastMemberNumber, lockDirectory, lockMember, normalisePhone, setMemberColumns } from '../members/public';
 import { changeStatus } from '../memberships/public';
 
@@ -77,6 +78,11 @@ async function applySteps(tx: Tx, steps: Step[]): Promise<void> {
     steps.flatMap(({ existing }) => existing?.id ?? []),
   );
   const households = await householdIds(tx, steps);
+  const left = await tx.db
+    .selectFrom('members')
+    .select('householdId')
+    .where('id', '=', anyOf(steps.flatMap(({ existing }) => existing?.id ?? [])))
+    .execute();
   const fresh = steps
     .filter(({ existing }) => !existing)
     .map(({ result: { familyId, openingBalanceCents, ...columns } }) => ({
@@ -103,11 +109,7 @@ async function applySteps(tx: Tx, steps: Step[]): Promise<void> {
     tx,
     steps.map(({ result }) => result.memberNumber),
   );
-  // A household's payer is its oldest member; someone with no birth date counts as an adult, ahead of any child.
-  const adultBy = `${Number(today(tx).slice(0, 4)) - 18}-01-01`;
-  await sql`update households set payer_id = (
-    select id from members where household_id = households.id order by coalesce(birth_date, ${adultBy}::date), member_number limit 1
-  ) where id = any(${[...households.values()]})`.execute(tx.db);
+  await settlePayers(tx, [...households.values(), ...left.flatMap(({ householdId }) => householdId ?? [])]);
 }
 
 /** Commits a few hundred members at a time. If it is interrupted, running it again finishes the rest. */

@@ -26,7 +26,7 @@ export async function searchMembers(
   { q = '', status, cursor }: z.infer<typeof memberSearch>,
 ): Promise<Page<z.infer<typeof memberSummary>>> {
   const after = readCursor(cursor, [z.string(), id]);
-  let matching = call.db.selectFrom('members').selectAll();
+  let matching = call.db.selectFrom('members').selectAll().where('deletedAt', 'is', null);
   const words = q
     .replace(/^(\d{4}) (\d{1,4})$/, '$1$2')
     .split(/[\s,]+/)

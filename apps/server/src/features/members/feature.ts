@@ -1,6 +1,14 @@
 import { idParams, ok, pageOf } from '@club/domain/common/schemas';
-import { memberSearch, memberSummary, memberView, newMember, teamMember } from '@club/domain/members/schemas';
+import {
+  memberSearch,
+  memberSummary,
+  memberView,
+  newMember,
+  ownDetails,
+  teamMember,
+} from '@club/domain/members/schemas';
 import { z } from 'zod';
+import { actingFor } from '../../core/auth/acting-for';
 import { wholeList } from '../../core/database/page';
 import { transaction } from '../../core/database/transaction';
 import type { Feature } from '../../core/feature';
@@ -8,11 +16,19 @@ import type { Api } from '../../core/http/api';
 import { readUpload } from '../../core/http/upload';
 import { listTeam, loadMember, searchMembers } from './directory';
 import { LARGEST_PHOTO_MB, loadPhoto, savePhoto } from './photos';
-import { createMember } from './save-member';
+import { createMember, lockMember, updateDetails } from './save-member';
 
 function routes(api: Api): void {
   api.get('/api/me', { summary: 'Who is signed in', access: 'signed-in', reply: memberView }, (call) =>
     loadMember(call, call.actor.id),
+  );
+  api.patch(
+    '/api/me',
+    { summary: 'Change my own details', access: 'signed-in', body: ownDetails.partial(), reply: ok },
+    (call, { body }) =>
+      transaction(call, async (tx) =>
+        updateDetails({ ...tx, actor: undefined }, await lockMember(tx, call.actor.id), body),
+      ).then(() => undefined),
   );
   api.get('/api/team', { summary: 'Trainers and staff', access: 'staff', reply: pageOf(teamMember) }, async (call) =>
     wholeList(await listTeam(call)),
@@ -35,13 +51,14 @@ function routes(api: Api): void {
 
   api.put(
     '/api/members/:id/photo',
-    { summary: 'Set the photo; the body is a JPEG or PNG file', access: 'staff', params: idParams, reply: ok },
-    async (call, { params, request }) => savePhoto(call, params.id, await readUpload(request, LARGEST_PHOTO_MB)),
+    { summary: 'Set the photo; the body is a JPEG or PNG file', access: 'signed-in', params: idParams, reply: ok },
+    async (call, { params, request }) =>
+      savePhoto(call, actingFor(call, params.id), await readUpload(request, LARGEST_PHOTO_MB)),
   );
   api.delete(
     '/api/members/:id/photo',
-    { summary: 'Remove the photo', access: 'staff', params: idParams, reply: ok },
-    (call, { params }) => savePhoto(call, params.id, null),
+    { summary: 'Remove the photo', access: 'signed-in', params: idParams, reply: ok },
+    async (call, { params }) => savePhoto(call, actingFor(call, params.id), null),
   );
   api.get(
     '/api/members/:id/photos/:version',

@@ -16,7 +16,7 @@ import { lockMember, type MemberRow, setMemberColumns } from '../members/public'
 /** Sets the status and releases the bookings that it covers. The caller holds the member's lock. */
 export async function changeStatus(
   tx: Tx,
-  member: Pick<MemberRow, 'id' | 'status' | 'frozenFrom' | 'frozenUntil'>,
+  member: Pick<MemberRow, 'id' | 'status' | 'frozenFrom' | 'frozenUntil' | 'endsOn'>,
   change: StatusChange,
 ): Promise<Impact> {
   const freezing = change.status === 'frozen';
@@ -28,7 +28,12 @@ export async function changeStatus(
     return NO_IMPACT;
   if (frozenUntil && frozenUntil <= (frozenFrom ?? today(tx)))
     throw invalid('frozenUntil', 'Choose a day after the freeze begins.');
-  await setMemberColumns(tx, member.id, { status, frozenFrom, frozenUntil });
+  await setMemberColumns(tx, member.id, {
+    status,
+    frozenFrom,
+    frozenUntil,
+    leftOn: status === 'expired' ? [today(tx), member.endsOn ?? today(tx)].sort()[0] : null,
+  });
   const summary = frozenFrom
     ? `Set a freeze from ${formatDate(frozenFrom)}`
     : `Changed status from ${member.status} to ${status}`;

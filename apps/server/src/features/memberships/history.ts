@@ -1,24 +1,24 @@
-import type { historyEntry } from '@club/domain/memberships/schemas';
-import { sql } from 'kysely';
+import type { auditView } from '@club/domain/memberships/schemas';
+import type { auditQuery } from '@club/domain/reports/schemas';
 import { z } from 'zod';
 import type { Ctx } from '../../core/context';
 import { PAGE_SIZE, type Page, readCursor, toPage } from '../../core/database/page';
+import { nameOf } from '../../core/database/rows';
 
-/** What staff have done to one member's account and bookings, newest first. */
+/** The audit log, newest first: all of it, one member's part, or one area's. */
 export async function loadHistory(
   { db }: Ctx,
-  memberId: string,
-  cursor: string | undefined,
-): Promise<Page<z.infer<typeof historyEntry>>> {
+  { memberId, area, cursor }: z.infer<typeof auditQuery> & { memberId?: string },
+): Promise<Page<z.infer<typeof auditView>>> {
   const [before] = readCursor(cursor, [z.int()]) ?? [Number.MAX_SAFE_INTEGER];
-  const rows = await db
-    .selectFrom('auditEntries as entry')
-    .leftJoin('members', 'members.id', 'entry.actorId')
-    .select(['entry.id', 'at', 'summary', 'reason', sql<string | null>`first_name || ' ' || last_name`.as('by')])
-    .where('memberId', '=', memberId)
-    .where('entry.id', '<', before)
-    .orderBy('entry.id', 'desc')
-    .limit(PAGE_SIZE + 1)
-    .execute();
-  return toPage(rows, ({ id }) => [id]);
+  let query = db
+    .selectFrom('auditEntries')
+    .selectAll()
+    .select([nameOf('actorId').as('by'), nameOf('memberId').as('member')])
+    .where('id', '<', before)
+    .orderBy('id', 'desc')
+    .limit(PAGE_SIZE + 1);
+  if (memberId) query = query.where('memberId', '=', memberId);
+  if (area) query = query.where('area', '=', area);
+  return toPage(await query.execute(), ({ id }) => [id]);
 }

@@ -9,6 +9,19 @@ import type { Notice } from './tables';
 
 const BULK_TOPICS: Topic[] = ['announcements', 'marketing'];
 
+/** A payer hears of their dependants' bookings and bills. */
+function guardianCopy(notice: Notice, { guardianId, firstName }: Recipient): Notice[] {
+  if (!guardianId || !['bookings', 'billing'].includes(notice.topic)) return [];
+  return [
+    {
+      ...notice,
+      memberId: guardianId,
+      title: `For ${firstName}: ${notice.title}`,
+      link: `${notice.link}${notice.link.includes('?') ? '&' : '?'}for=${notice.memberId}`,
+    },
+  ];
+}
+
 /**
  * The one way to tell members anything. In the caller's transaction it writes each notice to the inbox and queues a
  * delivery on every channel that the member has on, or on `only` that channel.
@@ -17,6 +30,10 @@ export async function notify(tx: Tx, notices: Notice[], only?: Channel): Promise
   if (notices.length === 0) return;
   const memberIds = notices.map(({ memberId }) => memberId);
   const recipients = await loadRecipients(tx, memberIds);
+  await notify(
+    tx,
+    notices.flatMap((notice) => guardianCopy(notice, recipients.get(notice.memberId) as Recipient)),
+  );
   const channelsOf = ({ memberId, topic }: Pick<Notice, 'memberId' | 'topic'>): Channel[] =>
     only ? [only] : CHANNELS.filter((channel) => wants(recipients.get(memberId) as Recipient, topic, channel));
 

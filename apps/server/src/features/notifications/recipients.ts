@@ -3,27 +3,32 @@ import type { PushDevice, preferencesView } from '@club/domain/notifications/sch
 import { type Channel, isEnabled, type Topic } from '@club/domain/notifications/topics';
 import { sql } from 'kysely';
 import type { z } from 'zod';
+import { guardianIdOn } from '../../core/auth/family';
+import { today } from '../../core/club/current-club';
 import type { Ctx } from '../../core/context';
 
 export interface Recipient {
   id: string;
   email: string | null;
   phone: string | null;
+  firstName: string;
+  /** For a dependant, their household's payer. */
+  guardianId: string | null;
   stopped: boolean;
   /** By `topic channel`. */
   choices: Record<string, boolean> | null;
   devices: { session: string; kind: PushDevice['kind'] }[] | null;
 }
 
-export async function loadRecipients({ db }: Ctx, memberIds: string[]): Promise<Map<string, Recipient>> {
+export async function loadRecipients(ctx: Ctx, memberIds: string[]): Promise<Map<string, Recipient>> {
   const { rows } = await sql<Recipient>`
-    select id, email, phone,
+    select id, email, phone, first_name, ${guardianIdOn(today(ctx))} as guardian_id,
       exists (select from stopped_phones where phone = members.phone) as stopped,
       (select json_object_agg(topic || ' ' || channel, enabled) from preferences
         where member_id = members.id and (channel <> 'sms' or consent_phone = members.phone)) as choices,
       (select json_agg(json_build_object('session', session_id, 'kind', kind)) from push_devices
         where member_id = members.id) as devices
-    from members where id = any(${memberIds})`.execute(db);
+    from members where id = any(${memberIds})`.execute(ctx.db);
   return byId(rows);
 }
 

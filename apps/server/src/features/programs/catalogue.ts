@@ -1,6 +1,7 @@
 import type { ProgramView, participantView } from '@club/domain/programs/schemas';
 import { sql } from 'kysely';
 import type { z } from 'zod';
+import { actingFor } from '../../core/auth/acting-for';
 import type { Call, Ctx } from '../../core/context';
 import { type Page, wholeList } from '../../core/database/page';
 import { notFound } from '../../core/errors';
@@ -23,11 +24,12 @@ function selectPrograms({ db }: Ctx) {
 async function toViews(
   call: Call,
   programs: (ProgramRow & Pick<ProgramView, 'trainerName' | 'registeredCount'>)[],
+  memberId: string | undefined,
 ): Promise<ProgramView[]> {
   const own = await call.db
     .selectFrom('programRegistrations')
     .selectAll()
-    .where('memberId', '=', call.actor.id)
+    .where('memberId', '=', actingFor(call, memberId))
     .where('status', '<>', 'cancelled')
     .orderBy('createdAt', 'desc')
     .execute();
@@ -52,7 +54,7 @@ async function toViews(
 }
 
 /** Those that have not ended. */
-export async function listPrograms(call: Call): Promise<Page<ProgramView>> {
+export async function listPrograms(call: Call, memberId?: string): Promise<Page<ProgramView>> {
   return wholeList(
     await toViews(
       call,
@@ -61,12 +63,17 @@ export async function listPrograms(call: Call): Promise<Page<ProgramView>> {
         .where('cancelled', '=', false)
         .orderBy('startsAt')
         .execute(),
+      memberId,
     ),
   );
 }
 
-export async function viewProgram(call: Call, programId: string): Promise<ProgramView> {
-  const [view] = await toViews(call, await selectPrograms(call).where('programs.id', '=', programId).execute());
+export async function viewProgram(call: Call, programId: string, memberId?: string): Promise<ProgramView> {
+  const [view] = await toViews(
+    call,
+    await selectPrograms(call).where('programs.id', '=', programId).execute(),
+    memberId,
+  );
   if (!view) throw notFound('program');
   return view;
 }

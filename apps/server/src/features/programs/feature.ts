@@ -27,13 +27,13 @@ import { cancelAnyRegistration } from './withdraw';
 function memberRoutes(api: Api): void {
   api.get(
     '/api/programs',
-    { summary: 'Programs that have not ended', access: 'signed-in', reply: pageOf(programView) },
-    listPrograms,
+    { summary: 'Programs that have not ended', access: 'signed-in', query: forMember, reply: pageOf(programView) },
+    (call, { query }) => listPrograms(call, query.memberId),
   );
   api.get(
     '/api/programs/:id',
-    { summary: 'One program', access: 'signed-in', params: idParams, reply: programView },
-    (call, { params }) => viewProgram(call, params.id),
+    { summary: 'One program', access: 'signed-in', params: idParams, query: forMember, reply: programView },
+    (call, { params, query }) => viewProgram(call, params.id, query.memberId),
   );
   api.post(
     '/api/programs/:id/registrations',

@@ -3,7 +3,7 @@ import { actingFor } from '../../core/auth/acting-for';
 import type { Call, Tx } from '../../core/context';
 import { transaction } from '../../core/database/transaction';
 import { conflict } from '../../core/errors';
-import { beginRefund, settle } from '../billing/public';
+import { beginRefund, settle, settleSoon } from '../billing/public';
 import { bookingNotice } from '../bookings/public';
 import { cancelRegistration } from '../classes/public';
 import { notify } from '../notifications/public';
@@ -54,4 +54,23 @@ export async function cancelAnyRegistration(call: Call, id: string): Promise<Reg
   });
   await settle(call, refundIds);
   return { ok: true, id, status: 'cancelled', position: null, late: false };
+}
+
+/** Cancels whatever a member holds that has not ended, with the refunds that they would get by cancelling themselves. */
+export async function releaseProgramsOf(tx: Tx, memberId: string): Promise<void> {
+  const own = await tx.db
+    .selectFrom('programRegistrations')
+    .selectAll()
+    .where('memberId', '=', memberId)
+    .where('status', '<>', 'cancelled')
+    .orderBy('programId')
+    .execute();
+  if (own.some(({ status }) => status === 'held'))
+    throw conflict('payment_pending', 'A payment is still being checked. Try again in a moment.');
+  for (const enrolment of own) {
+    await lockEnrolment(tx, enrolment);
+    const program = await loadProgram(tx, enrolment.programId);
+    if (program.endsAt > tx.now || enrolment.sessions)
+      await settleSoon(tx, await withdraw(tx, program, enrolment, false));
+  }
 }

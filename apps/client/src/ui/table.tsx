@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Card, Row } from './layout';
+import { Text } from './text';
+import { useColors } from './theme';
+
+export interface TableCell {
+  text: string;
+  /** From 0 to 1, for a heat map. */
+  shade?: number | undefined;
+}
+
+interface Props {
+  label: string;
+  columns: { title: string; numeric: boolean; width: number }[];
+  rows: TableCell[][];
+}
+
+/** Scrolls sideways when it does not fit. */
+export function Table({ label, columns, rows }: Props): ReactElement {
+  const colors = useColors();
+  const cell = ({ text, shade }: TableCell, index: number, role: 'cell' | 'columnheader'): ReactElement => {
+    const { numeric = false, width = 0 } = columns[index] ?? {};
+    return (
+      <View
+        key={index}
+        role={role}
+        style={{ flexGrow: width, flexBasis: width, width, paddingHorizontal: 6, paddingVertical: 10 }}
+      >
+        {/* At its darkest the shade still leaves the text its contrast. */}
+        {shade ? (
+          <View
+            style={[
+              StyleSheet.absoluteFill,
+              { margin: 1, borderRadius: 4, backgroundColor: colors.brand, opacity: 0.05 + 0.4 * shade },
+            ]}
+          />
+        ) : null}
+        <Text
+          kind={role === 'cell' ? 'detail' : 'caption'}
+          tone={role === 'cell' ? 'text' : 'muted'}
+          digits
+          style={numeric && { textAlign: 'right' }}
+        >
+          {text}
+        </Text>
+      </View>
+    );
+  };
+  return (
+    <Card style={{ padding: 10 }}>
+      <ScrollView horizontal tabIndex={0} contentContainerStyle={{ flexGrow: 1 }}>
+        <View role="table" aria-label={label} style={{ flexGrow: 1 }}>
+          <Row gap={0} role="row">
+            {columns.map(({ title }, index) => cell({ text: title }, index, 'columnheader'))}
+          </Row>
+          {[...rows.entries()].map(([position, cells]) => (
+            <Row
+              key={position}
+              gap={0}
+              role="row"
+              style={{ alignItems: 'stretch', borderTopWidth: 1, borderColor: colors.divider }}
+            >
+              {cells.map((value, index) => cell(value, index, 'cell'))}
+            </Row>
+          ))}
+        </View>
+      </ScrollView>
+    </Card>
+  );
+}

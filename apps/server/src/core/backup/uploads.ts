@@ -1,0 +1,29 @@
+import { createReadStream } from 'node:fs';
+import { appendFile, mkdir, readdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Config } from '../config';
+import { OperatorError } from '../errors';
+import { uploadsFolder } from '../files/uploads';
+import { UPLOAD } from './format';
+
+const UPLOAD_NAME = /^[\w-]+\.(mp4|jpg)$/;
+const PIECE_BYTES = 768 * 1024;
+
+export async function* uploadLines(config: Config): AsyncGenerator<string> {
+  const names = await readdir(uploadsFolder(config)).catch((error) =>
+    error.code === 'ENOENT' ? [] : Promise.reject(error),
+  );
+  for (const name of names.filter((candidate) => UPLOAD_NAME.test(candidate))) {
+    for await (const piece of createReadStream(join(uploadsFolder(config), name), { highWaterMark: PIECE_BYTES }))
+      yield `${UPLOAD}${name}\t${piece.toString('base64')}\n`;
+  }
+}
+
+export async function restorePiece(config: Config, name: string, base64: string, first: boolean): Promise<void> {
+  if (!UPLOAD_NAME.test(name)) throw new OperatorError('This backup holds a file that this version does not know.');
+  if (first) await mkdir(uploadsFolder(config), { recursive: true, mode: 0o700 });
+  await (first ? writeFile : appendFile)(join(uploadsFolder(config), name), Buffer.from(base64, 'base64'), {
+    mode: 0o600,
+    flush: true,
+  });
+}

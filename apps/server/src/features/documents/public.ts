@@ -1,0 +1,1 @@
+export { waiverMissing } from './waivers';

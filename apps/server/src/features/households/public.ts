@@ -1,0 +1,1 @@
+export { leaveHousehold, settlePayers } from './households';
