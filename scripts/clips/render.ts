@@ -1,4 +1,4 @@
-// Renders every clip, or those named, with ffmpeg. With --sheets DIR it draws contact sheets of their poses instead.
+// Renders every clip, or those named, with ffmpeg. With --sheet DIR it draws contact sheets of their poses instead.
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -13,8 +13,10 @@ const POSES_ON_SHEET = 4;
 const CLIPS_ON_SHEET = 24;
 const OUTPUT = fromRoot('apps/server/assets/clips');
 
-const { values, positionals } = parseArgs({ allowPositionals: true, options: { sheets: { type: 'string' } } });
+const { values, positionals } = parseArgs({ allowPositionals: true, options: { sheet: { type: 'string' } } });
 const chosen = EXERCISES.filter(({ slug }) => positionals.length === 0 || positionals.includes(slug));
+const unknown = positionals.filter((name) => !chosen.some(({ slug }) => slug === name));
+if (unknown.length > 0) throw new Error(`No exercise has the slug ${unknown.join(', ')}.`);
 const scratch = mkdtempSync(join(tmpdir(), 'club-clips-'));
 const fonts = join(scratch, 'fonts.conf');
 writeFileSync(
@@ -75,8 +77,8 @@ async function renderSheets(folder: string): Promise<void> {
 }
 
 try {
-  mkdirSync(values.sheets ?? OUTPUT, { recursive: true });
-  if (values.sheets) await renderSheets(values.sheets);
+  mkdirSync(values.sheet ?? OUTPUT, { recursive: true });
+  if (values.sheet) await renderSheets(values.sheet);
   else for (const exercise of chosen) await renderClip(exercise);
 } finally {
   rmSync(scratch, { recursive: true });
