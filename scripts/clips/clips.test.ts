@@ -15,6 +15,14 @@ test('over 100 exercises each have a movement of their own, and files that are u
   expect(sizes.reduce((total, size) => total + size)).toBeLessThan(15_000_000);
 });
 
+test('every movement has two or three cues, and its figure moves', () => {
+  for (const [name, movement] of Object.entries(MOVEMENTS)) {
+    expect([2, 3], name).toContain(movement.cues.filter((cue) => cue.trim()).length);
+    const shapes = framesOf(movement).map(({ head, arms, legs }) => JSON.stringify([head, arms, legs]));
+    expect(new Set(shapes).size, name).toBeGreaterThan(5);
+  }
+});
+
 test('in every frame nothing is through the floor, and every hand and foot reaches where it is held', () => {
   const faults = Object.entries(MOVEMENTS).flatMap(([name, movement]) => {
     const frames = framesOf(movement);
