@@ -148,10 +148,13 @@ export const CARDIO: Movements = {
     reps: 5,
     gear: [medicineBall],
     keys: [
-      pose(-24, 44, 60, bend(10, 12), flat(0)),
-      via(pose(-4, 90, 6, bend(30, 120), flat(0))),
-      pose(4, 100, -3, bend(170, 180), tiptoe(0, 28), { time: 0.4 }),
-      via(pose(-14, 80, 32, bend(75, 85), flat(0)), 0.35),
+      pose(-24, 42, 64, at(36, 14), flat(0), { ball: [40, 12] }),
+      via(pose(-4, 90, 6, at(32, 124), flat(0), { ball: [36, 124] }), 0.8),
+      pose(4, 100, -3, at(10, 207), tiptoe(0, 28), { ball: [13, 210], time: 0.3 }),
+      via(pose(-4, 91, 14, at(58, 165), flat(0), { ball: [62, 166] }), 0.15),
+      via(pose(-16, 78, 38, at(54, 80), flat(0), { ball: [57, 77] }), 0.15),
+      via(pose(-22, 68, 50, at(22, 47), flat(0), { ball: [44, 12] }), 0.2),
+      pose(-24, 60, 54, at(22, 38), flat(0), { ball: [42, 22], time: 0.3 }),
     ],
   },
   'Shadow boxing': {
