@@ -75,11 +75,9 @@ function chainOf(body: Pose, part: Part, side: 0 | 1, front: boolean, limb = sid
   const seen = part === 'feet' ? (front ? BEND_SEEN : 1) : Number(!body.foreshortened);
   return {
     root,
-    joint: mixPoints(
-      mixPoints(root, limb.pin, 0.5),
-      along(root, angleTo(root, limb.pin) + opening, upper * scale),
-      seen,
-    ),
+    joint:
+      limb.joint ??
+      mixPoints(mixPoints(root, limb.pin, 0.5), along(root, angleTo(root, limb.pin) + opening, upper * scale), seen),
     end: limb.pin,
     pitch: limb.pitch ?? 0,
     stretch: scale,
@@ -96,10 +94,11 @@ function between(from: Pose, to: Pose, t: number, front: boolean): Omit<Skeleton
   function chain(part: Part, side: 0 | 1): Chain {
     const [a, b] = [sideOf(from[part], side, front), sideOf(to[part], side, front)];
     const [start, finish] = [chainOf(from, part, side, front), chainOf(to, part, side, front)];
+    const placed = 'joint' in a || 'joint' in b ? { joint: mixPoints(start.joint, finish.joint, t) } : {};
     const path =
       'angles' in a && 'angles' in b
         ? { angles: mixPoints(a.angles, b.angles, t) }
-        : { pin: mixPoints(start.end, finish.end, t) };
+        : { pin: mixPoints(start.end, finish.end, t), ...placed };
     return chainOf(body, part, side, front, { ...path, pitch: mix(start.pitch, finish.pitch, t) });
   }
   const hip = hipOf(body);

@@ -1,9 +1,9 @@
 import { barbell, bench, box, dumbbells, kettlebell, mat, sharedKettlebell, swungKettlebell, wall } from '../gear';
 import type { Movements } from '../movement';
-import { at, bend, cycle, flat, held, type Limbs, type Pose, pose, tiptoe, via } from '../pose';
+import { at, bend, cycle, flared, flat, held, type Limbs, type Pose, pose, tiptoe, via } from '../pose';
 import { ARMS_ON_FLOOR, barOnBack, bridge, HANGING, ON_HIPS, stand } from '../stances';
 
-const RACKED = bend(62, 220);
+const racked = (shoulderY: number): Limbs => flared([10, shoulderY + 4], [29, shoulderY - 4]);
 const GOBLET = bend(8, 148);
 const SPLIT: Limbs = [flat(40), tiptoe(-62, 60)];
 const atKnees = via(pose(-27, 78, 50, bend(-4), flat(0)), 0.6);
@@ -22,7 +22,7 @@ export const LOWER_BODY: Movements = {
   'Front squat': {
     cues: ['Keep your elbows high', 'Sit straight down', 'Stay tall as you stand'],
     gear: [barbell],
-    keys: [stand(RACKED), pose(-17, 43, 20, RACKED, flat(0))],
+    keys: [stand(racked(146)), pose(-17, 43, 20, racked(92), flat(0))],
   },
   'Goblet squat': {
     cues: ['Hold the bell at your chest', 'Sit between your heels', 'Keep your whole foot down'],

@@ -1,14 +1,16 @@
 import { barbell, bench, cable, dumbbell, dumbbells, frame, overheadCable, wideBar } from '../gear';
 import type { Movements } from '../movement';
-import { at, bend, flat, type Limb, type Limbs, type Point, type Pose, pose } from '../pose';
+import { at, bend, flared, flat, type Limb, type Limbs, type Point, type Pose, pose } from '../pose';
 import { stand } from '../stances';
 
 const TUCKED = bend(8, -35);
 const HEELS: Point = [110, 9];
-const underBar = (torso: number): Pose => pose(...HEELS, torso, at(-14, 92), at(...HEELS, -65), { reach: 87 });
+const underBar = (torso: number, elbow: Point): Pose =>
+  pose(...HEELS, torso, flared([2, 84], elbow), at(...HEELS, -65), { reach: 87 });
 const hinged = (hands: Limbs): Pose => pose(-25, 84, 62, hands, flat(0));
 const onOneKnee = (hand: Limb): Pose => pose(-50, 90, 80, [hand, at(8, 44)], [flat(-58), bend(4, -90, 165)]);
 const seated = (hands: Limbs): Pose => pose(0, 50, 0, hands, flat(24));
+const STAGGERED: Limbs = [flat(14), flat(-14)];
 const ROW_FEET = at(76, 38, -62);
 
 export const PULLING: Movements = {
@@ -25,8 +27,8 @@ export const PULLING: Movements = {
   },
   'Inverted row': {
     cues: ['Body straight from head to heels', 'Pull your chest to the bar', 'Squeeze your shoulder blades'],
-    gear: [frame([-14, 2], [-14, 100])],
-    keys: [underBar(-79), underBar(-62)],
+    gear: [frame([2, 2], [2, 92])],
+    keys: [underBar(-79.5, [-12, 59]), underBar(-66, [-1, 56])],
   },
   'Lat pulldown': {
     cues: ['Sit tall', 'Pull to your upper chest', 'Let the bar rise slowly'],
@@ -54,7 +56,7 @@ export const PULLING: Movements = {
     cues: ['Pull the rope to your eyes', 'Elbows high and wide', 'Use a light weight'],
     reps: 5,
     gear: [cable([98, 172])],
-    keys: [stand(bend(102), [flat(14), flat(-14)]), stand(bend(60, 178), [flat(14), flat(-14)], { torso: -3 })],
+    keys: [stand(flared([55, 158], [28, 152]), STAGGERED), stand(flared([10, 165], [-15, 150]), STAGGERED)],
   },
   'Biceps curl': {
     cues: ['Elbows stay by your sides', 'Do not swing', 'Lower slowly'],

@@ -1,6 +1,6 @@
 import { barbell, bench, box, cable, cushion, dumbbell, dumbbells, frame, mat } from '../gear';
 import type { Movements } from '../movement';
-import { at, bend, flat, held, type Limbs, type Pose, pose, via } from '../pose';
+import { at, bend, flared, flat, held, type Limbs, type Pose, pose, via } from '../pose';
 import { facing, onBack, PALMS, plank, stand } from '../stances';
 
 const FLAT_BENCH = bench(-88, 16, 42);
@@ -16,12 +16,12 @@ export const PUSHING: Movements = {
   'Bench press': {
     cues: ['Feet planted, shoulders back', 'Touch your lower chest', 'Press up over your shoulders'],
     gear: [FLAT_BENCH, barbell],
-    keys: [onBench(at(-51, 110)), onBench(at(-30, 69))],
+    keys: [onBench(flared([-51, 110], [-51, 82])), onBench(flared([-35, 68], [-34, 40]))],
   },
   'Incline dumbbell press': {
     cues: ['Set the bench low', 'Wrists over elbows', 'Press straight up'],
     gear: [bench(-18, 20, 42), cushion([-9, 41], [-70, 88]), frame([-45, 66], [-45, 2]), dumbbells],
-    keys: [onIncline(at(-39, 142)), onIncline(at(-22, 93))],
+    keys: [onIncline(flared([-39, 142], [-40, 114])), onIncline(flared([-29, 94], [-29, 66]))],
   },
   'Dumbbell floor press': {
     cues: ['Lower until your elbows touch', 'Pause on the floor', 'Press to straight arms'],
