@@ -5,7 +5,7 @@ import { expect, onTestFinished } from 'vitest';
 import { openClub, ZONE } from '../../apps/server/test/club';
 import { scratchFolder } from '../../apps/server/test/database';
 
-const SIZES = { phone: { width: 390, height: 844 }, desktop: { width: 1280, height: 860 } };
+export const SIZES = { phone: { width: 390, height: 844 }, desktop: { width: 1280, height: 860 } };
 const FRAME = { width: 640, height: 480 };
 const axeSource = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
 
@@ -100,10 +100,11 @@ export async function holdUpToCamera(locator) {
   writeFrame((await launched).cameraFile, Buffer.from(luma, 'base64'));
 }
 
-export async function accessibilityViolations(page) {
-  await page.evaluate(axeSource);
-  const { violations } = await page.evaluate(() =>
-    window.axe.run({ runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'] }),
+export async function accessibilityViolations(page, rules = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa']) {
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(axeSource);
+  const { violations } = await page.evaluate(
+    (runOnly) => window.axe.run({ runOnly, resultTypes: ['violations'] }),
+    rules,
   );
   return violations.flatMap(({ id, nodes }) =>
     nodes.slice(0, 2).map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)}`),

@@ -10,14 +10,18 @@ import { classesFeature } from './features/classes/feature';
 import { closuresFeature } from './features/closures/feature';
 import { clubFeature } from './features/club/feature';
 import { coachingFeature } from './features/coaching/feature';
+import { courtWatchesFeature } from './features/court-watches/feature';
 import { courtsFeature } from './features/courts/feature';
 import { documentsFeature } from './features/documents/feature';
+import { drawFeature } from './features/draw/feature';
 import { duesFeature } from './features/dues/feature';
 import { householdsFeature } from './features/households/feature';
+import { leaguesFeature } from './features/leagues/feature';
 import { memberImportFeature } from './features/member-import/feature';
 import { membersFeature } from './features/members/feature';
 import { membershipsFeature } from './features/memberships/feature';
 import { notificationsFeature } from './features/notifications/feature';
+import { openGamesFeature } from './features/open-games/feature';
 import { privacyFeature } from './features/privacy/feature';
 import { programsFeature } from './features/programs/feature';
 import { reportsFeature } from './features/reports/feature';
@@ -42,6 +46,10 @@ export const features: Feature[] = [
   courtsFeature,
   closuresFeature,
   programsFeature,
+  leaguesFeature,
+  drawFeature,
+  courtWatchesFeature,
+  openGamesFeature,
   trackingFeature,
   challengesFeature,
   videosFeature,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { OFFICE_ROWS } from './access-office';
 import { ANYONE, MANAGER, OWNER_AND_STAFF, SIGNED_IN, STAFF } from './access-people';
+import { PLAY_ROWS } from './access-play';
 import {
   CARD,
   CLOSURE,
@@ -25,6 +26,7 @@ import { fixture, TOMORROW } from './steps';
 // Route: who may call it, the thing that its {id} names, and the rest of a valid request. Written by hand.
 export const MATRIX = {
   ...TRAINING_ROWS,
+  ...PLAY_ROWS,
   ...OFFICE_ROWS,
   'GET /api/health': [ANYONE],
   'GET /api/openapi.json': [ANYONE],

@@ -5,18 +5,21 @@ import { CourtBooking } from '@/features/courts/court-booking';
 import { ProgramList } from '@/features/programs/program-list';
 import { choicesOf, Segmented } from '@/ui/choices';
 import { Screen } from '@/ui/screen';
+import { PlayView } from './play-view';
 
 export function BookScreen(): ReactElement {
-  const [what = 'classes', setWhat] = useUrlState<'classes' | 'programs' | 'courts'>('what');
+  const [what = 'classes', setWhat] = useUrlState<'classes' | 'programs' | 'courts' | 'play'>('what');
+  const Content =
+    { classes: ClassList, programs: ProgramList, courts: CourtBooking, play: PlayView }[what] ?? ClassList;
   return (
     <Screen title="Book" fill>
       <Segmented
         label="What to book"
-        choices={choicesOf(['classes', 'programs', 'courts'])}
+        choices={choicesOf(['classes', 'programs', 'courts', 'play'])}
         value={what}
         onChange={setWhat}
       />
-      {what === 'courts' ? <CourtBooking /> : what === 'programs' ? <ProgramList /> : <ClassList />}
+      <Content />
     </Screen>
   );
 }

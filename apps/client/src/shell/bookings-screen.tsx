@@ -28,7 +28,9 @@ export function BookingsScreen(): ReactElement {
     lesson: { run: () => router.push('/packs') },
   };
   function row(booking: Schemas['Booking']): ReactElement {
-    const cancellable = when === 'upcoming' && (booking.kind !== 'class' || now < Date.parse(booking.startsAt));
+    const { kind } = booking;
+    const cancellable =
+      kind !== 'match' && when === 'upcoming' && (booking.kind !== 'class' || now < Date.parse(booking.startsAt));
     return (
       <BookingRow
         booking={booking}
@@ -38,7 +40,7 @@ export function BookingsScreen(): ReactElement {
               kind="quiet"
               label="Cancel"
               name={`Cancel ${booking.title}`}
-              onPress={() => cancel[booking.kind].run(booking.id)}
+              onPress={() => cancel[kind].run(booking.id)}
             />
           )
         }

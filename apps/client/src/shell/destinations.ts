@@ -216,6 +216,11 @@ export const SIDEBAR: { title: string; destinations: Destination[] }[] = [
 /** Screens that open from a destination whose address is not the start of theirs. */
 const OPENS_FROM: Record<string, string> = {
   classes: '/book',
+  'find-court': '/book',
+  partners: '/book',
+  draw: '/book',
+  leagues: '/book',
+  matches: '/book',
   challenges: '/progress',
   desk: '/manage',
   programs: '/book',

@@ -23,6 +23,10 @@ export const clubSettings = z.object({
   courtLateFeeCents: price,
   courtFeeGraceMinutes: wholeNumber(0, 240),
 
+  drawOn: z.boolean(),
+  primeFrom: clockTime,
+  primeUntil: clockTime,
+  primeWeekdays: z.array(wholeNumber(1, 7)).max(7),
   testPayments: z.boolean(),
   duesFirstRetryDays: wholeNumber(1, 28),
   duesSecondRetryDays: wholeNumber(1, 28),
@@ -55,6 +59,10 @@ export const DEFAULT_SETTINGS: ClubSettings = {
   courtLateFeeCents: 0,
   courtFeeGraceMinutes: 10,
 
+  drawOn: false,
+  primeFrom: '17:00',
+  primeUntil: '21:00',
+  primeWeekdays: [1, 2, 3, 4, 5],
   testPayments: false,
   duesFirstRetryDays: 3,
   duesSecondRetryDays: 7,

@@ -9,6 +9,7 @@ import { Pair } from '@/ui/form/field';
 import { Form } from '@/ui/form/form';
 import { MoneyField, NumberField, TextField } from '@/ui/form/text-fields';
 import { TimeField } from '@/ui/form/time-fields';
+import { WEEKDAY_CHOICES } from '@/ui/form/weekly-field';
 import { Card, Section } from '@/ui/layout';
 import { toast } from '@/ui/overlay-store';
 import { Screen } from '@/ui/screen';
@@ -60,6 +61,20 @@ export function SettingsScreen(): ReactElement {
             <MultiSelectField name="settings.courtLengths" label="Lengths" choices={LENGTHS} />
             <MoneyField name="settings.courtLateFeeCents" label="Late cancellation fee" />
             <Limit name="courtFeeGraceMinutes" label="Minutes after booking with no fee" />
+          </Card>
+        </Section>
+        <Section title="Prime-time draw">
+          <Card gap={16}>
+            <ToggleField
+              name="settings.drawOn"
+              label="Draw prime time"
+              hint="Members enter wishes before a day is released, and a draw gives out the courts before anyone can book them."
+            />
+            <MultiSelectField name="settings.primeWeekdays" label="On" choices={WEEKDAY_CHOICES} />
+            <Pair>
+              <TimeField name="settings.primeFrom" label="Starts from" />
+              <TimeField name="settings.primeUntil" label="Until" closing />
+            </Pair>
           </Card>
         </Section>
         <Section title="Challenges">

@@ -49,8 +49,7 @@ function SharedWorkouts({
               {name}: {sets.map((set) => describeSet(set, unit)).join(', ') || 'skipped'}
               {wanted && (
                 <Text kind="detail" tone="muted">
-                  {' '}
-                  (planned {describePlanned(wanted, unit)})
+                  {` (planned ${describePlanned(wanted, unit)})`}
                 </Text>
               )}
             </Text>

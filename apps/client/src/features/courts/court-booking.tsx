@@ -1,7 +1,9 @@
 import type { Sport } from '@club/domain/courts/sports';
+import { isPrimeDay } from '@club/domain/draw/rules';
 import { formatDay, formatWhen } from '@club/domain/format/time';
 import { addDays, datesFrom } from '@club/domain/time/plain-date';
 import { keepPreviousData } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import CalendarOffIcon from 'lucide-react-native/icons/calendar-off';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import LayoutGridIcon from 'lucide-react-native/icons/layout-grid';
@@ -12,6 +14,7 @@ import { useSignedIn } from '@/core/signed-in';
 import { useSubject } from '@/core/subject';
 import { useUrlState } from '@/core/url-state';
 import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
 import { Chips, choicesOf, DayStrip, Stepper } from '@/ui/choices';
 import { Screen } from '@/ui/screen';
 import { EmptyState, QueryView } from '@/ui/states';
@@ -78,7 +81,11 @@ export function CourtBooking(): ReactElement {
               icon={ClockIcon}
               title={`Booking opens ${formatWhen(grid.opensAt, today)}`}
               detail="The courts appear here at that moment."
-            />
+            >
+              {isPrimeDay(date, club.settings) && (
+                <Button label="Enter the prime-time draw" onPress={() => router.push('/draw')} />
+              )}
+            </EmptyState>
           ) : (
             <BookableGrid grid={grid} />
           )}

@@ -2,8 +2,8 @@ import { capitalise, fullName } from '@club/domain/format/names';
 import { formatDay, formatTimeRange, formatWhen } from '@club/domain/format/time';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import InfoIcon from 'lucide-react-native/icons/info';
-import { type ReactElement, useState } from 'react';
-import { api } from '@/core/api/client';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { api, type Schemas } from '@/core/api/client';
 import { useNow, useToday } from '@/core/clock';
 import { useSignedIn } from '@/core/signed-in';
 import { useSubject } from '@/core/subject';
@@ -19,7 +19,11 @@ import { QueryView } from '@/ui/states';
 import { useLeaveReservation } from './leave-reservation';
 import { GuestsSheet, MoveSheet } from './reservation-sheets';
 
-export function ReservationScreen(): ReactElement {
+export function ReservationScreen({
+  forHost,
+}: {
+  forHost(reservation: Schemas['Reservation']): ReactNode;
+}): ReactElement {
   const { me } = useSignedIn();
   const { subject } = useSubject();
   const today = useToday();
@@ -101,6 +105,7 @@ export function ReservationScreen(): ReactElement {
                 ))}
               </Group>
             </Section>
+            {live && reservation.host.id === me.id && forHost(reservation)}
             {sheet === 'guests' && <GuestsSheet reservation={reservation} onClose={() => setSheet(undefined)} />}
             {sheet === 'move' && <MoveSheet reservation={reservation} onClose={() => setSheet(undefined)} />}
           </>

@@ -79,7 +79,6 @@ export function MemberSheet({ member, onClose }: { member?: Schemas['Member']; o
         <TextField name="phone" label="Phone" inputMode="tel" autoComplete="off" />
         <TextField name="emergencyContact" label="Emergency contact" autoComplete="off" />
         <Pair>
-          {' '}
           <TextField name="membershipType" label="Membership" />
           <TextField name="keyTag" label="Key tag" autoCapitalize="characters" />
         </Pair>

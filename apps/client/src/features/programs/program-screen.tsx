@@ -6,7 +6,7 @@ import ClockIcon from 'lucide-react-native/icons/clock';
 import InfoIcon from 'lucide-react-native/icons/info';
 import UserRoundIcon from 'lucide-react-native/icons/user-round';
 import UsersIcon from 'lucide-react-native/icons/users';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { api, dataOf, http, type Schemas } from '@/core/api/client';
 import { useNow } from '@/core/clock';
 import { newId } from '@/core/new-id';
@@ -50,7 +50,7 @@ export function useCancelProgramPlace(): { run(programId: string): void; busy: b
   });
 }
 
-export function ProgramScreen(): ReactElement {
+export function ProgramScreen({ forLeague }: { forLeague(program: Schemas['Program']): ReactNode }): ReactElement {
   const { me } = useSignedIn();
   const path = withId(useRouteId());
   const now = useNow();
@@ -136,6 +136,7 @@ export function ProgramScreen(): ReactElement {
               )}
             </Card>
             {shown.description !== '' && <Text>{shown.description}</Text>}
+            {shown.kind === 'league' && !shown.cancelled && forLeague(shown)}
             {me.role === 'staff' && !shown.cancelled && <ProgramAdmin program={shown} onRegister={start.run} />}
             {buyer && (
               <PaySheet

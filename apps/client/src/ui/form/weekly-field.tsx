@@ -18,17 +18,13 @@ export const WEEKDAY_CHOICES: Choice<number>[] = WEEKDAYS.map((name, index) => (
 
 const SEASON_DAYS = 12 * 7;
 
-function SkipDates({ from }: { from: string }): ReactElement {
-  const [skipped, setSkipped] = useFormValue<string[]>('repeat.skipDates');
+export function SkipDates({ name, from }: { name: string; from: string }): ReactElement {
+  const [skipped, setSkipped] = useFormValue<string[]>(name);
   const [picking, setPicking] = useState(false);
   const toggle = (date: string): void =>
     setSkipped(skipped.includes(date) ? skipped.filter((other) => other !== date) : [...skipped, date].sort());
   return (
-    <Field
-      name="repeat.skipDates"
-      label="Skip dates"
-      hint={skipped.map(formatMonthDay).join(', ') || 'Holidays, for example.'}
-    >
+    <Field name={name} label="Skip dates" hint={skipped.map(formatMonthDay).join(', ') || 'Holidays, for example.'}>
       {picking ? (
         <MonthPicker around={from} selected={skipped} onPick={toggle} />
       ) : (
@@ -51,7 +47,7 @@ export function WeeklyField(): ReactElement {
     >
       <MultiSelectField name="repeat.weekdays" label="On" choices={WEEKDAY_CHOICES} />
       <DateField name="repeat.until" label="Last day" />
-      <SkipDates from={from} />
+      <SkipDates name="repeat.skipDates" from={from} />
     </OptionalPart>
   );
 }

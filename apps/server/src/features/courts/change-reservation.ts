@@ -19,14 +19,19 @@ import { checkChangeable, lockReservation, saveReservation } from './reservation
 import { denyCourtTime } from './reserve';
 import type { ReservationRow } from './tables';
 
-/** Tells the host, and returns the host's entry. */
+/** Tells the other players, and returns the host's entry. */
 export async function removeGuest(tx: Tx, reservation: ReservationRow, guestId: string): Promise<AgendaEntry> {
   const entries = await saveReservation(tx, reservation, {
     guestIds: reservation.guestIds.filter((id) => id !== guestId),
   });
   const hostEntry = entries[0] as AgendaEntry;
   const guest = (await loadPlayers(tx, [guestId])).get(guestId) as Named;
-  await notify(tx, [bookingNotice(tx, hostEntry, 'guest_left', `${fullName(guest)} dropped out`)]);
+  await notify(
+    tx,
+    entries
+      .filter(({ state }) => state === 'booked')
+      .map((entry) => bookingNotice(tx, entry, 'guest_left', `${fullName(guest)} dropped out`)),
+  );
   return hostEntry;
 }
 
@@ -59,7 +64,9 @@ export function replaceGuests(call: Call, reservationId: string, numbers: string
     const notices = entries.slice(1).flatMap((entry) => {
       if (entry.state === 'cancelled')
         return bookingNotice(tx, entry, 'guest_removed', 'You are no longer in this game');
-      return reservation.guestIds.includes(entry.memberId) ? [] : guestNotice(tx, entry, players.get(hostId) as Named);
+      if (!reservation.guestIds.includes(entry.memberId)) return guestNotice(tx, entry, players.get(hostId) as Named);
+      const same = [...guestIds].sort().join() === [...reservation.guestIds].sort().join();
+      return same ? [] : bookingNotice(tx, entry, 'players_changed', 'The players of your game have changed');
     });
     await notify(
       tx,

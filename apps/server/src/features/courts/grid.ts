@@ -1,9 +1,9 @@
 import { byId } from '@club/domain/common/collections';
-import { denySlot, type Occupied } from '@club/domain/courts/rules';
+import type { Occupied } from '@club/domain/courts/rules';
 import type { Court, GridBlock, gridQuery, gridView } from '@club/domain/courts/schemas';
-import { SLOT_MINUTES, SPORTS } from '@club/domain/courts/sports';
+import { SPORTS } from '@club/domain/courts/sports';
 import { fullName, type Named } from '@club/domain/format/names';
-import { minutesIn, plusMinutes, type Span, spanFrom } from '@club/domain/time/span';
+import { minutesIn } from '@club/domain/time/span';
 import type { z } from 'zod';
 import { isOwnFamily } from '../../core/auth/acting-for';
 import { clubDays, today } from '../../core/club/current-club';
@@ -11,14 +11,9 @@ import type { Call, Ctx } from '../../core/context';
 import { anyOf } from '../../core/database/rows';
 import { opensAtFor } from '../bookings/public';
 import { loadFloorPlan } from './floor-plan';
+import { freeStarts, halfHoursIn } from './free-slots';
 import { playerIdsOf } from './players';
 import type { ReservationRow } from './tables';
-
-function halfHoursIn(hours: Span): Date[] {
-  return Array.from({ length: minutesIn(hours) / SLOT_MINUTES }, (_, index) =>
-    plusMinutes(hours.startsAt, index * SLOT_MINUTES),
-  );
-}
 
 async function hostNames({ db }: Ctx, reservations: ReservationRow[]): Promise<Map<string, Named>> {
   return byId(
@@ -65,14 +60,7 @@ export async function loadGrid(
   const courts = shown.map((court) => {
     const hours = plan.hoursOf(court, date);
     const blocking = plan.blocking(court);
-    const free = halfHoursIn(hours)
-      .map((startsAt) => ({
-        startsAt,
-        lengths: settings.courtLengths.filter(
-          (length) => !denySlot(spanFrom(startsAt, length), hours, blocking, settings.courtLengths, call.now),
-        ),
-      }))
-      .filter(({ lengths }) => lengths.length > 0);
+    const free = freeStarts(call, plan, court, date);
     return { ...court, hours, free, blocks: blocking.map((occupied) => toBlock(court, occupied)) };
   });
   const open = courts

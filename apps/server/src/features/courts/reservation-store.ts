@@ -8,6 +8,7 @@ import type { Call, Ctx, Tx } from '../../core/context';
 import { lockWithMembers } from '../../core/database/lock';
 import { anyOf } from '../../core/database/rows';
 import { conflict, forbidden, notFound } from '../../core/errors';
+import { defineJob } from '../../core/jobs/job';
 import { publish } from '../../core/live/publish';
 import { type AgendaEntry, putAgenda } from '../bookings/public';
 import { courtEntry, playerIdsOf } from './players';
@@ -53,6 +54,9 @@ export function checkChangeable({ now }: Ctx, { status, endsAt }: ReservationRow
     throw conflict('reservation_over', 'This reservation is over or cancelled.');
 }
 
+/** Queued when a reservation is cancelled or moved. */
+export const courtFreedJob = defineJob<null>('courts.freed');
+
 /** Stores a change, and returns the agenda entry of everyone who is or was playing, the host first. */
 export async function saveReservation(
   tx: Tx,
@@ -72,7 +76,8 @@ export async function saveReservation(
     ...gone.map((memberId) => courtEntry({ ...after, status: 'cancelled' }, name, memberId)),
   ];
   await putAgenda(tx, entries);
-  await publish(tx, ['/api/court']);
+  await publish(tx, ['/api/court', '/api/open-games']);
+  if (changes.status || changes.startsAt) await courtFreedJob.queue(tx, null);
   return entries;
 }
 

@@ -9,7 +9,7 @@ import { clubDate, toInstant } from '@club/domain/time/zone';
 import type { z } from 'zod';
 import { type AuditEntry, audit } from '../../core/audit';
 import { inClubTime } from '../../core/club/current-club';
-import type { Ctx } from '../../core/context';
+import type { Ctx, Tx } from '../../core/context';
 import { batchedWrite } from '../../core/database/batched-write';
 import { lockRows } from '../../core/database/lock';
 import { anyOf, insertRows } from '../../core/database/rows';
@@ -19,6 +19,7 @@ import { type AgendaEntry, bookingNotice, onBehalfEntries, opensAtFor, putAgenda
 import { type Notice, notify } from '../notifications/public';
 import { type FloorPlan, loadFloorPlan } from './floor-plan';
 import { courtEntry, guestNotice, loadPlayers, memberIdsByNumber, playerIdsOf } from './players';
+import { awaitingDraw, denyUndrawn } from './prime-time';
 import type { ReservationRow } from './tables';
 
 type Request = z.infer<typeof reservationInput> & { memberId: string };
@@ -50,8 +51,12 @@ function isSameBooking(earlier: ReservationRow, wanted: Omit<Request, 'startsAt'
   );
 }
 
-/** A club has few courts and they may share floors, so a batch locks them all. */
-export const reserve = batchedWrite<Request, ReservationReply>(async (tx, asked) => {
+/** Decides requests in order, keeping them out of `held` time. A club has few courts and they may share floors, so it locks them all. */
+export async function reserveAll(
+  tx: Tx,
+  asked: (Request & { actor: { id: string } })[],
+  held: Span[],
+): Promise<(ReservationReply | Refusal)[]> {
   const { settings, timeZone } = tx.club;
   const idOf = await memberIdsByNumber(
     tx,
@@ -95,7 +100,7 @@ export const reserve = batchedWrite<Request, ReservationReply>(async (tx, asked)
     const denial =
       denyInactive(host.status) ??
       denyCourtTime(tx, plan, court, request, overrideReason !== undefined) ??
-      (overrideReason ? undefined : denyLimit(host, settings.courtReservationLimit)) ??
+      (overrideReason ? undefined : (denyUndrawn(held, request) ?? denyLimit(host, settings.courtReservationLimit))) ??
       denyClash(clashOf(host.commitments, request)) ??
       denyGuests(
         memberId,
@@ -144,4 +149,8 @@ export const reserve = batchedWrite<Request, ReservationReply>(async (tx, asked)
   await audit(tx, audited);
   await publish(tx, ['/api/court']);
   return replies;
-});
+}
+
+export const reserve = batchedWrite<Request, ReservationReply>(async (tx, asked) =>
+  reserveAll(tx, asked, await awaitingDraw(tx)),
+);

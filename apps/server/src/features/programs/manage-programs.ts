@@ -20,7 +20,7 @@ import { findEnrolment, loadEnrolments, loadProgram, lockEnrolment, programEntry
 import type { Enrolment, ProgramRow } from './tables';
 import { withdraw } from './withdraw';
 
-async function lockProgram(tx: Tx, programId: string): Promise<{ program: ProgramRow; booked: Enrolment[] }> {
+export async function lockProgram(tx: Tx, programId: string): Promise<{ program: ProgramRow; booked: Enrolment[] }> {
   await lockWithMembers(tx, 'programs', [programId], async () =>
     (await loadEnrolments(tx, programId)).map(({ memberId }) => memberId),
   );

@@ -47,7 +47,7 @@ test('a stolen card reads as a plain decline, and no card number is stored', asy
     ),
   ).toBe('invalid_input');
   const file = scratchFolder();
-  await writeBackup(club.app.engine, file, () => undefined);
+  await writeBackup(club.app.engine, club.app.config, file, () => undefined);
   expect(String((await import('node:zlib')).gunzipSync(readFileSync(file)))).not.toContain('4000000000009979');
 });
 

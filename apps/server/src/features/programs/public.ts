@@ -1,1 +1,4 @@
-export { releaseProgramsOf } from './withdraw';
+export { enrol } from './enrol';
+export { holdCourts, lockProgram, saveProgram } from './manage-programs';
+export { loadProgram } from './program-store';
+export { leagueLeftJob, releaseProgramsOf } from './withdraw';

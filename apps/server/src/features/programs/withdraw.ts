@@ -3,6 +3,7 @@ import { actingFor } from '../../core/auth/acting-for';
 import type { Call, Tx } from '../../core/context';
 import { transaction } from '../../core/database/transaction';
 import { conflict } from '../../core/errors';
+import { defineJob } from '../../core/jobs/job';
 import { beginRefund, settle, settleSoon } from '../billing/public';
 import { bookingNotice } from '../bookings/public';
 import { cancelRegistration } from '../classes/public';
@@ -19,12 +20,16 @@ import {
 } from './program-store';
 import type { Enrolment, ProgramRow } from './tables';
 
+/** Queued when a registration for a league is cancelled. */
+export const leagueLeftJob = defineJob<{ programId: string; memberId: string }>('programs.league-left');
+
 /** Cancels a registration with its lessons to come, and begins any refund, whose id it returns. The caller holds the locks. */
 export async function withdraw(tx: Tx, program: ProgramRow, enrolment: Enrolment, byClub: boolean): Promise<string[]> {
   const { charge, cents } = await refundDue(tx, program, enrolment, byClub);
   for (const lesson of await loadLessons(tx, [enrolment.id]))
     if (lesson.status === 'booked' && lesson.startsAt > tx.now) await endLesson(tx, program, enrolment, lesson, byClub);
   await setEnrolmentStatus(tx, program, enrolment, 'cancelled');
+  if (program.kind === 'league') await leagueLeftJob.queue(tx, { programId: program.id, memberId: enrolment.memberId });
   if (tx.actor?.id !== enrolment.memberId || byClub) {
     await notify(tx, [
       bookingNotice(

@@ -1,1 +1,1 @@
-export { ProgramScreen as default } from '@/features/programs/program-screen';
+export { ProgramRoute as default } from '@/shell/program-route';

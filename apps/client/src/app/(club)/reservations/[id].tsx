@@ -1,1 +1,1 @@
-export { ReservationScreen as default } from '@/features/courts/reservation-screen';
+export { ReservationRoute as default } from '@/shell/reservation-route';

@@ -1,0 +1,1 @@
+export { FindCourtScreen as default } from '@/features/court-watches/find-court-screen';

@@ -1,0 +1,1 @@
+export { useSports } from './use-sports';

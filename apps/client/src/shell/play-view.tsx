@@ -1,0 +1,36 @@
+import DicesIcon from 'lucide-react-native/icons/dices';
+import SearchIcon from 'lucide-react-native/icons/search';
+import UsersIcon from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { useSignedIn } from '@/core/signed-in';
+import { LeagueList } from '@/features/leagues/league-list';
+import { OpenGames } from '@/features/open-games/open-games';
+import { Group } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+
+export function PlayView(): ReactElement {
+  return (
+    <ScrollView tabIndex={0} contentContainerStyle={{ gap: 24, paddingTop: 8, paddingBottom: 32 }}>
+      <Group>
+        <ListRow
+          icon={SearchIcon}
+          title="Find a court"
+          detail="The next one free, or be told when one frees up"
+          href="/find-court"
+        />
+        <ListRow icon={UsersIcon} title="Find a partner" detail="Your level, and players to invite" href="/partners" />
+        {useSignedIn().club.settings.drawOn && (
+          <ListRow
+            icon={DicesIcon}
+            title="Prime-time draw"
+            detail="Wish for a court before its day opens"
+            href="/draw"
+          />
+        )}
+      </Group>
+      <OpenGames />
+      <LeagueList />
+    </ScrollView>
+  );
+}

@@ -1,0 +1,74 @@
+import { MANAGER, SIGNED_IN, STAFF } from './access-people';
+import { must } from './club';
+import { drawnLeague, GAME, leagueProgram, openGame, setLevel, tableOf, WATCH, WIN } from './play';
+import { addCourt } from './steps';
+
+const game = async ({ club, owner }) => openGame(owner, await addCourt(club));
+const league = async (cast) => drawnLeague(cast.club, [cast.owner, (cast.rival = await cast.club.person())]);
+
+async function playedMatch(cast) {
+  const [match] = (await league(cast)).matches;
+  await cast.club.db
+    .updateTable('matches')
+    .set({ startsAt: cast.club.clock.now() })
+    .where('id', '=', match.id)
+    .execute();
+  return match;
+}
+
+async function reportedMatch(cast) {
+  const match = await playedMatch(cast);
+  await must(cast.rival.put(`/api/matches/${match.id}/score`, { score: WIN }));
+  return match;
+}
+
+async function listedMember({ club }) {
+  const player = await club.person();
+  await setLevel(player, 3, true);
+  return { body: { memberId: player.id } };
+}
+
+export const PLAY_ROWS = {
+  'GET /api/court-finder': [SIGNED_IN, null, () => ({ query: `?${new URLSearchParams(WATCH)}` })],
+  'GET /api/court-watches': [SIGNED_IN],
+  'POST /api/court-watches': [SIGNED_IN, null, WATCH],
+  'DELETE /api/court-watches/{id}': [['owner'], ({ owner }) => must(owner.post('/api/court-watches', WATCH))],
+  'GET /api/draws': [SIGNED_IN],
+  'PUT /api/draws/{date}': [
+    SIGNED_IN,
+    null,
+    ({ club }) => club.settings({ drawOn: true }).then(() => ({ url: '/api/draws/2027-03-12', body: { wishes: [] } })),
+  ],
+  'GET /api/open-games': [SIGNED_IN],
+  'PUT /api/open-games/{id}': [['owner'], 'reservation', GAME],
+  'DELETE /api/open-games/{id}': [['owner'], game],
+  'POST /api/open-games/{id}/players': [
+    SIGNED_IN,
+    game,
+    ({ caller }) => caller.put('/api/me/levels/squash', { level: 3, listed: false }).then(() => ({})),
+  ],
+  'POST /api/open-games/{id}/invitations': [['owner'], game, listedMember],
+  'GET /api/me/levels': [SIGNED_IN],
+  'PUT /api/me/levels/{sport}': [
+    SIGNED_IN,
+    null,
+    () => ({ url: '/api/me/levels/squash', body: { level: 1, listed: true } }),
+  ],
+  'GET /api/players': [SIGNED_IN, null, () => ({ query: '?sport=squash' })],
+  'GET /api/leagues': [SIGNED_IN],
+  'GET /api/leagues/{id}': [SIGNED_IN, league],
+  'GET /api/leagues/{id}/standings': [SIGNED_IN, league],
+  'POST /api/leagues/{id}/fixtures': [
+    MANAGER,
+    null,
+    async ({ club }) => {
+      const { id, input } = await leagueProgram(club, await club.people(2));
+      return { url: `/api/leagues/${id}/fixtures`, body: input };
+    },
+  ],
+  'DELETE /api/league-teams/{id}': [STAFF, async (cast) => (await tableOf(cast.owner, await league(cast)))[0]],
+  'GET /api/matches/{id}': [SIGNED_IN, playedMatch],
+  'PUT /api/matches/{id}/score': [['owner'], playedMatch, { score: WIN }],
+  'PUT /api/matches/{id}/answer': [['owner'], reportedMatch, { agree: true, score: WIN }],
+  'PUT /api/matches/{id}/result': [STAFF, playedMatch, { walkover: 'home' }],
+};

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { clockTime, id, instant, plainDate, wholeNumber } from '../common/schemas';
+import { SPORTS } from '../courts/sports';
+
+export const MOST_WISHES = 3;
+
+const wish = z.object({ sport: z.enum(SPORTS, 'Choose a sport'), time: clockTime, durationMin: wholeNumber(30, 240) });
+export type Wish = z.infer<typeof wish>;
+
+export const dayParams = z.object({ date: plainDate });
+/** The best first. None withdraws from the draw. */
+export const wishesInput = z.object({ wishes: z.array(wish).max(MOST_WISHES) });
+
+export const DRAW_OUTCOMES = ['won', 'lost', 'ineligible'] as const;
+export type DrawOutcome = (typeof DRAW_OUTCOMES)[number];
+
+export const drawDay = wishesInput
+  .extend({
+    date: z.string(),
+    drawsAt: instant,
+    result: z
+      .object({
+        outcome: z.enum(DRAW_OUTCOMES),
+        position: z.int(),
+        entrants: z.int(),
+        seed: z.string(),
+        reservationId: id.nullable(),
+      })
+      .nullable(),
+  })
+  .meta({ id: 'DrawDay' });

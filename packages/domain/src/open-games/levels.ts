@@ -1,0 +1,9 @@
+export const LEVEL_NAMES = ['Beginner', 'Improver', 'Intermediate', 'Advanced', 'Expert'] as const;
+
+/** Levels run from 1. */
+export const levelName = (level: number): string => LEVEL_NAMES[level - 1] ?? '';
+
+export function describeLevels({ minLevel, maxLevel }: { minLevel: number; maxLevel: number }): string {
+  if (minLevel === 1 && maxLevel === LEVEL_NAMES.length) return 'Any level';
+  return minLevel === maxLevel ? levelName(minLevel) : `${levelName(minLevel)} to ${levelName(maxLevel).toLowerCase()}`;
+}
