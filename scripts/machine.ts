@@ -57,6 +57,8 @@ export async function freePort(): Promise<number> {
 
 export interface Cluster {
   url: string;
+  /** Stops it with no chance to tidy up, and starts it again. */
+  crash(): Promise<unknown>;
   remove(): Promise<void>;
 }
 
@@ -84,6 +86,7 @@ export async function startCluster({ fsync }: { fsync: boolean }): Promise<Clust
   );
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    crash: () => tool('pg_ctl', '-l', join(directory, 'log'), '-m', 'immediate', 'restart'),
     async remove() {
       await tool('pg_ctl', '-m', 'immediate', 'stop');
       rmSync(directory, { recursive: true, force: true });

@@ -28,6 +28,10 @@ const tasks: Record<string, () => Promise<unknown>> = {
       ? undefined
       : buildWeb(),
   test: () => runTests(args),
+  'test:faults': () => {
+    process.env.FAULTS = 'long';
+    return runTests(['races', 'commands', 'faults']);
+  },
   bench: async () => {
     await buildServer();
     await run(process.execPath, ['--import', 'tsx', 'bench/main.ts', ...args], { show: true });

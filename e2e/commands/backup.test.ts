@@ -1,17 +1,12 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { ADDRESS, clubPortal, request, temporaryFolder } from '../support/command';
+import { ADDRESS, clubPortal, request, startDemo, temporaryFolder } from '../support/command';
 
 test('a running club is backed up and restored elsewhere, where a locked-out operator recovers a manager', async () => {
-  const [data, elsewhere, env] = [temporaryFolder(), temporaryFolder(), { CLUB_DEMO_PASSWORD: 'demo password' }];
+  const [data, elsewhere] = [temporaryFolder(), temporaryFolder()];
   const file = join(temporaryFolder(), 'club.backup');
-  const server = clubPortal(['demo', '--data', data, '--port', '0', '--members', '20'], { env });
-  const url = await server.printed(ADDRESS);
-  const { token } = await request(`${url}/api/sessions`, undefined, {
-    email: 'manager@demo.example',
-    password: 'demo password',
-  });
+  const { server, url, token } = await startDemo(data);
   await request(`${url}/api/members`, token, { firstName: 'Just', lastName: 'Added' });
   expect(await clubPortal(['backup', file, '--data', data]).ended).toMatchObject({
     code: 0,

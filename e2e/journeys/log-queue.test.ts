@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { must } from '../../apps/server/test/club';
-import { logsOf } from '../../apps/server/test/training';
+import { fixture } from '../../apps/server/test/steps';
+import { log, logsOf } from '../../apps/server/test/training';
 import { follow, logMeal, press, see, seeNoMore, signInThroughScreen } from '../support/actions';
 import { openSite } from '../support/browser';
 
@@ -69,4 +70,20 @@ test('a refused entry waits with Edit and Discard, and does not hold up the rest
   await expect.poll(() => namesOf(member)).toEqual(['Salad']);
   await press(phone, 'Discard');
   await seeNoMore(phone, 'Soup');
+});
+
+test('a queue stored in format 1 is sent whole', async () => {
+  const { club, visit } = await openSite();
+  const member = await club.person();
+  const entries = Object.values(JSON.parse(fixture('log-queue-1.json')));
+  await log(member, 'weight', { weightKg: 99 }, entries.find(({ body }) => !body).id);
+  const phone = await visit(member, '/api/health');
+  for (const entry of entries)
+    await phone.evaluate(
+      ([key, json]) => localStorage.setItem(key, json),
+      [`account ${member.id} log-queue-1 ${entry.id}`, JSON.stringify(entry)],
+    );
+  await phone.goto('/');
+  for (const { kind, id, body } of entries.filter((entry) => entry.body))
+    await expect.poll(() => logsOf(member, kind)).toMatchObject([{ ...body, id }]);
 });

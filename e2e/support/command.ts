@@ -44,3 +44,16 @@ export async function request(url, token?, body?) {
   });
   return reply.json();
 }
+
+/** A small demo club on the embedded database, and its manager. */
+export async function startDemo(data, options = {}) {
+  const server = clubPortal(['demo', '--data', data, '--port', '0', '--members', '20'], {
+    env: { CLUB_DEMO_PASSWORD: 'demo password', ...options },
+  });
+  const url = await server.printed(ADDRESS);
+  const { token } = await request(`${url}/api/sessions`, undefined, {
+    email: 'manager@demo.example',
+    password: 'demo password',
+  });
+  return { server, url, token };
+}

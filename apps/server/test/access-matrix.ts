@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { OFFICE_ROWS } from './access-office';
-import { ANYONE, MANAGER, OWNER_AND_STAFF, SIGNED_IN, STAFF } from './access-people';
+import { ANYONE, FAMILY_AND_STAFF, MANAGER, SIGNED_IN, STAFF } from './access-people';
 import { PLAY_ROWS } from './access-play';
 import {
   CARD,
@@ -79,10 +79,10 @@ export const MATRIX = {
   'GET /api/members/{id}': [STAFF, 'member'],
   'PATCH /api/members/{id}': [STAFF, 'member', { status: 'frozen' }],
   'GET /api/members/{id}/history': [STAFF, 'member'],
-  'PUT /api/members/{id}/photo': [OWNER_AND_STAFF, 'member', JPEG],
-  'DELETE /api/members/{id}/photo': [OWNER_AND_STAFF, 'member'],
+  'PUT /api/members/{id}/photo': [FAMILY_AND_STAFF, 'member', JPEG],
+  'DELETE /api/members/{id}/photo': [FAMILY_AND_STAFF, 'member'],
   'GET /api/members/{id}/photos/{version}': [
-    OWNER_AND_STAFF,
+    FAMILY_AND_STAFF,
     null,
     async ({ club, owner, manager, caller }) => {
       await must(manager.put(`/api/members/${owner.id}/photo`, JPEG));
@@ -94,12 +94,12 @@ export const MATRIX = {
   'POST /api/member-imports/{id}/preview': [MANAGER, 'upload', {}],
   'POST /api/member-imports/{id}/run': [MANAGER, 'upload', {}],
 
-  'GET /api/me/card': [['owner'], null, forOwner],
+  'GET /api/me/card': [['owner', 'guardian'], null, forOwner],
   'GET /api/me/check-ins': [SIGNED_IN],
   'GET /api/check-ins': [STAFF, null, forOwner],
   'POST /api/check-ins': [STAFF, null, { memberNumber: '1' }],
 
-  'GET /api/bookings': [OWNER_AND_STAFF, null, forOwner],
+  'GET /api/bookings': [FAMILY_AND_STAFF, null, forOwner],
   'GET /api/bookings/{id}/booking.ics': [['owner'], 'reservation'],
   'GET /api/me/calendar-feed': [SIGNED_IN],
   'POST /api/me/calendar-feed': [SIGNED_IN],
@@ -110,7 +110,7 @@ export const MATRIX = {
     async ({ owner }) => ({ url: new URL((await must(owner.post('/api/me/calendar-feed'))).url).pathname }),
   ],
 
-  'GET /api/classes': [OWNER_AND_STAFF, null, forOwner],
+  'GET /api/classes': [FAMILY_AND_STAFF, null, forOwner],
   'POST /api/classes': [
     MANAGER,
     null,
@@ -126,18 +126,18 @@ export const MATRIX = {
       },
     }),
   ],
-  'GET /api/classes/{id}': [OWNER_AND_STAFF, 'session', forOwner],
+  'GET /api/classes/{id}': [FAMILY_AND_STAFF, 'session', forOwner],
   'PATCH /api/classes/{id}': [MANAGER, 'session', { capacity: 2 }],
   'DELETE /api/classes/{id}': [MANAGER, 'session'],
   'POST /api/classes/{id}/registrations': [
-    OWNER_AND_STAFF,
+    FAMILY_AND_STAFF,
     'session',
     ({ owner }) => ({ body: { id: randomUUID(), memberId: owner.id } }),
   ],
-  'DELETE /api/registrations/{id}': [OWNER_AND_STAFF, 'registration'],
+  'DELETE /api/registrations/{id}': [FAMILY_AND_STAFF, 'registration'],
   'GET /api/classes/{id}/roster': [['ownTrainer', ...STAFF], 'session'],
   'PUT /api/classes/{id}/roster': [['ownTrainer', ...STAFF], 'startedClass', { presentIds: [] }],
-  'GET /api/class-marks': [OWNER_AND_STAFF, null, forOwner],
+  'GET /api/class-marks': [FAMILY_AND_STAFF, null, forOwner],
   'DELETE /api/class-marks/{id}': [STAFF, 'lateMark'],
 
   'GET /api/courts': [SIGNED_IN],
@@ -146,9 +146,9 @@ export const MATRIX = {
   'DELETE /api/courts/{id}': [MANAGER, 'court'],
   'GET /api/court-grid': [SIGNED_IN],
   'GET /api/court-sheet': [STAFF],
-  'GET /api/partners': [OWNER_AND_STAFF, null, forOwner],
+  'GET /api/partners': [FAMILY_AND_STAFF, null, forOwner],
   'POST /api/court-reservations': [
-    OWNER_AND_STAFF,
+    FAMILY_AND_STAFF,
     null,
     async (cast) => ({
       body: {
@@ -160,8 +160,8 @@ export const MATRIX = {
       },
     }),
   ],
-  'GET /api/court-reservations/{id}': [OWNER_AND_STAFF, 'reservation'],
-  'DELETE /api/court-reservations/{id}': [OWNER_AND_STAFF, 'reservation'],
+  'GET /api/court-reservations/{id}': [FAMILY_AND_STAFF, 'reservation'],
+  'DELETE /api/court-reservations/{id}': [FAMILY_AND_STAFF, 'reservation'],
   'PATCH /api/court-reservations/{id}': [
     STAFF,
     'reservation',
@@ -169,16 +169,16 @@ export const MATRIX = {
       body: { courtId: (await things.court(cast)).id, startsAt: `${TOMORROW}T10:00`, durationMin: 60 },
     }),
   ],
-  'PUT /api/court-reservations/{id}/guests': [OWNER_AND_STAFF, 'reservation', {}],
-  'DELETE /api/court-reservations/{id}/guests/me': [OWNER_AND_STAFF, 'invitation', forOwner],
+  'PUT /api/court-reservations/{id}/guests': [FAMILY_AND_STAFF, 'reservation', {}],
+  'DELETE /api/court-reservations/{id}/guests/me': [FAMILY_AND_STAFF, 'invitation', forOwner],
   'GET /api/closures': [STAFF],
   'POST /api/closures': [MANAGER, null, CLOSURE],
   'PUT /api/closures/{id}': [MANAGER, 'closure', CLOSURE],
   'DELETE /api/closures/{id}': [MANAGER, 'closure'],
 
-  'GET /api/programs': [OWNER_AND_STAFF, null, forOwner],
+  'GET /api/programs': [FAMILY_AND_STAFF, null, forOwner],
   'POST /api/programs': [MANAGER, null, PROGRAM],
-  'GET /api/programs/{id}': [OWNER_AND_STAFF, 'program', forOwner],
+  'GET /api/programs/{id}': [FAMILY_AND_STAFF, 'program', forOwner],
   'PUT /api/programs/{id}': [MANAGER, 'program', PROGRAM],
   'DELETE /api/programs/{id}': [MANAGER, 'program'],
   'GET /api/programs/{id}/roster': [STAFF, 'program'],
@@ -188,16 +188,16 @@ export const MATRIX = {
     async (cast) => ({ body: { ...CLOSURE, courtIds: [(await things.court(cast)).id] } }),
   ],
   'POST /api/programs/{id}/registrations': [
-    OWNER_AND_STAFF,
+    FAMILY_AND_STAFF,
     'program',
     async ({ owner }) => ({ body: { id: randomUUID(), priceCents: 12_000, memberId: (await giveCard(owner)).id } }),
   ],
   'PUT /api/registrations/{id}/attendance': [STAFF, 'purchase', { attendance: 'attended' }],
-  'GET /api/packs': [OWNER_AND_STAFF, null, forOwner],
+  'GET /api/packs': [FAMILY_AND_STAFF, null, forOwner],
   'POST /api/packs/{id}/lessons': [['ownTrainer', ...STAFF], 'purchase', () => ({ body: newLesson() })],
-  'DELETE /api/lessons/{id}': [['ownTrainer', ...OWNER_AND_STAFF], 'lesson'],
+  'DELETE /api/lessons/{id}': [['ownTrainer', ...FAMILY_AND_STAFF], 'lesson'],
 
-  'GET /api/billing': [OWNER_AND_STAFF, null, forOwner],
+  'GET /api/billing': [FAMILY_AND_STAFF, null, forOwner],
   'GET /api/billing/problems': [STAFF],
   'POST /api/test-gateway/tokens': [SIGNED_IN, null, CARD],
   'PUT /api/me/payment-method': [
@@ -218,9 +218,9 @@ export const MATRIX = {
   'GET /api/stripe/return': [ANYONE],
   'GET /api/me/transactions': [SIGNED_IN],
   'GET /api/members/{id}/transactions': [STAFF, 'member'],
-  'GET /api/transactions/{id}': [OWNER_AND_STAFF, 'purchase'],
+  'GET /api/transactions/{id}': [FAMILY_AND_STAFF, 'purchase'],
   'GET /api/transactions/{id}/receipt': [
-    OWNER_AND_STAFF,
+    FAMILY_AND_STAFF,
     null,
     async (cast) => signedUrl(cast, `/api/transactions/${(await things.purchase(cast)).id}/receipt`),
   ],
@@ -231,7 +231,7 @@ export const MATRIX = {
   ],
   'POST /api/transactions/{id}/handover': [STAFF, 'refund'],
   'POST /api/members/{id}/fees': [STAFF, 'member', () => ({ body: newFee() })],
-  'POST /api/bills/{id}/payments': [OWNER_AND_STAFF, 'bill', () => ({ body: { id: randomUUID() } })],
+  'POST /api/bills/{id}/payments': [FAMILY_AND_STAFF, 'bill', () => ({ body: { id: randomUUID() } })],
   'DELETE /api/bills/{id}': [STAFF, 'bill'],
   'GET /api/dues': [MANAGER],
   'PUT /api/dues': [MANAGER, null, { on: false }],

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { ANYONE, MANAGER, OWNER_AND_STAFF, SIGNED_IN, STAFF } from './access-people';
+import { ANYONE, FAMILY_AND_STAFF, MANAGER, SIGNED_IN, STAFF } from './access-people';
 import { forOwner, signedUrl } from './access-things';
 import { must, PASSWORD } from './club';
+import { codeAt } from './second-factor';
 import { TOMORROW } from './steps';
 import { itemsAt, TODAY } from './training';
 
@@ -10,12 +11,12 @@ const FREEZE = { kind: 'freeze', effectiveOn: TOMORROW };
 const WAIVER = '/api/documents/waiver';
 
 async function housed({ club, owner, manager }) {
-  await must(manager.post(`/api/members/${(await club.person()).id}/household`, { memberId: owner.id }));
+  await must(manager.post(`/api/members/${owner.id}/household`, { memberId: (await club.person()).id }));
   return owner;
 }
 
 export const OFFICE_ROWS = {
-  'GET /api/household': [OWNER_AND_STAFF, null, forOwner],
+  'GET /api/household': [FAMILY_AND_STAFF, null, forOwner],
   'POST /api/members/{id}/household': [
     STAFF,
     'member',
@@ -27,6 +28,17 @@ export const OFFICE_ROWS = {
   'PUT /api/me/password': [SIGNED_IN, null, { current: PASSWORD, password: PASSWORD }],
   'PUT /api/me/email': [SIGNED_IN, null, () => ({ body: { current: PASSWORD, email: `${randomUUID()}@example.com` } })],
   'GET /api/me/sessions': [SIGNED_IN],
+  'GET /api/me/second-factor': [SIGNED_IN],
+  'POST /api/me/second-factor': [SIGNED_IN, null, { current: PASSWORD }],
+  'PUT /api/me/second-factor': [
+    SIGNED_IN,
+    null,
+    async ({ club, caller }) => ({
+      body: { code: codeAt(club, (await caller.post('/api/me/second-factor', { current: PASSWORD })).body.secret) },
+    }),
+  ],
+  'POST /api/me/second-factor/removal': [SIGNED_IN, null, { current: PASSWORD }],
+  'DELETE /api/members/{id}/sessions': [MANAGER, 'member'],
   'DELETE /api/me/sessions/{id}': [['owner'], async ({ owner }) => (await itemsAt(owner, '/api/me/sessions'))[0]],
   'GET /api/audit': [MANAGER],
   'GET /api/members/{id}/notes': [STAFF, 'member'],
@@ -35,9 +47,9 @@ export const OFFICE_ROWS = {
     STAFF,
     ({ manager, owner }) => must(manager.post(`/api/members/${owner.id}/notes`, { body: 'Note' })),
   ],
-  'GET /api/membership': [OWNER_AND_STAFF, null, forOwner],
-  'PUT /api/membership/request': [OWNER_AND_STAFF, null, (cast) => ({ ...forOwner(cast), body: FREEZE })],
-  'DELETE /api/membership/request': [OWNER_AND_STAFF, null, forOwner],
+  'GET /api/membership': [FAMILY_AND_STAFF, null, forOwner],
+  'PUT /api/membership/request': [FAMILY_AND_STAFF, null, (cast) => ({ ...forOwner(cast), body: FREEZE })],
+  'DELETE /api/membership/request': [FAMILY_AND_STAFF, null, forOwner],
   'GET /api/membership-requests': [STAFF],
   'PUT /api/membership-requests/{id}': [
     STAFF,
@@ -46,9 +58,9 @@ export const OFFICE_ROWS = {
   ],
   'GET /api/documents/{kind}': [ANYONE, null, () => ({ url: WAIVER })],
   'PUT /api/documents/{kind}': [MANAGER, null, () => ({ url: WAIVER, body: { body: 'Text' } })],
-  'GET /api/waivers': [OWNER_AND_STAFF, null, forOwner],
+  'GET /api/waivers': [FAMILY_AND_STAFF, null, forOwner],
   'POST /api/waivers': [
-    OWNER_AND_STAFF,
+    FAMILY_AND_STAFF,
     null,
     ({ manager, owner }) =>
       must(manager.put(WAIVER, { body: 'Text' })).then(() => ({ body: { version: 1, name: 'A', memberId: owner.id } })),

@@ -1,19 +1,40 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import WebSocket from 'ws';
 import { MATRIX } from './access-matrix';
-import { PEOPLE, SIGNED_IN } from './access-people';
+import { FAMILY_AND_STAFF, PEOPLE, SIGNED_IN } from './access-people';
 import { things } from './access-things';
 import { must, openClub } from './club';
 import { openPayingClub } from './money';
 
+const PRIVATE = { phone: '+13125550199', emergencyContact: 'Canary contact' };
+
 async function castFor(club, name) {
   const ownTrainer = await club.person('trainer');
-  const cast = {
-    club,
-    ownTrainer,
-    manager: club.manager,
-    owner: await club.person('member', { trainerId: ownTrainer.id }),
-  };
+  const housed = name === 'guardian' || name === 'housemate';
+  const { id: householdId } = housed ? (await club.rows('insert into households default values returning id'))[0] : {};
+  const owner = await club.person('member', {
+    ...PRIVATE,
+    trainerId: ownTrainer.id,
+    householdId,
+    dependant: name === 'guardian',
+  });
+  const cast = { club, ownTrainer, owner, manager: club.manager };
+  if (housed) cast[name] = await club.person('member', { householdId });
+  if (name === 'formerTrainer') {
+    cast[name] = await club.person('trainer');
+    await club.db
+      .insertInto('messages')
+      .values({
+        id: randomUUID(),
+        memberId: owner.id,
+        trainerId: cast[name].id,
+        senderId: owner.id,
+        body: 'Canary message',
+        sentAt: club.clock.now(),
+      })
+      .execute();
+  }
   const roles = { otherMember: 'member', otherTrainer: 'trainer', desk: 'desk', revoked: 'manager' };
   const caller = name === 'anonymous' ? club.anonymous : (cast[name] ?? (await club.person(roles[name])));
   if (name === 'revoked') await must(caller.delete('/api/sessions/current'));
@@ -32,6 +53,7 @@ test('every route has a row, and every row a route', async () => {
 test.each(Object.entries(MATRIX))('%s', async (route, [allowed, thing, rest]) => {
   const club = await openPayingClub();
   const [method, path] = route.split(' ');
+  const [{ secret }] = await club.rows('select secret from club');
   for (const name of PEOPLE) {
     const cast = await castFor(club, name);
     const address = thing ? path.replace('{id}', (await (things[thing] ?? thing)(cast)).id) : path;
@@ -39,6 +61,10 @@ test.each(Object.entries(MATRIX))('%s', async (route, [allowed, thing, rest]) =>
     const reply = await cast.caller[method.toLowerCase()](url + query, body, { headers });
     const expected = allowed.includes(name) ? [200] : SIGNED_IN.includes(name) ? [403, 404] : [401];
     expect(expected, `${name} got ${reply.status} ${JSON.stringify(reply.body)}`).toContain(reply.status);
+    const text = JSON.stringify(reply.body);
+    expect(text, name).not.toMatch(new RegExp(`argon2|tokenHash|Canary message|${secret}`));
+    if (!FAMILY_AND_STAFF.includes(name))
+      expect(text, name).not.toMatch(new RegExp(`5550199|Canary|${cast.owner.email}`));
   }
 });
 

@@ -60,8 +60,8 @@ export async function errorOf(replying) {
 }
 
 /** The real app on an empty database, with a clock that stands still until the test moves it. */
-export async function openClub({ env = {}, setUp = true, now = START } = {}) {
-  const { engine, url } = await emptyDatabase();
+export async function openClub({ env = {}, setUp = true, now = START, database = undefined } = {}) {
+  const { engine, url } = database ?? (await emptyDatabase());
   let time = toInstant(now, ZONE).getTime();
   const clock = { now: () => new Date(time) };
   const dataDir = scratchFolder();

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { cpSync } from 'node:fs';
 import { join } from 'node:path';
 import pg from 'pg';
-import { inject } from 'vitest';
+import { inject, onTestFinished } from 'vitest';
 import { openEmbedded } from '../src/core/database/embedded';
 import { withClient } from '../src/core/database/engine';
 import { openPostgres } from '../src/core/database/postgres';
@@ -16,11 +16,7 @@ async function cloneTemplate() {
     cpSync(join(scratch, 'template'), join(scratch, name), { recursive: true });
     return { engine: await openEmbedded(join(scratch, name)), url: undefined };
   }
-  const admin = new pg.Client(process.env.TEST_DATABASE_URL);
-  await admin.connect();
-  await admin.query(`create database ${name} template ${prefix}`);
-  await admin.end();
-  const url = new URL(name, process.env.TEST_DATABASE_URL).href;
+  const url = await createPostgres(name, prefix);
   return { engine: await openPostgres(url), url };
 }
 
@@ -42,4 +38,22 @@ export async function emptyDatabase() {
 
 export function scratchFolder() {
   return join(inject('template').scratch, randomUUID());
+}
+
+/** One with no tables, of this project's kind. */
+export async function newDatabase() {
+  const name = `${inject('template').prefix}_${randomUUID().slice(0, 8)}`;
+  const engine = await (inject('database') === 'embedded'
+    ? openEmbedded(scratchFolder())
+    : createPostgres(name).then(openPostgres));
+  onTestFinished(() => engine.close());
+  return engine;
+}
+
+async function createPostgres(name, template = 'template0') {
+  const admin = new pg.Client(process.env.TEST_DATABASE_URL);
+  await admin.connect();
+  await admin.query(`create database ${name} template ${template}`);
+  await admin.end();
+  return new URL(name, process.env.TEST_DATABASE_URL).href;
 }

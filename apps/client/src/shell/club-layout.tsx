@@ -1,3 +1,4 @@
+import { APP_GENERATION } from '@club/domain/club/app-generation';
 import { MINUTE_MS } from '@club/domain/time/plain-date';
 import { Redirect, Stack, usePathname } from 'expo-router';
 import { type ReactElement, useMemo, useState } from 'react';
@@ -9,6 +10,7 @@ import { useOnline } from '@/core/online';
 import { useSession } from '@/core/session';
 import { SignedInContext, useMay, useSignedIn } from '@/core/signed-in';
 import { useLogQueueSync } from '@/core/use-log-queue';
+import { SecondFactorStrip } from '@/features/accounts/second-factor-strip';
 import { useCalendarSync } from '@/features/bookings/calendar';
 import { ActingForStrip } from '@/features/households/switcher';
 import { usePushDelivery } from '@/features/notifications/use-push';
@@ -18,6 +20,7 @@ import { NoticeStrip } from '@/ui/notice-strip';
 import { QueryView } from '@/ui/states';
 import { useColors, useIsDesktop } from '@/ui/theme';
 import { mayOpen } from './destinations';
+import { Problem } from './problem';
 import { Sidebar } from './sidebar';
 import { TabBar } from './tab-bar';
 
@@ -47,6 +50,7 @@ function Frame(): ReactElement {
       {desktop && <Sidebar />}
       <Column grow role="main">
         {!online && <NoticeStrip tone="warning" text="You're offline. Your card still works." />}
+        <SecondFactorStrip />
         <ActingForStrip />
         <Stack
           screenOptions={({ route }) => ({
@@ -70,6 +74,13 @@ function SignedInFrame(): ReactElement {
       club.data && { me: me.data, club: club.data, clockSkewMs: Date.parse(club.data.now) - club.dataUpdatedAt },
     [me.data, club.data, club.dataUpdatedAt],
   );
+  if (club.data && club.data.oldestApp > APP_GENERATION)
+    return (
+      <Problem
+        title="This app is too old for the club’s server"
+        detail="Update it from your app store, or in a browser close it and open it again. Nothing that you saved is lost."
+      />
+    );
   if (signedIn)
     return (
       <SignedInContext value={signedIn}>

@@ -3,6 +3,7 @@ import { api } from '@/core/api/client';
 import { useMay } from '@/core/signed-in';
 import { useRouteId, withId } from '@/core/url-state';
 import { ActivationSection } from '@/features/accounts/activation-section';
+import { ResetSignInButton } from '@/features/accounts/reset-sign-in-button';
 import { MemberLedger } from '@/features/billing/account-sections';
 import { BookingRow } from '@/features/bookings/booking-row';
 import { useBookings } from '@/features/bookings/use-bookings';
@@ -17,7 +18,7 @@ import { StaffHistory } from '@/features/memberships/staff-history';
 import { StatusButton } from '@/features/memberships/status-button';
 import { EraseMemberButton } from '@/features/privacy/data-screen';
 import { MemberPacks } from '@/features/programs/packs';
-import { Column, Group, Section, Split } from '@/ui/layout';
+import { Column, Group, Row, Section, Split } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { QueryView } from '@/ui/states';
 import { Text } from '@/ui/text';
@@ -79,7 +80,12 @@ export function MemberScreen(): ReactElement {
           <MemberLedger memberId={memberId} />
           <MemberVisits memberId={memberId} />
           <StaffHistory memberId={memberId} />
-          {manager && query.data && <EraseMemberButton member={query.data} />}
+          {manager && query.data && (
+            <Row wrap>
+              {query.data.activated && <ResetSignInButton member={query.data} />}
+              <EraseMemberButton member={query.data} />
+            </Row>
+          )}
         </Column>
       </Split>
     </Screen>

@@ -4,32 +4,18 @@ import { Figtree_700Bold } from '@expo-google-fonts/figtree/700Bold';
 import { useFonts } from 'expo-font';
 import { type ErrorBoundaryProps, router, Slot } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { QueryProvider } from '@/core/api/query-provider';
 import { watchConnectivity } from '@/platform/connectivity';
 import { clubUrl, installForOffline } from '@/platform/host';
 import { Button } from '@/ui/button';
 import { OverlayHost } from '@/ui/overlay-host';
-import { EmptyState } from '@/ui/states';
 import { useColors } from '@/ui/theme';
+import { Problem } from './problem';
 
 watchConnectivity();
 installForOffline();
-
-function Problem({ title, detail, children }: { title: string; detail: string; children?: ReactNode }): ReactElement {
-  return (
-    <View
-      role="main"
-      style={{ flex: 1, justifyContent: 'center', padding: 24, backgroundColor: useColors().background }}
-    >
-      <EmptyState icon={CircleAlertIcon} title={title} detail={detail}>
-        {children}
-      </EmptyState>
-    </View>
-  );
-}
 
 export function RootLayout(): ReactElement | null {
   const colors = useColors();

@@ -45,6 +45,8 @@ export interface Actor extends Standing {
   status: MemberStatus;
   /** Those in their household whom they may act for. */
   dependantIds: string[];
+  /** Staff who have not turned on the two-step sign-in that the club requires. Until they do, their role here is member. */
+  heldBack?: true;
 }
 
 /** The context of a signed-in request. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { email, id, instant } from '../common/schemas';
+import { email, id, instant, line, requiredLine } from '../common/schemas';
 
 const LONGEST_PASSWORD = 256;
 export const newPassword = z
@@ -11,6 +11,8 @@ export const linkToken = z.object({ token: z.string().min(1).max(100) });
 export const signInInput = z.object({
   email,
   password: z.string('Enter your password').min(1, 'Enter your password').max(LONGEST_PASSWORD),
+  /** For an account with two-step sign-in. */
+  code: line(40).optional(),
 });
 export const sessionView = z.object({ token: z.string() });
 
@@ -33,3 +35,8 @@ export const deviceView = z.object({
   createdAt: instant,
   lastSeenAt: instant,
 });
+
+export const secondFactorView = z.object({ on: z.boolean(), required: z.boolean(), recoveryCodesLeft: z.int() });
+export const secondFactorSetup = z.object({ secret: z.string(), uri: z.string() });
+export const codeInput = z.object({ code: requiredLine(40) });
+export const recoveryCodes = z.object({ codes: z.array(z.string()) });

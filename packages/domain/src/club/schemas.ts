@@ -10,6 +10,7 @@ export const clubView = z
     now: instant,
     setUp: z.boolean(),
     demo: z.boolean(),
+    oldestApp: z.int(),
     settings: clubSettings,
   })
   .meta({ id: 'Club' });

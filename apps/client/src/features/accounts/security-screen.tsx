@@ -19,6 +19,7 @@ import { onePage } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';
 import { useAction } from '@/ui/use-action';
+import { SecondFactorRow } from './second-factor';
 
 function Devices(): ReactElement {
   const today = useToday();
@@ -65,6 +66,7 @@ export function SecurityScreen(): ReactElement {
           detail={me.email ?? undefined}
           onPress={() => setSheet('email')}
         />
+        <SecondFactorRow />
       </Group>
       <Devices />
       {sheet === 'password' && (

@@ -1,13 +1,14 @@
 import { resetRequest, signInInput } from '@club/domain/accounts/schemas';
 import { Redirect, router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
+import { codeOf } from '@/core/api/api-error';
 import { api, dataOf, http } from '@/core/api/client';
 import { setSession, useSession } from '@/core/session';
 import { useUrlState } from '@/core/url-state';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Form } from '@/ui/form/form';
-import { EmailField, PasswordField } from '@/ui/form/text-fields';
+import { EmailField, PasswordField, TextField } from '@/ui/form/text-fields';
 import { Row } from '@/ui/layout';
 import { WelcomeScreen } from '@/ui/welcome-screen';
 
@@ -36,6 +37,7 @@ export function SignInScreen(): ReactElement {
   const signedIn = useSession((state) => state.session !== null);
   const [next] = useUrlState('next');
   const [forgot, setForgot] = useState(false);
+  const [needsCode, setNeedsCode] = useState(false);
   const club = api.useQuery('get', '/api/club').data;
   if (signedIn) return <Redirect href={next && /^\/\w/.test(next) ? next : '/start'} />;
   if (forgot) return <ResetRequest onBack={() => setForgot(false)} />;
@@ -55,11 +57,24 @@ export function SignInScreen(): ReactElement {
           http
             .POST('/api/sessions', { body })
             .then(dataOf)
-            .then(({ token }) => setSession(token))
+            .then(
+              ({ token }) => setSession(token),
+              (error) => (codeOf(error) === 'code_required' && !needsCode ? setNeedsCode(true) : Promise.reject(error)),
+            )
         }
       >
         <EmailField autoComplete="username" />
         <PasswordField />
+        {needsCode && (
+          <TextField
+            name="code"
+            label="Code"
+            hint="From your authenticator app, or a recovery code."
+            autoComplete="one-time-code"
+            autoCapitalize="none"
+            autoFocus
+          />
+        )}
       </Form>
       <Button kind="quiet" label="Forgot your password?" onPress={() => setForgot(true)} />
       <Row wrap style={{ justifyContent: 'center' }}>

@@ -37,6 +37,11 @@ export function SettingsScreen(): ReactElement {
             <TimeZoneField />
             <TimeField name="settings.releaseTime" label="Release time" hint="When each new day opens for booking." />
             <Limit name="reminderMinutes" label="Reminder, in minutes before a booking" hint="0 sends no reminders." />
+            <ToggleField
+              name="settings.staffSecondFactor"
+              label="Require two-step sign-in for staff"
+              hint="Until they turn it on, they can do only what a member can."
+            />
             <Limit name="checkInRepeatMinutes" label="Minutes before another check-in counts" />
           </Card>
         </Section>

@@ -20,6 +20,9 @@ export async function loadCalls(app: App, by: 'tokenHash' | 'id', keys: string[]
     .select((eb) => [
       eb('lastSeenAt', '<', new Date(now.getTime() - DAY_MS)).as('unseenToday'),
       eb.selectFrom('club').select('revision').as('revision'),
+      sql<boolean>`case when role = 'staff' then not exists (select from second_factors where member_id = members.id and confirmed) end`.as(
+        'oneFactor',
+      ),
       dependantIdsOn(sql<string>`(select ${now}::timestamptz at time zone time_zone from club)`).as('dependantIds'),
     ])
     .where(`sessions.${by}`, '=', anyOf([...new Set(keys)]))
@@ -34,13 +37,17 @@ export async function loadCalls(app: App, by: 'tokenHash' | 'id', keys: string[]
 
   const { db, club } = await contextOf(app, rows[0]?.revision ?? undefined);
   const calls = new Map<string, Call>();
-  for (const { key, id, sessionId, role, staffLevel, status, dependantIds } of rows) {
+  for (const { key, id, sessionId, role, staffLevel, status, dependantIds, oneFactor } of rows) {
+    const standing =
+      oneFactor && club.settings.staffSecondFactor
+        ? ({ role: 'member', staffLevel: null, heldBack: true } as const)
+        : { role, staffLevel };
     calls.set(key, {
       app,
       db,
       club,
       now,
-      actor: { id, sessionId, role, staffLevel, status, dependantIds: dependantIds ?? [] },
+      actor: { id, sessionId, ...standing, status, dependantIds: dependantIds ?? [] },
     });
   }
   return keys.map((key) => calls.get(key));

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { chmod } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Duplex } from 'node:stream';
 import { Worker } from 'node:worker_threads';
@@ -7,6 +8,7 @@ import { packagePath } from '../package-path';
 import type { EmbeddedWorkerData } from './embedded-worker';
 import { type Engine, types } from './engine';
 import { lockFolder } from './folder-lock';
+import { sheddingLoad } from './shed-load';
 
 /** Lets node-postgres talk to the worker as it would to a server, so both databases share one driver. */
 function socketTo(worker: Worker): Duplex {
@@ -31,6 +33,14 @@ export async function openEmbedded(dataDir: string): Promise<Engine & { syncCoun
   const workerData: EmbeddedWorkerData = { directory: join(dataDir, 'database'), syncs };
   const worker = new Worker(packagePath('dist/server/embedded-worker.js'), { workerData, execArgv: [] });
   await once(worker, 'message');
+  await chmod(workerData.directory, 0o700);
+  // Like any PostgreSQL that cannot write its log, it has stopped for good, and recovers at the next start.
+  worker.on('error', (error: Error) => {
+    console.error(
+      `The embedded database stopped (${error.message}). If the disk is full, make room and start again: nothing that was saved is lost.`,
+    );
+    process.exit(1);
+  });
 
   const client = new pg.Client({
     stream: () => socketTo(worker),
@@ -49,7 +59,7 @@ export async function openEmbedded(dataDir: string): Promise<Engine & { syncCoun
 
   return {
     kind: 'embedded',
-    connect,
+    connect: sheddingLoad(connect),
     syncCount: () => Atomics.load(syncs, 0),
     async listen(channel, onPayload) {
       const onNotification = (message: pg.Notification): void => onPayload(message.payload ?? '');

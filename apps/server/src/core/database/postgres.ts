@@ -1,6 +1,7 @@
 import pg from 'pg';
 import { OperatorError } from '../errors';
 import { type Engine, types, withClient } from './engine';
+import { sheddingLoad } from './shed-load';
 
 const OLDEST_VERSION = 150000;
 const RECONNECT_MS = 1000;
@@ -35,10 +36,10 @@ export async function openPostgres(connectionString: string): Promise<Engine> {
   pool.on('connect', (client) => client.on('error', ignore));
   const engine: Engine = {
     kind: 'postgres',
-    async connect() {
+    connect: sheddingLoad(async () => {
       const client = await pool.connect();
       return { client, release: () => client.release() };
-    },
+    }),
     listen: listenOn(connectionString),
     close: () => pool.end(),
   };

@@ -15,6 +15,8 @@ export async function admit(app: App, access: Access, request: FastifyRequest): 
   const call =
     access === 'signed-url' ? await callByMediaUrl(app, request.url) : token && (await callByToken(app, token));
   if (!call) throw new Refusal(401, 'signed_out', 'Sign in to continue.');
-  if (access !== 'signed-url' && !belongsTo(access, call.actor)) throw forbidden();
-  return call;
+  if (access === 'signed-url' || belongsTo(access, call.actor)) return call;
+  throw call.actor.heldBack
+    ? new Refusal(403, 'second_factor_required', 'Turn on two-step sign-in first, under Account.')
+    : forbidden();
 }

@@ -2,6 +2,7 @@ import { errorReply, type ok } from '@club/domain/common/schemas';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import type { App, Call, Ctx } from '../context';
+import { isDiskFull, storageFull } from '../files/disk-space';
 import { type Access, admit } from './access';
 import { Serialized, serialize } from './serialize';
 
@@ -78,6 +79,7 @@ export function createApi(app: App, server: FastifyInstance, tag: string): Api {
           response: { ...(replySchema && { 200: replySchema }), default: errorReply },
         },
         onRequest: async (request) => {
+          if (method !== 'GET' && isDiskFull(app)) throw storageFull();
           request.ctx = await admit(app, access, request);
         },
         handler: async (request, reply) => {

@@ -1,9 +1,13 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { Refusal } from '../errors';
+import { storageFull } from '../files/disk-space';
 
 const DATA_EXCEPTION = /^22[0-9A-Z]{3}$/;
 const DISK_FULL = new Set(['53100', 'ENOSPC']);
-const DATABASE_AWAY = /^(08|57P|ECONNRE)/;
+const DATABASE_AWAY = /^(08|57P|ECONNRE|EPIPE)/;
+// node-postgres gives these no code.
+const CONNECTION_LOST =
+  /^(Connection terminated|timeout exceeded when trying|Client has encountered a connection error)/;
 
 function fromValidation(issues: NonNullable<FastifyError['validation']>): Refusal {
   const fields: Record<string, string> = {};
@@ -25,10 +29,9 @@ function asRefusal(error: FastifyError): Refusal | undefined {
   return undefined;
 }
 
-function asFailure({ code }: FastifyError): Refusal {
-  if (DISK_FULL.has(code))
-    return new Refusal(507, 'storage_full', 'The club’s server is out of disk space, so this was not saved.');
-  if (DATABASE_AWAY.test(code))
+function asFailure({ code, message }: FastifyError): Refusal {
+  if (DISK_FULL.has(code)) return storageFull();
+  if (DATABASE_AWAY.test(code) || CONNECTION_LOST.test(message))
     return new Refusal(503, 'unavailable', 'The club’s server is restarting. Try again in a moment.');
   return new Refusal(500, 'server_error', 'Something went wrong on our side. Try again.');
 }

@@ -6,6 +6,7 @@ import { contextOf } from '../club/current-club';
 import type { App } from '../context';
 import { tidyEmbedded } from '../database/upkeep';
 import type { Feature } from '../feature';
+import { watchDiskSpace } from '../files/disk-space';
 import { dailyChore, runJobs, sweepsOf } from './run';
 
 const JOB_WORKERS = 3;
@@ -39,6 +40,7 @@ export function startBackground(app: App, features: Feature[]): () => Promise<vo
       ? [
           repeat(TIDY_MS, () => tidyEmbedded(app.engine), SWEEP_MS),
           repeat(JOB_POLL_MS, () => answerSnapshotRequests(app)),
+          repeat(JOB_POLL_MS, () => watchDiskSpace(app)),
           repeat(BACKUP_CHECK_MS, () => contextOf(app).then(backUpNightly), BACKUP_CHECK_MS),
         ]
       : []),

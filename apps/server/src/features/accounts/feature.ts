@@ -3,12 +3,17 @@ import {
   activationLink,
   activationRequest,
   activationView,
+  codeInput,
   deviceView,
   emailChange,
   linkToken,
   passwordChange,
+  passwordProof,
+  recoveryCodes,
   resetInput,
   resetRequest,
+  secondFactorSetup,
+  secondFactorView,
   sessionView,
   signInInput,
 } from '@club/domain/accounts/schemas';
@@ -20,9 +25,17 @@ import type { Feature } from '../../core/feature';
 import type { Api } from '../../core/http/api';
 import { activate, describeActivation, issueActivation } from './activation';
 import { sendAccountMail } from './logins';
-import { changeOwnEmail, changePassword, listDevices, signOutDevice } from './own-account';
+import { changeOwnEmail, changePassword, listDevices, provePassword, signOutDevice } from './own-account';
 import { resetJob, resetPassword, sendResetLink } from './password-reset';
-import { endSessions, forgetExpired, handOverSession, signIn } from './sessions';
+import {
+  beginSecondFactor,
+  confirmSecondFactor,
+  describeSecondFactor,
+  removeSecondFactor,
+  resetSignIn,
+} from './second-factor';
+import { endSessions, forgetExpired, handOverSession } from './sessions';
+import { signIn } from './sign-in';
 
 function routes(api: Api): void {
   api.post(
@@ -88,6 +101,46 @@ function ownAccountRoutes(api: Api): void {
     '/api/me/email',
     { summary: 'Change the address that I sign in with', access: 'signed-in', body: emailChange, reply: ok },
     (call, { body }) => changeOwnEmail(call, body),
+  );
+  api.get(
+    '/api/me/second-factor',
+    { summary: 'Whether my two-step sign-in is on', access: 'signed-in', reply: secondFactorView },
+    describeSecondFactor,
+  );
+  api.post(
+    '/api/me/second-factor',
+    {
+      summary: 'Get a secret for an authenticator app',
+      access: 'signed-in',
+      body: passwordProof,
+      reply: secondFactorSetup,
+    },
+    (call, { body }) => beginSecondFactor(call, body.current),
+  );
+  api.put(
+    '/api/me/second-factor',
+    {
+      summary: 'Turn it on with a code, and get the recovery codes',
+      access: 'signed-in',
+      body: codeInput,
+      reply: recoveryCodes,
+    },
+    (call, { body }) => confirmSecondFactor(call, body.code),
+  );
+  api.post(
+    '/api/me/second-factor/removal',
+    { summary: 'Turn it off', access: 'signed-in', body: passwordProof, reply: ok },
+    (call, { body }) => provePassword(call, body.current).then(() => removeSecondFactor(call, call.actor.id)),
+  );
+  api.delete(
+    '/api/members/:id/sessions',
+    {
+      summary: 'Sign someone out everywhere, and turn off their two-step sign-in',
+      access: 'manager',
+      params: idParams,
+      reply: ok,
+    },
+    (call, { params }) => resetSignIn(call, params.id),
   );
   api.get(
     '/api/me/sessions',

@@ -1,16 +1,14 @@
 import type { deviceView, emailChange, passwordChange } from '@club/domain/accounts/schemas';
-import { verify } from '@node-rs/argon2';
 import type { z } from 'zod';
 import type { Call } from '../../core/context';
 import { lockRows } from '../../core/database/lock';
 import { transaction } from '../../core/database/transaction';
 import { invalid, notFound } from '../../core/errors';
-import { publishSessionsEnded } from '../../core/live/publish';
 import { setMemberColumns } from '../members/public';
 import { revokeLinks } from './links';
 import { accountMailJob, changeLoginEmail } from './logins';
-import { hashNewPassword } from './passwords';
-import { endSessions } from './sessions';
+import { hashNewPassword, isPassword } from './passwords';
+import { endOtherSessions, endSessions } from './sessions';
 import { countAttempt, forgetAttempts } from './throttle';
 /** Guesses made here are throttled as they are at sign-in. Returns the address that the caller signs in with. */
 export async function provePassword(call: Call, password: string): Promise<string> {
@@ -20,7 +18,7 @@ export async function provePassword(call: Call, password: string): Promise<strin
     .where('memberId', '=', call.actor.id)
     .executeTakeFirstOrThrow();
   await countAttempt(call, email, call.actor.sessionId);
-  if (!(await verify(passwordHash, password))) throw invalid('current', 'This is not your password.');
+  if (!(await isPassword(passwordHash, password))) throw invalid('current', 'This is not your password.');
   await transaction(call, (tx) => forgetAttempts(tx, email, call.actor.sessionId));
   return email;
 }
@@ -30,11 +28,10 @@ export async function changePassword(call: Call, { current, password }: z.infer<
   const email = await provePassword(call, current);
   const passwordHash = await hashNewPassword(password, [call.club.name, email]);
   await transaction(call, async (tx) => {
-    const { id, sessionId } = tx.actor;
+    const { id } = tx.actor;
     await lockRows(tx, 'members', [id]);
     await tx.db.updateTable('logins').set({ passwordHash }).where('memberId', '=', id).execute();
-    await tx.db.deleteFrom('sessions').where('memberId', '=', id).where('id', '<>', sessionId).execute();
-    await publishSessionsEnded(tx, [id]);
+    await endOtherSessions(tx);
     await revokeLinks(tx, id);
     await accountMailJob.queue(tx, {
       to: email,

@@ -1,5 +1,5 @@
-import { hash } from '@node-rs/argon2';
-import { invalid } from '../../core/errors';
+import { hash, verify } from '@node-rs/argon2';
+import { invalid, overloaded } from '../../core/errors';
 
 /** argon2id with the library's defaults, which are OWASP's: 19 MiB and two passes. */
 export function hashPassword(password: string): Promise<string> {
@@ -14,4 +14,14 @@ export async function hashNewPassword(password: string, guessable: string[]): Pr
     throw invalid('password', 'This password is too easy to guess. Try a few unrelated words.');
   }
   return hashPassword(password);
+}
+
+const MOST_WAITING_CHECKS = 200;
+let checking = 0;
+
+/** Each check takes a thread for some 20 ms, so a flood of sign-ins is refused and not queued. */
+export async function isPassword(passwordHash: string, password: string): Promise<boolean> {
+  if (checking >= MOST_WAITING_CHECKS) throw overloaded();
+  checking++;
+  return verify(passwordHash, password).finally(() => checking--);
 }

@@ -1,25 +1,14 @@
 import { FAILURE_WINDOW_MS } from '@club/domain/accounts/rules';
-import type { signInInput } from '@club/domain/accounts/schemas';
 import { DAY_MS } from '@club/domain/time/plain-date';
-import { verify } from '@node-rs/argon2';
 import type { FastifyReply } from 'fastify';
-import type { z } from 'zod';
 import { SESSION_IDLE_MS } from '../../core/auth/callers';
 import { setSessionCookie } from '../../core/auth/session-cookie';
 import { hashToken, newToken } from '../../core/auth/tokens';
-import type { Ctx, Tx } from '../../core/context';
-import { lockRows } from '../../core/database/lock';
-import { transaction } from '../../core/database/transaction';
-import { Refusal } from '../../core/errors';
+import type { Call, Ctx, Tx } from '../../core/context';
 import { publishSessionsEnded } from '../../core/live/publish';
 import { deviceName } from './device-name';
-import { hashPassword } from './passwords';
-import { countAttempt, forgetAttempts } from './throttle';
 
 export const SESSION_LIFETIME_MS = 365 * DAY_MS;
-
-// Checked in place of a missing account's hash, so that an unknown address takes as long as a wrong password.
-let decoyHash: Promise<string> | undefined;
 
 export async function startSession({ db, now }: Ctx, memberId: string): Promise<string> {
   const token = newToken();
@@ -36,30 +25,6 @@ export async function endSessions(tx: Tx, memberId: string, sessionId?: string):
   const own = tx.db.deleteFrom('sessions').where('memberId', '=', memberId);
   await (sessionId ? own.where('id', '=', sessionId) : own).execute();
   await publishSessionsEnded(tx, [memberId]);
-}
-
-export async function signIn(
-  ctx: Ctx,
-  { email, password }: z.infer<typeof signInInput>,
-  address: string,
-): Promise<string> {
-  await countAttempt(ctx, email, address);
-  const findLogin = ({ db }: Ctx) => db.selectFrom('logins').selectAll().where('email', '=', email).executeTakeFirst();
-  const login = await findLogin(ctx);
-  decoyHash ??= hashPassword(newToken());
-  const refusal = new Refusal(
-    401,
-    'sign_in_failed',
-    'That e-mail and password do not match. New here? Ask the front desk to activate your membership.',
-  );
-  if (!(await verify(login?.passwordHash ?? (await decoyHash), password)) || !login) throw refusal;
-  return transaction(ctx, async (tx) => {
-    // A reset that finished while the hash was being checked must not be outlived by this session.
-    await lockRows(tx, 'members', [login.memberId]);
-    if ((await findLogin(tx))?.passwordHash !== login.passwordHash) throw refusal;
-    await forgetAttempts(tx, email, address);
-    return startSession(tx, login.memberId);
-  });
 }
 
 export async function forgetExpired({ db, now }: Ctx): Promise<void> {
@@ -88,4 +53,13 @@ export async function handOverSession(
     .execute();
   setSessionCookie(app.config, reply, token, SESSION_LIFETIME_MS);
   return { token };
+}
+
+export async function endOtherSessions(tx: Tx<Call>): Promise<void> {
+  await tx.db
+    .deleteFrom('sessions')
+    .where('memberId', '=', tx.actor.id)
+    .where('id', '<>', tx.actor.sessionId)
+    .execute();
+  await publishSessionsEnded(tx, [tx.actor.id]);
 }

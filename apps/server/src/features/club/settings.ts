@@ -1,3 +1,4 @@
+import { OLDEST_GENERATION } from '@club/domain/club/app-generation';
 import type { checklistView, clubChanges, clubView } from '@club/domain/club/schemas';
 import { sql } from 'kysely';
 import type { z } from 'zod';
@@ -7,9 +8,10 @@ import type { Call, Ctx } from '../../core/context';
 import { transaction } from '../../core/database/transaction';
 import { invalid } from '../../core/errors';
 import { publish } from '../../core/live/publish';
+import { describeSecondFactor } from '../accounts/public';
 
 export function describeClub({ club, now }: Ctx): z.infer<typeof clubView> {
-  return { ...club, now, setUp: club.setUpAt !== null };
+  return { ...club, now, oldestApp: OLDEST_GENERATION, setUp: club.setUpAt !== null };
 }
 
 export function checkedTimeZone(timeZone: string): string {
@@ -22,6 +24,8 @@ export function checkedTimeZone(timeZone: string): string {
 
 export function changeClub(call: Call, { name, timeZone, settings = {} }: z.infer<typeof clubChanges>): Promise<void> {
   return transaction(call, async (tx) => {
+    if (settings.staffSecondFactor && !(await describeSecondFactor(tx)).on)
+      throw invalid('settings.staffSecondFactor', 'Turn on your own two-step sign-in first, under Account.');
     const stored = await tx.db.selectFrom('club').selectAll().forUpdate().executeTakeFirstOrThrow();
     await updateClub(tx.db, {
       name,

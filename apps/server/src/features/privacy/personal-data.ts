@@ -49,6 +49,7 @@ export const PERSONAL_DATA: Record<string, Treatment> = {
   programs: { erase: false, by: ['trainer_id'] },
   progress_results: ERASED,
   push_devices: CREDENTIAL,
+  second_factors: CREDENTIAL,
   sessions: { erase: true, omit: ['token_hash'] },
   tracking_profiles: ERASED,
   training_plans: ERASED,
