@@ -18,7 +18,9 @@ test('the demo fills once, keeps what users add, and is lived in weeks later', a
     club.advance(days * 1440);
     await prepareDemo(club.app, 150, 'demo password');
     const member = await signIn('member');
-    expect(new Set((await bookingsOf(member)).map(({ kind }) => kind))).toEqual(new Set(['class', 'court']));
+    expect(new Set((await bookingsOf(member)).map(({ kind }) => kind))).toEqual(
+      new Set(['class', 'court', 'program', 'match']),
+    );
     expect((await must(member.get('/api/packs'))).items).toMatchObject([{ left: 5 }]);
     expect((await must(member.get('/api/classes'))).items.some(({ waitlistCount }) => waitlistCount > 0)).toBe(true);
     await expectInvariants(club);

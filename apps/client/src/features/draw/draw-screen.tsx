@@ -1,3 +1,4 @@
+import type { Sport } from '@club/domain/courts/sports';
 import { primeStarts } from '@club/domain/draw/rules';
 import { type DrawOutcome, MOST_WISHES, type Wish, wishesInput } from '@club/domain/draw/schemas';
 import { capitalise } from '@club/domain/format/names';
@@ -30,8 +31,8 @@ const OUTCOMES: Record<DrawOutcome, BadgeProps> = {
   ineligible: { label: 'Could not book', tone: 'warning' },
 };
 
-function WishFields(): ReactElement {
-  const [{ settings }, sports] = [useSignedIn().club, useSports()];
+function WishFields({ sports }: { sports: Sport[] }): ReactElement {
+  const { settings } = useSignedIn().club;
   const [wishes, setWishes] = useFormValue<Wish[]>('wishes');
   const starts = primeStarts(settings);
   const another = {
@@ -70,7 +71,7 @@ function WishFields(): ReactElement {
 }
 
 export function DrawScreen(): ReactElement {
-  const today = useToday();
+  const [today, sports] = [useToday(), useSports()];
   const query = api.useQuery('get', '/api/draws');
   const [editing, setEditing] = useState<Day>();
   const close = (): void => setEditing(undefined);
@@ -112,7 +113,7 @@ export function DrawScreen(): ReactElement {
             submit="Save wishes"
             onSubmit={(body) => http.PUT('/api/draws/{date}', { params: { path: editing }, body }).then(close)}
           >
-            <WishFields />
+            <WishFields sports={sports} />
           </Form>
         </Sheet>
       )}
