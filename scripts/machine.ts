@@ -56,6 +56,8 @@ export async function freePort(): Promise<number> {
 }
 
 export interface Cluster {
+  /** The folder of its programs. */
+  bin: string;
   url: string;
   /** Stops it with no chance to tidy up, and starts it again. */
   crash(): Promise<unknown>;
@@ -86,6 +88,7 @@ export async function startCluster({ fsync }: { fsync: boolean }): Promise<Clust
   );
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    bin,
     crash: () => tool('pg_ctl', '-l', join(directory, 'log'), '-m', 'immediate', 'restart'),
     async remove() {
       await tool('pg_ctl', '-m', 'immediate', 'stop');

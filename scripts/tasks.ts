@@ -33,7 +33,7 @@ const tasks: Record<string, () => Promise<unknown>> = {
     return runTests(['races', 'commands', 'faults']);
   },
   bench: async () => {
-    await buildServer();
+    await buildWeb();
     await run(process.execPath, ['--import', 'tsx', 'bench/main.ts', ...args], { show: true });
   },
 };

@@ -28,7 +28,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    ['expo-router', { sitemap: false }],
     ['expo-splash-screen', { image: './assets/icon.png', imageWidth: 200, backgroundColor: '#0F5C40' }],
     ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
     [

@@ -26,11 +26,12 @@ test('the desk builds a household, and the parent signs, shows the card, and boo
   await see(office, 'Dependant');
 
   const phone = await visit(parent);
-  await see(phone, 'not signed for Sam');
+  await follow(phone, /Sign the club’s waiver/);
   await phone.getByRole('status').filter({ hasText: 'not signed for Sam' }).getByRole('button').click();
   await fill(phone, { 'Your full name': 'Pat Small' });
   await press(phone, 'I agree and sign');
   await seeNoMore(phone, 'not signed for Sam');
+  await follow(phone, 'Home');
   await press(phone, 'Sam', 'radio');
   await follow(phone, /Membership card/);
   await follow(office, 'Front desk');

@@ -12,6 +12,7 @@ test('every screen for signing in, booking and paying meets WCAG 2.2 AA', async 
     '/bookings',
     '/inbox',
     '/packs',
+    '/waivers',
     '/find-court',
     '/partners',
     '/draw',

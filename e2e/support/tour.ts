@@ -23,8 +23,7 @@ export async function openDemo() {
   return { ...site, signIn };
 }
 
-const painted = (page) =>
-  page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
+const TEXT = { light: 'rgb(21, 32, 27)', dark: 'rgb(237, 242, 239)' };
 
 /** Checks each screen at both widths and in both themes, and leaves its pictures in screenshots/ for a person to look at. */
 export async function expectAccessible(page, paths, prefix = '') {
@@ -37,7 +36,11 @@ export async function expectAccessible(page, paths, prefix = '') {
       await expect.poll(() => page.getByRole('progressbar', { name: 'Loading' }).count()).toBe(0);
       for (const colorScheme of ['light', 'dark']) {
         await page.emulateMedia({ colorScheme });
-        await painted(page);
+        await expect
+          .poll(() => page.getByRole('heading', { level: 1 }).evaluate((heading) => getComputedStyle(heading).color), {
+            interval: 10,
+          })
+          .toBe(TEXT[colorScheme]);
         // The themes differ in nothing but colour.
         const found = await accessibilityViolations(page, colorScheme === 'dark' ? ['color-contrast'] : undefined);
         violations.push(...found.map((violation) => `${path} ${size} ${colorScheme} ${violation}`));

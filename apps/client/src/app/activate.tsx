@@ -1,1 +1,3 @@
-export { ActivateScreen as default } from '@/features/accounts/activate-screen';
+import { later } from '@/shell/later';
+
+export default later('ActivateScreen');

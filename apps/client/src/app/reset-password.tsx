@@ -1,1 +1,3 @@
-export { ResetPasswordScreen as default } from '@/features/accounts/reset-password-screen';
+import { later } from '@/shell/later';
+
+export default later('ResetPasswordScreen');

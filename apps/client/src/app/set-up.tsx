@@ -1,1 +1,3 @@
-export { SetUpScreen as default } from '@/features/club/set-up-screen';
+import { later } from '@/shell/later';
+
+export default later('SetUpScreen');

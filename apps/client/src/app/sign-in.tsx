@@ -1,1 +1,3 @@
-export { SignInScreen as default } from '@/features/accounts/sign-in-screen';
+import { later } from '@/shell/later';
+
+export default later('SignInScreen');

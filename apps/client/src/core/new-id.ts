@@ -1,5 +1,5 @@
-import { getRandomValues } from 'expo-crypto';
 import { v4 } from 'uuid';
+import { getRandomValues } from '@/platform/random';
 
 /** The app chooses a booking's id, so that sending it again is safe. Browsers offer `randomUUID` only over HTTPS. */
 export function newId(): string {

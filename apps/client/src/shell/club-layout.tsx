@@ -20,6 +20,7 @@ import { NoticeStrip } from '@/ui/notice-strip';
 import { QueryView } from '@/ui/states';
 import { useColors, useIsDesktop } from '@/ui/theme';
 import { mayOpen } from './destinations';
+import { usePrefetchedScreens } from './later';
 import { Problem } from './problem';
 import { Sidebar } from './sidebar';
 import { TabBar } from './tab-bar';
@@ -36,6 +37,7 @@ function Frame(): ReactElement {
   usePushDelivery();
   useCalendarSync();
   useLogQueueSync();
+  usePrefetchedScreens();
   useTrackingInBackground();
   if (!allowed) return <Redirect href="/" />;
   return (

@@ -37,6 +37,8 @@ export interface Destination {
   icon: LucideIcon;
   audience: Audience;
   detail?: string;
+  /** Seldom opened once the club is running. */
+  setUp?: true;
 }
 
 const everyone = { audience: 'signed-in' } as const;
@@ -117,6 +119,7 @@ export const MANAGE: Destination[] = [
   },
   {
     href: '/manage/dues',
+    setUp: true,
     title: 'Plans and dues',
     detail: 'Prices and the daily run',
     icon: CreditCardIcon,
@@ -145,6 +148,7 @@ export const MANAGE: Destination[] = [
   },
   {
     href: '/manage/videos',
+    setUp: true,
     title: 'Video library',
     detail: 'Upload, link, edit and remove',
     icon: PlayIcon,
@@ -159,6 +163,7 @@ export const MANAGE: Destination[] = [
   },
   {
     href: '/manage/courts',
+    setUp: true,
     title: 'Courts',
     detail: 'Sports, hours and shared floors',
     icon: MapPinIcon,
@@ -166,6 +171,7 @@ export const MANAGE: Destination[] = [
   },
   {
     href: '/manage/import',
+    setUp: true,
     title: 'Import members',
     detail: 'From a CSV or Excel file',
     icon: UploadIcon,
@@ -173,6 +179,7 @@ export const MANAGE: Destination[] = [
   },
   {
     href: '/manage/messaging',
+    setUp: true,
     title: 'Messaging',
     detail: 'Channels, tests and failures',
     icon: SendIcon,
@@ -180,14 +187,23 @@ export const MANAGE: Destination[] = [
   },
   {
     href: '/manage/documents',
+    setUp: true,
     title: 'Waiver and policies',
     detail: 'What members sign and agree to',
     icon: FileTextIcon,
     audience: 'manager',
   },
-  { href: '/manage/audit', title: 'Audit log', detail: 'Who changed what', icon: HistoryIcon, audience: 'manager' },
+  {
+    href: '/manage/audit',
+    setUp: true,
+    title: 'Audit log',
+    detail: 'Who changed what',
+    icon: HistoryIcon,
+    audience: 'manager',
+  },
   {
     href: '/manage/settings',
+    setUp: true,
     title: 'Settings',
     detail: 'Name, time zone and booking rules',
     icon: SettingsIcon,
@@ -210,7 +226,8 @@ export const SIDEBAR: { title: string; destinations: Destination[] }[] = [
       ACCOUNT,
     ],
   },
-  { title: 'Work', destinations: [CLIENTS, TEACHING, ...MANAGE] },
+  { title: 'Work', destinations: [CLIENTS, TEACHING, ...MANAGE.filter(({ setUp }) => !setUp)] },
+  { title: 'Set-up', destinations: MANAGE.filter(({ setUp }) => setUp) },
 ];
 
 /** Screens that open from a destination whose address is not the start of theirs. */

@@ -8,8 +8,8 @@ import PlayIcon from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useSignedIn } from '@/core/signed-in';
 import { useSubject } from '@/core/subject';
-import { LatestAnnouncement } from '@/features/announcements/announcement-screens';
-import { Owed } from '@/features/billing/account-sections';
+import { LatestAnnouncement } from '@/features/announcements/latest-announcement';
+import { BalanceLink } from '@/features/billing/balance';
 import { BookingRow } from '@/features/bookings/booking-row';
 import { useBookings } from '@/features/bookings/use-bookings';
 import { ActiveChallenges } from '@/features/challenges/challenge-row';
@@ -17,7 +17,7 @@ import { CardShortcut } from '@/features/check-in/card-shortcut';
 import { Marks } from '@/features/classes/marks';
 import { Checklist } from '@/features/club/checklist';
 import { UnreadMessages } from '@/features/coaching/chat-link';
-import { Waivers } from '@/features/documents/waivers';
+import { WaiverLink } from '@/features/documents/waiver-link';
 import { FamilySwitcher } from '@/features/households/switcher';
 import { useUnreadCount } from '@/features/notifications/use-push';
 import { Button, IconButton } from '@/ui/button';
@@ -98,10 +98,10 @@ export function HomeScreen(): ReactElement {
         </Column>
         <Column gap={24}>
           <NextBookings />
-          <Waivers />
-          <Owed />
           <ActiveChallenges />
           <UnreadMessages />
+          <WaiverLink />
+          <BalanceLink />
           <LatestAnnouncement />
           <Marks />
         </Column>

@@ -1,8 +1,9 @@
+import { groupBy } from '@club/domain/common/collections';
 import { belongsTo } from '@club/domain/members/roles';
 import type { ReactElement } from 'react';
 import { useSignedIn } from '@/core/signed-in';
 import { Checklist } from '@/features/club/checklist';
-import { Group } from '@/ui/layout';
+import { Group, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { MANAGE } from './destinations';
@@ -12,11 +13,20 @@ export function ManageScreen(): ReactElement {
   return (
     <Screen title="Manage">
       <Checklist />
-      <Group>
-        {MANAGE.filter(({ audience }) => belongsTo(audience, me)).map(({ audience: _, ...row }) => (
-          <ListRow key={row.href} {...row} />
-        ))}
-      </Group>
+      {[
+        ...groupBy(
+          MANAGE.filter(({ audience }) => belongsTo(audience, me)),
+          ({ setUp }) => (setUp ? 'Set-up' : 'Day to day'),
+        ),
+      ].map(([heading, rows]) => (
+        <Section key={heading} title={heading}>
+          <Group>
+            {rows.map(({ href, title, detail, icon }) => (
+              <ListRow key={href} href={href} title={title} detail={detail} icon={icon} />
+            ))}
+          </Group>
+        </Section>
+      ))}
     </Screen>
   );
 }

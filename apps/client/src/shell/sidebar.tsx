@@ -20,7 +20,8 @@ export function Sidebar(): ReactElement {
     ...group,
     destinations: group.destinations.filter(({ audience }) => belongsTo(audience, me)),
   })).filter(({ destinations }) => destinations.length > 0);
-  if (me.role === 'staff') groups.reverse();
+  // Staff have their work first.
+  if (me.role === 'staff') groups.unshift(...groups.splice(1, 1));
   return (
     <ScrollView role="navigation" style={styles.bar} contentContainerStyle={styles.content}>
       <Text kind="heading" style={styles.name}>

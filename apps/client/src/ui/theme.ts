@@ -1,4 +1,5 @@
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, useWindowDimensions } from 'react-native';
 
 const light = {
   background: '#F6F5F1',
@@ -68,8 +69,14 @@ export const typeScale = {
   caption: { fontFamily: medium, fontSize: 13, lineHeight: 17 },
 } as const;
 
+// The web's useColorScheme subscribes again at every render, and so misses a change that a parent saw first.
+function onSchemeChange(notify: () => void): () => void {
+  const subscription = Appearance.addChangeListener(notify);
+  return () => subscription.remove();
+}
+
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? dark : light;
+  return useSyncExternalStore(onSchemeChange, Appearance.getColorScheme) === 'dark' ? dark : light;
 }
 
 /** From this width a sidebar replaces the tabs. */

@@ -21,8 +21,10 @@ export const signatureInput = z.object({
   name: requiredLine(200),
   ...forMember.shape,
 });
-export const waiverStanding = personView.extend({
-  state: z.enum(['none', 'signed', 'missing', 'needs_guardian']),
-  signedName: z.string().nullable(),
-  signedAt: instant.nullable(),
-});
+export const waiverStanding = personView
+  .extend({
+    state: z.enum(['none', 'signed', 'missing', 'needs_guardian']),
+    signedName: z.string().nullable(),
+    signedAt: instant.nullable(),
+  })
+  .meta({ id: 'WaiverStanding' });

@@ -1,1 +1,3 @@
-export { BookScreen as default } from '@/shell/book-screen';
+import { later } from '@/shell/later';
+
+export default later('BookScreen');

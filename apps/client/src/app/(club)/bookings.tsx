@@ -1,1 +1,3 @@
-export { BookingsScreen as default } from '@/shell/bookings-screen';
+import { later } from '@/shell/later';
+
+export default later('BookingsScreen');

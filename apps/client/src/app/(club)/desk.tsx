@@ -1,1 +1,3 @@
-export { FrontDeskScreen as default } from '@/shell/front-desk-screen';
+import { later } from '@/shell/later';
+
+export default later('FrontDeskScreen');

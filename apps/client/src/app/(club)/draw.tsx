@@ -1,1 +1,3 @@
-export { DrawScreen as default } from '@/features/draw/draw-screen';
+import { later } from '@/shell/later';
+
+export default later('DrawScreen');

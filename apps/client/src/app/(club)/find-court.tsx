@@ -1,1 +1,3 @@
-export { FindCourtScreen as default } from '@/features/court-watches/find-court-screen';
+import { later } from '@/shell/later';
+
+export default later('FindCourtScreen');

@@ -1,1 +1,3 @@
-export { PacksScreen as default } from '@/features/programs/packs';
+import { later } from '@/shell/later';
+
+export default later('PacksScreen');

@@ -1,1 +1,3 @@
-export { PartnersScreen as default } from '@/features/open-games/partners-screen';
+import { later } from '@/shell/later';
+
+export default later('PartnersScreen');

@@ -1,1 +1,3 @@
-export { TrainerScreen as default } from '@/features/coaching/trainer-screen';
+import { later } from '@/shell/later';
+
+export default later('TrainerScreen');

@@ -1,1 +1,3 @@
-export { LegalScreen as default } from '@/features/documents/legal-screen';
+import { later } from '@/shell/later';
+
+export default later('LegalScreen');

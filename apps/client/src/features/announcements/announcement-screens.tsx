@@ -1,52 +1,15 @@
-import { formatDay, formatWhen } from '@club/domain/format/time';
-import { router } from 'expo-router';
+import { formatWhen } from '@club/domain/format/time';
 import MegaphoneIcon from 'lucide-react-native/icons/megaphone';
 import type { ReactElement } from 'react';
-import { api, PAGED, type Schemas } from '@/core/api/client';
+import { api } from '@/core/api/client';
 import { useToday } from '@/core/clock';
 import { useRouteId, withId } from '@/core/url-state';
-import { Button } from '@/ui/button';
-import { Card, Group, Section } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
-import { PagedList, type PagedQuery } from '@/ui/paged-list';
+import { Card } from '@/ui/layout';
+import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
 import { EmptyState, QueryView } from '@/ui/states';
 import { Text } from '@/ui/text';
-
-function AnnouncementRow({
-  announcement: { id, title, body, publishedAt },
-}: {
-  announcement: Schemas['Announcement'];
-}): ReactElement {
-  return (
-    <ListRow title={title} detail={`${formatDay(publishedAt, useToday())} · ${body}`} href={`/announcements/${id}`} />
-  );
-}
-
-const useAnnouncements = (): PagedQuery<Schemas['Announcement']> =>
-  api.useInfiniteQuery('get', '/api/announcements', {}, PAGED);
-
-export function LatestAnnouncement(): ReactElement | null {
-  const latest = useAnnouncements().data?.pages[0]?.items[0];
-  if (!latest) return null;
-  return (
-    <Section
-      title="From the club"
-      action={
-        <Button
-          kind="quiet"
-          label="See all"
-          name="See all announcements"
-          onPress={() => router.push('/announcements')}
-        />
-      }
-    >
-      <Group>
-        <AnnouncementRow announcement={latest} />
-      </Group>
-    </Section>
-  );
-}
+import { AnnouncementRow, useAnnouncements } from './latest-announcement';
 
 export function AnnouncementsScreen(): ReactElement {
   return (

@@ -16,7 +16,7 @@ import { PagedGroup } from '@/ui/paged-group';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { useAction } from '@/ui/use-action';
-import { useAccount } from './card-on-file';
+import { useAccount } from './balance';
 import { PaySheet } from './pay-sheet';
 
 const BADGES: Record<Schemas['Transaction']['status'], BadgeProps> = {

@@ -12,7 +12,8 @@ import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
 import { EmptyState, QueryView } from '@/ui/states';
 import { Owed, TransactionRow } from './account-sections';
-import { CardOnFile, TestPaymentsNote, useAccount } from './card-on-file';
+import { useAccount } from './balance';
+import { CardOnFile, TestPaymentsNote } from './card-on-file';
 
 export function BillingScreen(): ReactElement {
   return (

@@ -4,7 +4,7 @@ import { usePathname } from 'expo-router';
 import CreditCardIcon from 'lucide-react-native/icons/credit-card';
 import { type ReactElement, useState } from 'react';
 import type { z } from 'zod';
-import { api, dataOf, http, type Schemas } from '@/core/api/client';
+import { dataOf, http, type Schemas } from '@/core/api/client';
 import { openPage, returnsByLink } from '@/platform/outside-page';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -13,12 +13,8 @@ import { Form } from '@/ui/form/form';
 import { NumberField, TextField } from '@/ui/form/text-fields';
 import { Card, Group } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
-import type { QueryState } from '@/ui/states';
 import { useAction } from '@/ui/use-action';
-
-export function useAccount(memberId?: string): QueryState<Schemas['Account']> {
-  return api.useQuery('get', '/api/billing', { params: { query: { memberId } } });
-}
+import { useAccount } from './balance';
 
 export function TestPaymentsNote(): ReactElement | null {
   return useAccount().data?.gateway === 'test' ? (

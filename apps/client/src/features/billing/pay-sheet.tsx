@@ -11,7 +11,8 @@ import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 import { QueryView } from '@/ui/states';
-import { CardOnFile, TestPaymentsNote, useAccount } from './card-on-file';
+import { useAccount } from './balance';
+import { CardOnFile, TestPaymentsNote } from './card-on-file';
 
 const CHECK_EVERY_MS = 3000;
 

@@ -3,6 +3,7 @@ import { countOf } from '@club/domain/format/names';
 import { formatNumber } from '@club/domain/format/numbers';
 import { formatMonth } from '@club/domain/format/time';
 import ClockIcon from 'lucide-react-native/icons/clock';
+import FileTextIcon from 'lucide-react-native/icons/file-text';
 import GiftIcon from 'lucide-react-native/icons/gift';
 import UsersIcon from 'lucide-react-native/icons/users';
 import { type ReactElement, useState } from 'react';
@@ -12,11 +13,12 @@ import { useMay } from '@/core/signed-in';
 import { useRouteId, withId } from '@/core/url-state';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
-import { Card, Column, Section, Split } from '@/ui/layout';
-import { Fact } from '@/ui/list-row';
+import { Card, Column, Group, Split } from '@/ui/layout';
+import { Fact, ListRow } from '@/ui/list-row';
 import { askFirst } from '@/ui/overlay-store';
 import { ProgressBar } from '@/ui/progress-bar';
 import { Screen } from '@/ui/screen';
+import { Sheet } from '@/ui/sheet';
 import { QueryView } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { Toggle } from '@/ui/toggle';
@@ -30,6 +32,7 @@ export function ChallengeScreen(): ReactElement {
   const query = api.useQuery('get', '/api/challenges/{id}', withId(challengeId));
   const challenge = query.data;
   const [editing, setEditing] = useState(false);
+  const [reading, setReading] = useState(false);
   const [hidden, setHidden] = useState(false);
   const enter = useAction((anonymous: boolean) =>
     http.PUT('/api/challenges/{id}/entry', { ...withId(challengeId), body: { anonymous } }),
@@ -103,11 +106,21 @@ export function ChallengeScreen(): ReactElement {
                     />
                   )}
                 </Card>
-                <Section title="Rules">
-                  <Text kind="detail" tone="muted">
-                    {shown.rules.join(' ')}
-                  </Text>
-                </Section>
+                <Group>
+                  <ListRow
+                    icon={FileTextIcon}
+                    title="Rules"
+                    detail={
+                      shown.prizeCount ? countOf(shown.prizeCount, 'prize') : 'Everyone who reaches the target wins'
+                    }
+                    onPress={() => setReading(true)}
+                  />
+                </Group>
+                {reading && (
+                  <Sheet title="Rules" onClose={() => setReading(false)}>
+                    <Text>{shown.rules.join('\n\n')}</Text>
+                  </Sheet>
+                )}
               </>
             )}
           </QueryView>

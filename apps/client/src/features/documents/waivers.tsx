@@ -1,18 +1,22 @@
 import { signatureInput } from '@club/domain/documents/schemas';
 import type { Named } from '@club/domain/format/names';
 import { formatDate } from '@club/domain/format/time';
+import FileTextIcon from 'lucide-react-native/icons/file-text';
 import { type ReactElement, useState } from 'react';
-import { api, http } from '@/core/api/client';
+import { http } from '@/core/api/client';
 import { useSignedIn } from '@/core/signed-in';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Form } from '@/ui/form/form';
 import { TextField } from '@/ui/form/text-fields';
-import { Card } from '@/ui/layout';
+import { Card, Group } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Screen } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';
 import { QueryView } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { useDocument } from './legal-screen';
+import { useWaivers } from './waiver-link';
 
 function SignSheet({
   person,
@@ -52,16 +56,22 @@ function SignSheet({
   );
 }
 
-/** On Home, the waivers that the family still has to sign. With `memberId`, where that member stands, for staff. */
+/** Where the member and their dependants stand, or with `memberId`, for staff, where that member does. */
 export function Waivers({ memberId }: { memberId?: string }): ReactElement {
-  const people = api.useQuery('get', '/api/waivers', { params: { query: { memberId } } }).data?.items ?? [];
+  const people = useWaivers(memberId).data?.items ?? [];
   const [signing, setSigning] = useState<Named & { id: string }>();
   return (
     <>
       {people.map((person) => {
         const { id, state, firstName, signedAt, signedName } = person;
-        if (signedAt && memberId)
-          return <Banner key={id} tone="brand" text={`Waiver signed by ${signedName}, ${formatDate(signedAt)}`} />;
+        if (signedAt)
+          return (
+            <Banner
+              key={id}
+              tone="brand"
+              text={`${firstName}’s waiver was signed by ${signedName}, ${formatDate(signedAt)}`}
+            />
+          );
         if (state === 'needs_guardian')
           return (
             <Banner key={id} tone="warning" text="A parent or guardian needs to sign the club’s waiver for you." />
@@ -76,5 +86,16 @@ export function Waivers({ memberId }: { memberId?: string }): ReactElement {
       })}
       {signing && <SignSheet person={signing} onPaper={memberId !== undefined} onClose={() => setSigning(undefined)} />}
     </>
+  );
+}
+
+export function WaiversScreen(): ReactElement {
+  return (
+    <Screen title="Waiver" back="/">
+      <Waivers />
+      <Group>
+        <ListRow icon={FileTextIcon} title="Read the waiver" href="/legal/waiver" />
+      </Group>
+    </Screen>
   );
 }

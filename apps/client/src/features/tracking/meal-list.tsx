@@ -2,6 +2,7 @@ import { groupBy } from '@club/domain/common/collections';
 import { capitalise, countOf } from '@club/domain/format/names';
 import { formatNumber } from '@club/domain/format/numbers';
 import { formatDay } from '@club/domain/format/time';
+import { daysBetween } from '@club/domain/time/plain-date';
 import { MEALS } from '@club/domain/tracking/kinds';
 import { mealInput } from '@club/domain/tracking/schemas';
 import { useFormikContext } from 'formik';
@@ -68,12 +69,15 @@ function RecentMeals({ meals }: { meals: Meal[] }): ReactElement | null {
 export function MealList(): ReactElement {
   const [today, logs, { save, remove }] = [useToday(), useLogs('nutrition'), useLogActions('nutrition')];
   const [editing, setEditing] = useState<Partial<Meal>>();
-  const days = groupBy(logs.items, ({ date }) => date);
-  const repeat = useAction(async (meals: Meal[]) => {
-    const copies = meals.map((meal) => ({ ...mealInput.parse(meal), date: today, id: newId() }));
+  const meals = [...logs.items].sort(
+    (a, b) => daysBetween(a.date, b.date) || MEALS.indexOf(a.meal) - MEALS.indexOf(b.meal),
+  );
+  const days = groupBy(meals, ({ date }) => date);
+  const repeat = useAction(async (eaten: Meal[]) => {
+    const copies = eaten.map((meal) => ({ ...mealInput.parse(meal), date: today, id: newId() }));
     for (const { id, ...meal } of copies) await save(id, meal);
     toast({
-      text: `Added ${countOf(meals.length, 'meal')} to today`,
+      text: `Added ${countOf(eaten.length, 'meal')} to today`,
       action: { label: 'Undo', onPress: () => Promise.all(copies.map(remove)) },
     });
   });
@@ -92,7 +96,7 @@ export function MealList(): ReactElement {
                   kind="quiet"
                   label="Repeat day"
                   name={`Repeat day: ${formatDay(meal.date, today)}`}
-                  onPress={() => repeat.run([...day].reverse())}
+                  onPress={() => repeat.run(day)}
                 />
               )
             }
@@ -125,7 +129,7 @@ export function MealList(): ReactElement {
         onPress={() => setEditing({ date: today, meal: nextMeal, name: '' })}
       />
       <PagedList
-        query={logs}
+        query={{ ...logs, data: logs.data && { pages: [{ items: meals }] } }}
         keyOf={({ id }) => id}
         row={row}
         empty={

@@ -15,10 +15,8 @@ export function VideoScreen(): ReactElement {
   const video = query.data;
   const related =
     useVideos()
-      .data?.items.filter(
-        ({ id, category, equipment }) =>
-          id !== video?.id && category === video?.category && equipment[0] === video.equipment[0],
-      )
+      .data?.items.filter(({ id, category }) => id !== video?.id && category === video?.category)
+      .sort((a, b) => Number(b.equipment[0] === video?.equipment[0]) - Number(a.equipment[0] === video?.equipment[0]))
       .slice(0, 4) ?? [];
   const focused = useIsFocused();
   return (

@@ -61,6 +61,8 @@ export interface Api {
   server: FastifyInstance;
 }
 
+const ACCEPTS_GZIP = /\bgzip\s*(,|$)/;
+
 export function createApi(app: App, server: FastifyInstance, tag: string): Api {
   const adder =
     (method: string): AddRoute =>
@@ -87,9 +89,11 @@ export function createApi(app: App, server: FastifyInstance, tag: string): Api {
           const answer = await handle(request.ctx as never, input as never);
           if (!replySchema) return reply;
           reply.type('application/json; charset=utf-8').header('cache-control', 'no-store');
-          return answer instanceof Serialized
-            ? answer.json
-            : serialize<z.ZodType>(replySchema, answer, request.ctx.club.timeZone);
+          if (!(answer instanceof Serialized))
+            return serialize<z.ZodType>(replySchema, answer, request.ctx.club.timeZone);
+          const packed = ACCEPTS_GZIP.test(request.headers['accept-encoding'] ?? '') && answer.gzipped();
+          if (packed) reply.header('content-encoding', 'gzip');
+          return packed || answer.json;
         },
       });
     };

@@ -1,3 +1,4 @@
+import { gzipSync } from 'node:zlib';
 import { clubIso } from '@club/domain/time/zone';
 import type { z } from 'zod';
 
@@ -17,5 +18,14 @@ export function serialize<Schema extends z.ZodType>(schema: Schema, value: z.inp
 
 /** A reply that its handler has put together from `serialize`d parts, to reuse those that many callers share. */
 export class Serialized {
+  private packed: Buffer | undefined;
+  private sent = 0;
+
   constructor(readonly json: Buffer) {}
+
+  /** Compressing costs more than sending once, so it is done only for a reply that turns out to be shared. */
+  gzipped(): Buffer | undefined {
+    if (this.sent++ === 1) this.packed = gzipSync(this.json);
+    return this.packed;
+  }
 }

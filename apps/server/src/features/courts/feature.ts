@@ -20,7 +20,7 @@ import type { Feature } from '../../core/feature';
 import type { Api } from '../../core/http/api';
 import { cancelReservation } from './cancel-reservation';
 import { dropOut, moveReservation, replaceGuests } from './change-reservation';
-import { addDemoCourts, addDemoReservations } from './demo';
+import { addDemoCourtHistory, addDemoCourts, addDemoReservations } from './demo';
 import { loadCourts } from './floor-plan';
 import { loadGrid } from './grid';
 import { changeCourt, createCourt, removeCourt } from './manage-courts';
@@ -139,6 +139,6 @@ export const courtsFeature: Feature = {
     memberRoutes(api);
     staffRoutes(api);
   },
-  fillDemo: addDemoCourts,
+  fillDemo: (ctx, demo) => addDemoCourts(ctx).then(() => addDemoCourtHistory(ctx, demo)),
   refreshDemo: addDemoReservations,
 };

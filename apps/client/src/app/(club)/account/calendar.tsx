@@ -1,1 +1,3 @@
-export { CalendarFeedScreen as default } from '@/features/bookings/calendar-feed-screen';
+import { later } from '@/shell/later';
+
+export default later('CalendarFeedScreen');

@@ -1,1 +1,3 @@
-export { CheckInHistoryScreen as default } from '@/features/check-in/check-in-history';
+import { later } from '@/shell/later';
+
+export default later('CheckInHistoryScreen');

@@ -1,1 +1,3 @@
-export { DataScreen as default } from '@/features/privacy/data-screen';
+import { later } from '@/shell/later';
+
+export default later('DataScreen');

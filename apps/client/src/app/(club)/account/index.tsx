@@ -1,1 +1,3 @@
-export { AccountScreen as default } from '@/shell/account-screen';
+import { later } from '@/shell/later';
+
+export default later('AccountScreen');

@@ -1,1 +1,3 @@
-export { MembershipScreen as default } from '@/features/memberships/membership-screen';
+import { later } from '@/shell/later';
+
+export default later('MembershipScreen');

@@ -1,1 +1,3 @@
-export { PreferencesScreen as default } from '@/features/notifications/preferences-screen';
+import { later } from '@/shell/later';
+
+export default later('PreferencesScreen');

@@ -1,1 +1,3 @@
-export { SecurityScreen as default } from '@/features/accounts/security-screen';
+import { later } from '@/shell/later';
+
+export default later('SecurityScreen');

@@ -1,1 +1,3 @@
-export { TransactionsScreen as default } from '@/features/billing/billing-screens';
+import { later } from '@/shell/later';
+
+export default later('TransactionsScreen');

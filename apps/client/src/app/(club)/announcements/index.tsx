@@ -1,1 +1,3 @@
-export { AnnouncementsScreen as default } from '@/features/announcements/announcement-screens';
+import { later } from '@/shell/later';
+
+export default later('AnnouncementsScreen');

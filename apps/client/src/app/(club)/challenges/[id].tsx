@@ -1,1 +1,3 @@
-export { ChallengeScreen as default } from '@/features/challenges/challenge-screen';
+import { later } from '@/shell/later';
+
+export default later('ChallengeScreen');

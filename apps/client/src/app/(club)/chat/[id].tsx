@@ -1,1 +1,3 @@
-export { ChatScreen as default } from '@/features/coaching/chat-screen';
+import { later } from '@/shell/later';
+
+export default later('ChatScreen');

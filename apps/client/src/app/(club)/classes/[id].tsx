@@ -1,1 +1,3 @@
-export { ClassScreen as default } from '@/features/classes/class-screen';
+import { later } from '@/shell/later';
+
+export default later('ClassScreen');

@@ -1,1 +1,3 @@
-export { ClientScreen as default } from '@/features/coaching/client-screen';
+import { later } from '@/shell/later';
+
+export default later('ClientScreen');

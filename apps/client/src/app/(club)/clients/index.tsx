@@ -1,1 +1,3 @@
-export { ClientsScreen as default } from '@/features/coaching/clients-screen';
+import { later } from '@/shell/later';
+
+export default later('ClientsScreen');

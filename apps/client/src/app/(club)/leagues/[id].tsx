@@ -1,1 +1,3 @@
-export { LeagueScreen as default } from '@/features/leagues/league-screen';
+import { later } from '@/shell/later';
+
+export default later('LeagueScreen');

@@ -1,1 +1,3 @@
-export { ManageAnnouncementsScreen as default } from '@/features/announcements/manage-announcements-screen';
+import { later } from '@/shell/later';
+
+export default later('ManageAnnouncementsScreen');

@@ -1,1 +1,3 @@
-export { AuditScreen as default } from '@/features/memberships/staff-history';
+import { later } from '@/shell/later';
+
+export default later('AuditScreen');

@@ -1,1 +1,3 @@
-export { ChallengesScreen as default } from '@/features/challenges/challenges-screen';
+import { later } from '@/shell/later';
+
+export default later('ChallengesScreen');

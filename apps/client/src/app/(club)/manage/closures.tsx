@@ -1,1 +1,3 @@
-export { ClosuresScreen as default } from '@/features/closures/closures-screen';
+import { later } from '@/shell/later';
+
+export default later('ClosuresScreen');

@@ -1,1 +1,3 @@
-export { CourtSheetScreen as default } from '@/features/courts/court-booking';
+import { later } from '@/shell/later';
+
+export default later('CourtSheetScreen');

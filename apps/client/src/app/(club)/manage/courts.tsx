@@ -1,1 +1,3 @@
-export { CourtsScreen as default } from '@/features/courts/courts-screen';
+import { later } from '@/shell/later';
+
+export default later('CourtsScreen');

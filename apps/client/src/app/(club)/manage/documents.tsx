@@ -1,1 +1,3 @@
-export { DocumentsScreen as default } from '@/features/documents/documents-screen';
+import { later } from '@/shell/later';
+
+export default later('DocumentsScreen');

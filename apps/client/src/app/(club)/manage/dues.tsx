@@ -1,1 +1,3 @@
-export { DuesScreen as default } from '@/features/dues/dues-screen';
+import { later } from '@/shell/later';
+
+export default later('DuesScreen');

@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '@/features/member-import/import-screen';
+import { later } from '@/shell/later';
+
+export default later('ImportScreen');

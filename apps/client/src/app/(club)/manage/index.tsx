@@ -1,1 +1,3 @@
-export { ManageScreen as default } from '@/shell/manage-screen';
+import { later } from '@/shell/later';
+
+export default later('ManageScreen');

@@ -1,1 +1,3 @@
-export { ChannelsScreen as default } from '@/features/notifications/channels-screen';
+import { later } from '@/shell/later';
+
+export default later('ChannelsScreen');

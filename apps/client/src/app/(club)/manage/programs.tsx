@@ -1,1 +1,3 @@
-export { ManageProgramsScreen as default } from '@/features/programs/program-admin';
+import { later } from '@/shell/later';
+
+export default later('ManageProgramsScreen');

@@ -1,1 +1,3 @@
-export { ReportedScreen as default } from '@/features/coaching/reported-screen';
+import { later } from '@/shell/later';
+
+export default later('ReportedScreen');

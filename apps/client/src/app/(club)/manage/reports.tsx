@@ -1,1 +1,3 @@
-export { ReportsScreen as default } from '@/features/reports/reports-screen';
+import { later } from '@/shell/later';
+
+export default later('ReportsScreen');

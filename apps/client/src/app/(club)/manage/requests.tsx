@@ -1,1 +1,3 @@
-export { RequestsScreen as default } from '@/features/memberships/requests-screen';
+import { later } from '@/shell/later';
+
+export default later('RequestsScreen');

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/features/club/settings-screen';
+import { later } from '@/shell/later';
+
+export default later('SettingsScreen');

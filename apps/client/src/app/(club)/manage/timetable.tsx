@@ -1,1 +1,3 @@
-export { TimetableScreen as default } from '@/features/classes/timetable-screen';
+import { later } from '@/shell/later';
+
+export default later('TimetableScreen');

@@ -1,1 +1,3 @@
-export { MatchScreen as default } from '@/features/leagues/match-screen';
+import { later } from '@/shell/later';
+
+export default later('MatchScreen');

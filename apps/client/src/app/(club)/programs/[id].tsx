@@ -1,1 +1,3 @@
-export { ProgramRoute as default } from '@/shell/program-route';
+import { later } from '@/shell/later';
+
+export default later('ProgramRoute');

@@ -1,1 +1,3 @@
-export { ProgressScreen as default } from '@/features/tracking/progress-screen';
+import { later } from '@/shell/later';
+
+export default later('ProgressScreen');

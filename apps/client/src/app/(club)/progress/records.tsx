@@ -1,1 +1,3 @@
-export { RecordsScreen as default } from '@/features/tracking/records-screen';
+import { later } from '@/shell/later';
+
+export default later('RecordsScreen');

@@ -1,1 +1,3 @@
-export { SourcesScreen as default } from '@/features/tracking/sources-screen';
+import { later } from '@/shell/later';
+
+export default later('SourcesScreen');

@@ -1,1 +1,3 @@
-export { ReservationRoute as default } from '@/shell/reservation-route';
+import { later } from '@/shell/later';
+
+export default later('ReservationRoute');

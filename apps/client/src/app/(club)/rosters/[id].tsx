@@ -1,1 +1,3 @@
-export { RosterScreen as default } from '@/features/classes/roster-screen';
+import { later } from '@/shell/later';
+
+export default later('RosterScreen');

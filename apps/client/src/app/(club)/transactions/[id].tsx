@@ -1,1 +1,3 @@
-export { TransactionScreen as default } from '@/features/billing/transaction-screen';
+import { later } from '@/shell/later';
+
+export default later('TransactionScreen');

@@ -1,1 +1,3 @@
-export { VideoScreen as default } from '@/features/videos/video-screen';
+import { later } from '@/shell/later';
+
+export default later('VideoScreen');

@@ -1,1 +1,3 @@
-export { LibraryScreen as default } from '@/features/videos/library-screen';
+import { later } from '@/shell/later';
+
+export default later('LibraryScreen');

@@ -1,1 +1,3 @@
-export { MemberScreen as default } from '@/shell/member-screen';
+import { later } from '@/shell/later';
+
+export default later('MemberScreen');

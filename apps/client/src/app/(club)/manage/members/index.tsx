@@ -1,1 +1,3 @@
-export { DirectoryScreen as default } from '@/features/members/directory-screen';
+import { later } from '@/shell/later';
+
+export default later('DirectoryScreen');
