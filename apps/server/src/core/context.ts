@@ -37,6 +37,8 @@ export interface Ctx {
   now: Date;
   /** Who acts. Absent in a job or a command. */
   actor?: Actor | undefined;
+  /** Notices go to the inbox and are sent on no channel, as in an import. */
+  inboxOnly?: true;
 }
 
 export interface Actor extends Standing {

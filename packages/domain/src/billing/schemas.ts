@@ -51,7 +51,14 @@ export const transactionDetail = transactionView.extend({
 });
 
 export const billView = z
-  .object({ id, description: z.string(), amountCents: z.int(), failedOn: z.string().nullable(), paying: z.boolean() })
+  .object({
+    id,
+    kind: z.enum(['dues', 'fee', 'opening']),
+    description: z.string(),
+    amountCents: z.int(),
+    failedOn: z.string().nullable(),
+    paying: z.boolean(),
+  })
   .meta({ id: 'Bill' });
 export const accountView = z
   .object({

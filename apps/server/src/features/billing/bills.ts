@@ -185,12 +185,17 @@ export function chargeDueBills(ctx: Ctx): Promise<void> {
 }
 
 /** For a freeze or cancellation that is confirmed after its date. Unpaid dues go; the lines returned name those already paid. */
-export async function dropDuesBetween(tx: Tx, memberId: string, from: string, until: string | null): Promise<string[]> {
+export async function dropDuesBetween(
+  tx: Tx,
+  membershipId: string,
+  from: string,
+  until: string | null,
+): Promise<string[]> {
   const bills = await tx.db
     .selectFrom('bills')
-    .select(['id', 'description', isBeingPaid.as('paid')])
+    .select(['id', 'memberId', 'description', isBeingPaid.as('paid')])
     .where(sql<boolean>`kind = 'dues'`)
-    .where('membershipId', '=', memberId)
+    .where('membershipId', '=', membershipId)
     .where('periodOn', '>=', from)
     .where('periodOn', '<', until ?? '9999-01-01')
     .where('status', '<>', 'waived')
@@ -204,7 +209,7 @@ export async function dropDuesBetween(tx: Tx, memberId: string, from: string, un
     tx,
     bills
       .filter(({ paid }) => !paid)
-      .map(({ description }) => ({ area: 'money', summary: `Waived ${description}`, memberId })),
+      .map(({ description, memberId }) => ({ area: 'money', summary: `Waived ${description}`, memberId })),
   );
   return bills.map(
     ({ description, paid }) => `${description}: ${paid ? 'already paid, so a manager should refund it' : 'waived'}.`,

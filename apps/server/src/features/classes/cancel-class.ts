@@ -5,9 +5,10 @@ import { groupBy, groupOf } from '@club/domain/common/collections';
 import { DAY_MS } from '@club/domain/time/plain-date';
 import { overlaps, type Span } from '@club/domain/time/span';
 import { sql } from 'kysely';
+import { audit } from '../../core/audit';
 import type { Tx } from '../../core/context';
 import { anyOf } from '../../core/database/rows';
-import { type AgendaEntry, bookingNotice } from '../bookings/public';
+import { type AgendaEntry, bookingNotice, onBehalfEntries } from '../bookings/public';
 import { notify } from '../notifications/public';
 import { loadClasses, loadRegistrations, lockClasses, recount, updateRegistrations } from './class-store';
 import { lockScope } from './series';
@@ -30,6 +31,10 @@ async function cancelSessions(tx: Tx, sessions: ClassRow[], why: string): Promis
     .where('late', '=', true)
     .execute();
   await recount(tx, ids);
+  await audit(
+    tx,
+    entries.flatMap((entry) => onBehalfEntries(tx, 'Called off', entry)),
+  );
   await notify(
     tx,
     entries.map((entry) => bookingNotice(tx, entry, 'class_cancelled', 'Your class was cancelled', why)),

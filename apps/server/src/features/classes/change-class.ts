@@ -7,6 +7,7 @@ import { addDays, daysBetween } from '@club/domain/time/plain-date';
 import { minutesIn, spanFrom } from '@club/domain/time/span';
 import { atClubTime, clubDate, clubTime, toInstant } from '@club/domain/time/zone';
 import type { z } from 'zod';
+import { audit } from '../../core/audit';
 import { whenText } from '../../core/club/current-club';
 import type { Call, Ctx, Tx } from '../../core/context';
 import { conflict, invalid } from '../../core/errors';
@@ -110,6 +111,12 @@ export async function changeClass(
   const impacts: Impact[] = [];
   for (const session of sessions)
     impacts.push(await saveChange(tx, session, applyChanges(tx, chosen, changes, session)));
+  await audit(tx, [
+    {
+      area: 'bookings',
+      summary: `Changed ${chosen.title}, ${whenText(tx, chosen.startsAt)}${sessions.length > 1 ? `, in a series of ${sessions.length}` : ''}`,
+    },
+  ]);
   const warnings = await clashWarnings(
     tx,
     sessions.map(({ id }) => id),

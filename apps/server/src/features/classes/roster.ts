@@ -2,10 +2,12 @@ import type { rosterView } from '@club/domain/classes/schemas';
 import { plusMinutes } from '@club/domain/time/span';
 import { sql } from 'kysely';
 import type { z } from 'zod';
+import { audit } from '../../core/audit';
 import type { Call } from '../../core/context';
 import { transaction } from '../../core/database/transaction';
 import { conflict, forbidden } from '../../core/errors';
 import { publish } from '../../core/live/publish';
+import { onBehalfEntries } from '../bookings/public';
 import { loadClass, loadRegistrations, lockClasses, updateRegistrations } from './class-store';
 import { countNoShow, undoBlockFrom } from './marks';
 import type { ClassRow } from './tables';
@@ -61,6 +63,10 @@ export function submitRoster(call: Call, classId: string, presentIds: string[]):
     );
     const entries = await updateRegistrations(tx, session, missed, { status: 'no_show' });
     for (const { id } of present.filter(({ spent }) => spent)) await undoBlockFrom(tx, id);
+    await audit(
+      tx,
+      entries.flatMap((entry) => onBehalfEntries(tx, 'Marked a no-show at', entry)),
+    );
     for (const entry of entries) await countNoShow(tx, entry);
     await tx.db.updateTable('classes').set({ rosterTakenAt: tx.now }).where('id', '=', classId).execute();
     await publish(tx, ['/api/classes']);

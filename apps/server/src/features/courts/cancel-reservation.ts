@@ -3,6 +3,7 @@ import { combineImpacts, freeCancelUntil, NO_IMPACT } from '@club/domain/booking
 import type { Impact } from '@club/domain/bookings/schemas';
 import { lateFee } from '@club/domain/courts/rules';
 import type { Court, ReservationReply } from '@club/domain/courts/schemas';
+import { formatMoney } from '@club/domain/format/money';
 import { audit } from '../../core/audit';
 import { actingFor } from '../../core/auth/acting-for';
 import { whenText } from '../../core/club/current-club';
@@ -31,9 +32,18 @@ export function cancelReservation(call: Call, reservationId: string, waiveFee = 
     } as const;
     const entries = await saveReservation(tx, reservation, changes);
     if (waiveFee && tx.actor.role !== 'staff') throw forbidden('Only staff can waive a fee.');
-    const amountCents = waiveFee ? 0 : lateFee(reservation, tx.club.settings, tx.now);
+    const amountCents = lateFee(reservation, tx.club.settings, tx.now);
     const description = `Late cancellation, ${whenText(tx, reservation.startsAt)}`;
-    if (amountCents > 0) await addFee(tx, reservation.memberId, { id: randomUUID(), description, amountCents }, true);
+    if (amountCents > 0 && waiveFee)
+      await audit(tx, [
+        {
+          area: 'money',
+          summary: `Waived ${formatMoney(amountCents)} for ${description}`,
+          memberId: reservation.memberId,
+        },
+      ]);
+    else if (amountCents > 0)
+      await addFee(tx, reservation.memberId, { id: randomUUID(), description, amountCents }, true);
     const others = entries.filter(({ memberId }) => memberId !== tx.actor.id);
     await notify(
       tx,

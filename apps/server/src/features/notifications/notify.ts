@@ -35,7 +35,9 @@ export async function notify(tx: Tx, notices: Notice[], only?: Channel): Promise
     notices.flatMap((notice) => guardianCopy(notice, recipients.get(notice.memberId) as Recipient)),
   );
   const channelsOf = ({ memberId, topic }: Pick<Notice, 'memberId' | 'topic'>): Channel[] =>
-    only ? [only] : CHANNELS.filter((channel) => wants(recipients.get(memberId) as Recipient, topic, channel));
+    only
+      ? [only]
+      : CHANNELS.filter((channel) => !tx.inboxOnly && wants(recipients.get(memberId) as Recipient, topic, channel));
 
   const rows = notices.map(({ id, ...notice }) => ({
     ...notice,

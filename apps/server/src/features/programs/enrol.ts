@@ -3,13 +3,14 @@ import { formatMoney } from '@club/domain/format/money';
 import type { enrolmentInput, enrolmentView } from '@club/domain/programs/schemas';
 import { sql } from 'kysely';
 import type { z } from 'zod';
+import { audit } from '../../core/audit';
 import { actingFor } from '../../core/auth/acting-for';
 import type { Call, Ctx, Tx } from '../../core/context';
 import { transaction } from '../../core/database/transaction';
 import { conflict, refusalOf } from '../../core/errors';
 import { publish } from '../../core/live/publish';
 import { beginCharge, earlierCharge, finishCharge, throwIfDeclined } from '../billing/public';
-import { bookingNotice } from '../bookings/public';
+import { bookingNotice, onBehalfEntries } from '../bookings/public';
 import { lockMember, setMemberColumns } from '../members/public';
 import { notify } from '../notifications/public';
 import {
@@ -96,8 +97,11 @@ async function holdPlace(
     createdAt: tx.now,
   };
   await tx.db.insertInto('programRegistrations').values(enrolment).execute();
-  if (program.priceCents === 0) await confirm(tx, program, enrolment);
-  else
+  if (program.priceCents === 0) {
+    await confirm(tx, program, enrolment);
+    // A paid one is recorded with its payment.
+    await audit(tx, onBehalfEntries(tx, 'Booked', programEntry(program, memberId, 'booked')));
+  } else
     await beginCharge(tx, input, {
       memberId,
       amountCents: program.priceCents,

@@ -4,12 +4,13 @@ import type { lessonInput, packView } from '@club/domain/programs/schemas';
 import { type Span, spanFrom } from '@club/domain/time/span';
 import { toInstant } from '@club/domain/time/zone';
 import type { z } from 'zod';
+import { audit } from '../../core/audit';
 import { actingFor } from '../../core/auth/acting-for';
 import type { Call, Tx } from '../../core/context';
 import { lockRows } from '../../core/database/lock';
 import { conflict, forbidden, invalid, notFound, refusalOf } from '../../core/errors';
 import { publish } from '../../core/live/publish';
-import { type AgendaEntry, bookingNotice, loadCommitments, putAgenda } from '../bookings/public';
+import { type AgendaEntry, bookingNotice, loadCommitments, onBehalfEntries, putAgenda } from '../bookings/public';
 import { close, removeClosure } from '../closures/public';
 import { lockFreeCourt } from '../courts/public';
 import { lockMember } from '../members/public';
@@ -125,6 +126,7 @@ export async function scheduleLesson(
 
 async function announce(tx: Tx, entry: AgendaEntry, title: string, detail: string): Promise<void> {
   await putAgenda(tx, [entry]);
+  await audit(tx, onBehalfEntries(tx, entry.state === 'booked' ? 'Booked' : 'Cancelled', entry));
   await notify(tx, [bookingNotice(tx, entry, `lesson_${entry.state}`, title, detail)]);
   await publish(tx, ['/api/packs']);
 }

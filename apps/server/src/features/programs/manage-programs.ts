@@ -6,6 +6,7 @@ import type { Attendance, ProgramInput, ProgramView } from '@club/domain/program
 import { toInstant } from '@club/domain/time/zone';
 import { sql } from 'kysely';
 import type { z } from 'zod';
+import { audit } from '../../core/audit';
 import type { Call, Tx } from '../../core/context';
 import { lockWithMembers } from '../../core/database/lock';
 import { conflict, invalid, notFound } from '../../core/errors';
@@ -49,15 +50,20 @@ export async function saveProgram(
   if (pack && (await loadMember(tx, pack.trainerId)).role !== 'trainer')
     throw invalid('pack.trainerId', 'Choose one of the club’s trainers.');
   await publish(tx, ['/api/programs']);
-  if (!programId)
+  const auditPrice = () =>
+    audit(tx, [{ area: 'money', summary: `Priced ${details.title} at ${formatMoney(details.priceCents)}` }]);
+  if (!programId) {
+    await auditPrice();
     return viewProgram(
       tx,
       (await tx.db.insertInto('programs').values(columns).returning('id').executeTakeFirstOrThrow()).id,
     );
+  }
 
   const { program, booked } = await lockProgram(tx, programId);
   if (booked.length > 0 && Boolean(pack) !== Boolean(program.sessions))
     throw conflict('program_in_use', 'Members have bought this, so it cannot become, or stop being, a pack.');
+  if (program.priceCents !== details.priceCents) await auditPrice();
   await tx.db.updateTable('programs').set(columns).where('id', '=', programId).execute();
   const entries = pack
     ? []

@@ -1,11 +1,12 @@
 import type { RegistrationView } from '@club/domain/classes/schemas';
+import { audit } from '../../core/audit';
 import { actingFor } from '../../core/auth/acting-for';
 import type { Call, Tx } from '../../core/context';
 import { transaction } from '../../core/database/transaction';
 import { conflict } from '../../core/errors';
 import { defineJob } from '../../core/jobs/job';
 import { beginRefund, settle, settleSoon } from '../billing/public';
-import { bookingNotice } from '../bookings/public';
+import { bookingNotice, onBehalfEntries } from '../bookings/public';
 import { cancelRegistration } from '../classes/public';
 import { notify } from '../notifications/public';
 import { endLesson } from './lessons';
@@ -29,6 +30,7 @@ export async function withdraw(tx: Tx, program: ProgramRow, enrolment: Enrolment
   for (const lesson of await loadLessons(tx, [enrolment.id]))
     if (lesson.status === 'booked' && lesson.startsAt > tx.now) await endLesson(tx, program, enrolment, lesson, byClub);
   await setEnrolmentStatus(tx, program, enrolment, 'cancelled');
+  await audit(tx, onBehalfEntries(tx, 'Cancelled', programEntry(program, enrolment.memberId, 'cancelled')));
   if (program.kind === 'league') await leagueLeftJob.queue(tx, { programId: program.id, memberId: enrolment.memberId });
   if (tx.actor?.id !== enrolment.memberId || byClub) {
     await notify(tx, [
