@@ -239,6 +239,7 @@ const OPENS_FROM: Record<string, string> = {
   leagues: '/book',
   matches: '/book',
   challenges: '/progress',
+  chat: '/trainer',
   desk: '/manage',
   programs: '/book',
   packs: '/account',

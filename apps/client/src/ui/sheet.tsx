@@ -16,16 +16,20 @@ export const UnsavedContext = createContext<{ current: boolean }>({ current: fal
 export function Sheet({
   title,
   onClose,
+  footer,
   children,
 }: {
   title: string;
   onClose(): void;
+  /** Stays in view below the content. */
+  footer?: ReactNode;
   children: ReactNode;
 }): ReactElement {
   const colors = useColors();
   const desktop = useIsDesktop();
   const { bottom } = useSafeAreaInsets();
   const unsaved = useRef(false);
+  const paddingHorizontal = desktop ? 24 : 16;
   async function close(): Promise<void> {
     if (
       !unsaved.current ||
@@ -63,13 +67,14 @@ export function Sheet({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{
               gap: 16,
-              paddingHorizontal: desktop ? 24 : 16,
+              paddingHorizontal,
               paddingTop: 4,
               paddingBottom: 24 + bottom,
             }}
           >
             <UnsavedContext value={unsaved}>{children}</UnsavedContext>
           </ScrollView>
+          {footer && <View style={{ paddingHorizontal, paddingTop: 8, paddingBottom: 12 + bottom }}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
       <OverlayHost />

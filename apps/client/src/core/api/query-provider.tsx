@@ -15,6 +15,9 @@ export function QueryProvider({ children }: { children: ReactNode }): ReactEleme
         maxAge: KEEP_MS,
         dehydrateOptions: {
           shouldDehydrateQuery: ({ meta, state }) => meta?.keep === true && state.data !== undefined,
+          // Years of a list would fill the storage that the log queue shares, so only its first page is kept.
+          serializeData: (data) =>
+            data?.pageParams ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data,
           shouldDehydrateMutation: () => false,
         },
       }}

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
@@ -28,8 +28,11 @@ export function useUnreadCount(): number {
   return api.useQuery('get', '/api/me/notifications/unread').data?.unread ?? 0;
 }
 
-async function showQueued(since: number): Promise<void> {
-  const queued = dataOf(await http.DELETE('/api/me/push-queue')).items;
+async function showQueued(since: number, openPath: string): Promise<void> {
+  // A message needs no notice in the very chat where it has just appeared.
+  const queued = dataOf(await http.DELETE('/api/me/push-queue')).items.filter(
+    ({ type, link }) => type !== 'message' || link.split('?')[0] !== openPath,
+  );
   // What arrived while the app was closed has already been shown by the remote channel, where there is one.
   const unseen = queued.filter(({ createdAt }) => !usePushState.getState().device || Date.parse(createdAt) >= since);
   const outcomes = await Promise.all(unseen.map(showLocalPush));
@@ -46,6 +49,8 @@ export function usePushDelivery(): void {
   const { data, dataUpdatedAt } = api.useQuery('get', '/api/me/notifications/unread');
   const [registered, setRegistered] = useState(false);
   const inFrontSince = useRef(Date.now());
+  const openPath = useRef('');
+  openPath.current = usePathname();
 
   useEffect(() => {
     if (expoPush === undefined) return;
@@ -56,7 +61,7 @@ export function usePushDelivery(): void {
   }, [webPushKey, expoPush]);
   useEffect(() => {
     if (registered && dataUpdatedAt && data?.unread)
-      showQueued(inFrontSince.current + clockSkewMs).catch(() => undefined);
+      showQueued(inFrontSince.current + clockSkewMs, openPath.current).catch(() => undefined);
   }, [registered, data, dataUpdatedAt, clockSkewMs]);
   useEffect(() => {
     const subscription = AppState.addEventListener('change', () => {

@@ -1,5 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
-import { type FormikErrors, FormikProvider, type FormikValues, setIn, useField, useFormik } from 'formik';
+import {
+  type FormikContextType,
+  type FormikErrors,
+  FormikProvider,
+  type FormikValues,
+  setIn,
+  useField,
+  useFormik,
+} from 'formik';
 import { type ReactElement, type ReactNode, useContext, useEffect } from 'react';
 import type { z } from 'zod';
 import { ApiError } from '@/core/api/api-error';
@@ -21,14 +29,15 @@ function toErrors(messages: [path: string, message: string][]): FormikErrors<For
   return messages.reduceRight((errors, [path, message]) => setIn(errors, path, message), {});
 }
 
-/** Shows each error beside its field, the server's included, and keeps what was typed when a save fails. */
-export function Form<Schema extends z.ZodType>({
+/** A form's state, for a screen that places the submit button itself. `problem` is the line to show beside that button. */
+export function useSchemaForm<Schema extends z.ZodType>({
   schema,
   initial,
-  submit,
   onSubmit,
-  children,
-}: Props<Schema>): ReactElement {
+}: Omit<Props<Schema>, 'submit' | 'children'>): {
+  formik: FormikContextType<FormikValues>;
+  problem: string | undefined;
+} {
   const save = useMutation({ mutationFn: onSubmit });
   const formik = useFormik<FormikValues>({
     initialValues: initial,
@@ -40,6 +49,13 @@ export function Form<Schema extends z.ZodType>({
         .mutateAsync(schema.parse(values))
         .catch((error) => error instanceof ApiError && setErrors(toErrors(Object.entries(error.fields)))),
   });
+  const hasFieldErrors = formik.submitCount > 0 && !formik.isValid;
+  return { formik, problem: hasFieldErrors ? 'Check the fields marked above.' : save.error?.message };
+}
+
+/** Shows each error beside its field, the server's included, and keeps what was typed when a save fails. */
+export function Form<Schema extends z.ZodType>({ submit, children, ...form }: Props<Schema>): ReactElement {
+  const { formik, problem } = useSchemaForm(form);
   const unsaved = useContext(UnsavedContext);
   useEffect(() => {
     unsaved.current = formik.dirty;
@@ -47,8 +63,6 @@ export function Form<Schema extends z.ZodType>({
       unsaved.current = false;
     };
   }, [unsaved, formik.dirty]);
-  const hasFieldErrors = formik.submitCount > 0 && !formik.isValid;
-  const problem = hasFieldErrors ? 'Check the fields marked above.' : save.error?.message;
   return (
     <FormikProvider value={formik}>
       <Column gap={16}>

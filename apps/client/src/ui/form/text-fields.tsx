@@ -80,7 +80,7 @@ export function TypedInput<Value>({ value, onChange, read, show, ...props }: Typ
   );
 }
 
-interface Numeric {
+export interface Numeric {
   read(text: string): number | undefined;
   show(value: number): string;
   inputMode: 'numeric' | 'decimal';
@@ -102,16 +102,18 @@ export function weightIn(unit: Unit): Numeric {
   return { inputMode: 'decimal', read, show: (kilograms) => String(fromKg(kilograms, unit)) };
 }
 
+type NumericProps = FieldProps & Pick<TextInputProps, 'style' | 'placeholder' | 'autoFocus' | 'onSubmitEditing'>;
+
 // Text that is no number is kept as it is, so that the schema refuses it and it stays on screen.
 export function NumericInput({
   name,
-  label,
   as: { read, show, inputMode },
-}: FieldProps & { as: Numeric }): ReactElement {
+  ...props
+}: Omit<NumericProps, 'hint'> & { as: Numeric }): ReactElement {
   const [value, setValue] = useFormValue<number | string | null | undefined>(name);
   return (
     <TypedInput
-      label={label}
+      {...props}
       invalid={useFieldError(name) !== undefined}
       inputMode={inputMode}
       value={value}
@@ -122,10 +124,10 @@ export function NumericInput({
   );
 }
 
-export function NumberField({ as = WHOLE, ...field }: FieldProps & { as?: Numeric }): ReactElement {
+export function NumberField({ as = WHOLE, hint, ...input }: NumericProps & { as?: Numeric }): ReactElement {
   return (
-    <Field {...field}>
-      <NumericInput {...field} as={as} />
+    <Field name={input.name} label={input.label} hint={hint}>
+      <NumericInput {...input} as={as} />
     </Field>
   );
 }

@@ -38,6 +38,7 @@ async function toColumns(tx: Tx, details: Details, current?: MemberRow): Promise
   const role = details.role ?? current?.role ?? 'member';
   checkMayManage(tx, { role });
   if (details.trainerId && details.trainerId !== current?.trainerId) {
+    if (details.trainerId === current?.id) throw invalid('trainerId', 'Nobody can be their own trainer.');
     const trainer = await tx.db
       .selectFrom('members')
       .select('role')

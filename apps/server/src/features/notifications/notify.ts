@@ -84,3 +84,14 @@ export async function notifyManagers(tx: Tx, notice: Omit<Notice, 'memberId'>): 
     managers.map(({ id }) => ({ ...notice, memberId: id })),
   );
 }
+
+/** For notices whose subject the member has now seen for themselves. */
+export async function markNoticesRead(tx: Tx, memberId: string, type: string, link: string): Promise<void> {
+  const { numUpdatedRows } = await tx.db
+    .updateTable('notifications')
+    .set({ readAt: tx.now, pushQueued: false })
+    .where((eb) => eb.and({ memberId, type, link }))
+    .where('readAt', 'is', null)
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows > 0) await publish(tx, ['/api/me/notifications'], [memberId]);
+}

@@ -28,7 +28,11 @@ type Reply = z.infer<typeof enrolmentView>;
 
 async function confirm(tx: Tx, program: ProgramRow, enrolment: Enrolment): Promise<void> {
   await setEnrolmentStatus(tx, program, enrolment, 'booked');
-  if (program.trainerId && !(await lockMember(tx, enrolment.memberId)).trainerId)
+  if (
+    program.trainerId &&
+    program.trainerId !== enrolment.memberId &&
+    !(await lockMember(tx, enrolment.memberId)).trainerId
+  )
     await setMemberColumns(tx, enrolment.memberId, { trainerId: program.trainerId });
   if (program.trainerId) await publish(tx, ['/api/coaching', '/api/clients'], [enrolment.memberId, program.trainerId]);
   await notify(tx, [

@@ -1,3 +1,3 @@
-export { activityJob, listLogs } from './logs';
+export { activityJob, listLogs, saveLog } from './logs';
 export { loadProfile } from './profile';
 export { latestWeight } from './progress';
