@@ -1,6 +1,7 @@
 import type { activationInput, activationView } from '@club/domain/accounts/schemas';
 import { sql } from 'kysely';
 import type { z } from 'zod';
+import { audit } from '../../core/audit';
 import type { Call, Ctx } from '../../core/context';
 import { transaction } from '../../core/database/transaction';
 import { conflict, invalid, Refusal } from '../../core/errors';
@@ -13,7 +14,7 @@ import { startSession } from './sessions';
 /** A new link ends the member's earlier ones. */
 export async function issueActivation(call: Call, memberId: string, send = false): Promise<Link> {
   const { member, link } = await transaction(call, async (tx) => {
-    await lockMember(tx, memberId);
+    if ((await lockMember(tx, memberId)).deletedAt) throw conflict('deleted', 'This account was deleted.');
     const member = await loadMember(tx, memberId);
     checkMayManage(tx, member);
     if (member.activated)
@@ -24,6 +25,8 @@ export async function issueActivation(call: Call, memberId: string, send = false
     if (send && !member.email)
       throw conflict('no_email', 'This member has no e-mail address. Show them the QR code instead.');
     await revokeLinks(tx, memberId);
+    // Whoever holds the link can become this member.
+    await audit(tx, [{ area: 'accounts', summary: 'Made an activation link', memberId }]);
     return { member, link: await issueLink(tx, 'activate', memberId) };
   });
   if (send && member.email) {

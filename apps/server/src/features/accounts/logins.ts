@@ -1,7 +1,8 @@
 import { belongsTo } from '@club/domain/members/roles';
 import { audit } from '../../core/audit';
-import type { Call, Tx } from '../../core/context';
+import type { Call, Ctx, Tx } from '../../core/context';
 import { brokenConstraint } from '../../core/database/rows';
+import type { Tables } from '../../core/database/tables';
 import { forbidden, invalid, Refusal } from '../../core/errors';
 import { defineJob } from '../../core/jobs/job';
 import { setMemberColumns } from '../members/public';
@@ -13,6 +14,10 @@ export const accountMailJob = defineJob<{ to: string; subject: string; body: str
 export const sendAccountMail = accountMailJob.handledBy(({ app, club }, { to, ...letter }) =>
   app.services.mail.send(to, { clubName: club.name, ...letter }),
 );
+
+export function loadLogin({ db }: Ctx, memberId: string | null): Promise<Tables['logins']> {
+  return db.selectFrom('logins').selectAll().where('memberId', '=', memberId).executeTakeFirstOrThrow();
+}
 
 function explainTakenEmail(error: unknown): never {
   if (brokenConstraint(error) !== 'logins_email_key') throw error;

@@ -6,17 +6,14 @@ import { transaction } from '../../core/database/transaction';
 import { invalid, notFound } from '../../core/errors';
 import { setMemberColumns } from '../members/public';
 import { revokeLinks } from './links';
-import { accountMailJob, changeLoginEmail } from './logins';
+import { accountMailJob, changeLoginEmail, loadLogin } from './logins';
 import { hashNewPassword, isPassword } from './passwords';
 import { endOtherSessions, endSessions } from './sessions';
 import { countAttempt, forgetAttempts } from './throttle';
+
 /** Guesses made here are throttled as they are at sign-in. Returns the address that the caller signs in with. */
 export async function provePassword(call: Call, password: string): Promise<string> {
-  const { email, passwordHash } = await call.db
-    .selectFrom('logins')
-    .selectAll()
-    .where('memberId', '=', call.actor.id)
-    .executeTakeFirstOrThrow();
+  const { email, passwordHash } = await loadLogin(call, call.actor.id);
   await countAttempt(call, email, call.actor.sessionId);
   if (!(await isPassword(passwordHash, password))) throw invalid('current', 'This is not your password.');
   await transaction(call, (tx) => forgetAttempts(tx, email, call.actor.sessionId));

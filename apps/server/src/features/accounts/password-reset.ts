@@ -3,17 +3,25 @@ import type { z } from 'zod';
 import { hashToken } from '../../core/auth/tokens';
 import type { Ctx } from '../../core/context';
 import { transaction } from '../../core/database/transaction';
+import { hourlyLimit } from '../../core/hourly-limit';
 import { defineJob } from '../../core/jobs/job';
 import { issueLink, linkOwner, spendLink } from './links';
-import { accountMailJob } from './logins';
+import { accountMailJob, loadLogin } from './logins';
 import { hashNewPassword } from './passwords';
 import { endSessions } from './sessions';
 import { forgetAttempts } from './throttle';
 
 const MOST_LIVE_LINKS = 3;
+// A whole club shares its Wi-Fi's address.
+const countRequest = hourlyLimit(300);
 
 /** The account is looked up in the job, so that the request's reply and timing are the same for any address. */
-export const resetJob = defineJob<{ email: string }>('accounts.reset');
+const resetJob = defineJob<{ email: string }>('accounts.reset');
+
+export async function askForReset(ctx: Ctx, email: string, address: string): Promise<void> {
+  countRequest(ctx, address);
+  await transaction(ctx, (tx) => resetJob.queue(tx, { email }));
+}
 
 export const sendResetLink = resetJob.handledBy(async (ctx, { email }) => {
   const login = await ctx.db.selectFrom('logins').select('memberId').where('email', '=', email).executeTakeFirst();
@@ -44,11 +52,7 @@ export const sendResetLink = resetJob.handledBy(async (ctx, { email }) => {
 
 /** Signs every device out, and signs nobody in. */
 export async function resetPassword(ctx: Ctx, { token, password }: z.infer<typeof resetInput>): Promise<void> {
-  const { email } = await ctx.db
-    .selectFrom('logins')
-    .select('email')
-    .where('memberId', '=', await linkOwner(ctx, 'reset-password', token))
-    .executeTakeFirstOrThrow();
+  const { email } = await loadLogin(ctx, await linkOwner(ctx, 'reset-password', token));
   const passwordHash = await hashNewPassword(password, [ctx.club.name, email]);
   await transaction(ctx, async (tx) => {
     const member = await spendLink(tx, 'reset-password', token);

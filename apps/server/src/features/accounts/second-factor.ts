@@ -10,6 +10,7 @@ import type { Tables } from '../../core/database/tables';
 import { transaction } from '../../core/database/transaction';
 import { conflict, invalid, Refusal } from '../../core/errors';
 import { loadMember, lockMember } from '../members/public';
+import { accountMailJob, loadLogin } from './logins';
 import { provePassword } from './own-account';
 import { endOtherSessions, endSessions } from './sessions';
 
@@ -39,6 +40,13 @@ async function spendCode(
     .set({ lastStep: Math.max(step, lastStep), recoveryHashes: unused })
     .where('memberId', '=', memberId)
     .execute();
+}
+
+async function recordChange(tx: Tx, memberId: string, state: 'on' | 'off'): Promise<void> {
+  await audit(tx, [{ area: 'accounts', summary: `Turned ${state} two-step sign-in`, memberId }]);
+  const { email } = await loadLogin(tx, memberId);
+  const body = 'If you did not ask for this, change your password and tell the front desk now.';
+  await accountMailJob.queue(tx, { to: email, subject: `Two-step sign-in was turned ${state}`, body });
 }
 
 /** For a sign-in whose password was right. */
@@ -99,7 +107,7 @@ export function confirmSecondFactor(call: Call, code: string): Promise<z.infer<t
       .where('memberId', '=', memberId)
       .execute();
     await endOtherSessions(tx);
-    await audit(tx, [{ area: 'accounts', summary: 'Turned on two-step sign-in', memberId }]);
+    await recordChange(tx, memberId, 'on');
     return { codes };
   });
 }
@@ -111,7 +119,7 @@ export function removeSecondFactor(ctx: Ctx, memberId: string): Promise<void> {
       .where('memberId', '=', memberId)
       .returning('confirmed')
       .executeTakeFirst();
-    if (removed?.confirmed) await audit(tx, [{ area: 'accounts', summary: 'Turned off two-step sign-in', memberId }]);
+    if (removed?.confirmed) await recordChange(tx, memberId, 'off');
   });
 }
 
