@@ -1,3 +1,4 @@
+import type { FastifyInstance } from 'fastify';
 import type { App } from '../core/context';
 import { OperatorError } from '../core/errors';
 import { buildServer, listen } from '../core/http/server';
@@ -11,6 +12,19 @@ const LISTEN_PROBLEMS: Record<string, string> = {
   ENOTFOUND: 'cannot be opened, because --host is not an address of this machine',
 };
 
+// The app has given up on a request by then.
+const DRAIN_MS = 10_000;
+const IDLE_CHECK_MS = 100;
+
+/** Neither a connection that is kept alive after its last reply nor a caller who has stalled holds the server up. */
+async function drain(server: FastifyInstance): Promise<void> {
+  const idle = setInterval(() => server.server.closeIdleConnections(), IDLE_CHECK_MS);
+  const stalled = setTimeout(() => server.server.closeAllConnections(), DRAIN_MS);
+  await server.close();
+  clearInterval(idle);
+  clearTimeout(stalled);
+}
+
 /** Serves until SIGINT or SIGTERM, then finishes the requests and jobs under way. */
 export async function runServer(app: App, onListening: () => Promise<void>): Promise<void> {
   const stopped = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
@@ -22,5 +36,5 @@ export async function runServer(app: App, onListening: () => Promise<void>): Pro
   const stopBackground = startBackground(app, features);
   await onListening();
   await stopped;
-  await Promise.all([server.close(), stopBackground()]);
+  await Promise.all([drain(server), stopBackground()]);
 }

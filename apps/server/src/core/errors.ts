@@ -42,3 +42,8 @@ export class OperatorError extends Error {}
 export function refusalOf({ code, message }: Denial): Refusal {
   return conflict(code, message);
 }
+
+/** PostgreSQL could not store or read a value that it was given. */
+export function isDataException(error: { code?: unknown } | undefined): boolean {
+  return /^22[0-9A-Z]{3}$/.test(String(error?.code));
+}

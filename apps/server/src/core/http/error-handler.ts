@@ -1,10 +1,9 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { Refusal } from '../errors';
+import { isDataException, Refusal } from '../errors';
 import { storageFull } from '../files/disk-space';
 
-const DATA_EXCEPTION = /^22[0-9A-Z]{3}$/;
 const DISK_FULL = new Set(['53100', 'ENOSPC']);
-const DATABASE_AWAY = /^(08|57P|ECONNRE|EPIPE)/;
+const DATABASE_AWAY = /^(08|57P|53300|ECONNRE|EPIPE)/;
 // node-postgres gives these no code.
 const CONNECTION_LOST =
   /^(Connection terminated|timeout exceeded when trying|Client has encountered a connection error)/;
@@ -24,8 +23,7 @@ function asRefusal(error: FastifyError): Refusal | undefined {
   if (error.statusCode === 413) return new Refusal(413, 'too_large', 'This is larger than the club accepts.');
   if (error.statusCode && error.statusCode < 500 && error.code?.startsWith('FST_'))
     return new Refusal(error.statusCode, 'bad_request', error.message);
-  if (DATA_EXCEPTION.test(error.code))
-    return new Refusal(400, 'invalid_input', 'A value in this request cannot be stored.');
+  if (isDataException(error)) return new Refusal(400, 'invalid_input', 'A value in this request cannot be stored.');
   return undefined;
 }
 
