@@ -28,6 +28,8 @@ export async function localSmtp() {
     disableReverseLookup: true,
     onAuth: ({ username, password }, _session, done) =>
       password === 'p@ss' ? done(null, { user: username }) : done(new Error('Bad password')),
+    onMailFrom: ({ address }, _session, done) =>
+      done(address === 'desk@club.example' ? null : new Error('Unknown sender')),
     onRcptTo: (_address, _session, done) =>
       done(smtp.refuseWith && Object.assign(new Error('Not now'), { responseCode: smtp.refuseWith })),
     onData: (stream, _session, done) => simpleParser(stream).then((mail) => done(void smtp.received.push(mail))),

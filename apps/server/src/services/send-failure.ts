@@ -11,6 +11,9 @@ export class SendFailure extends Error {
   }
 }
 
+/** Sent; or queued by the service, with a ticket for its receipt; or not taken. */
+export type SendResult = undefined | { ticket: string } | SendFailure;
+
 export const SEND_TIMEOUT_MS = 15_000;
 
 /** An error that no adapter has judged, such as a broken connection, is worth another try. */

@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { clockTime, price, wholeNumber } from '../common/schemas';
+import { clockTime, line, price, wholeNumber } from '../common/schemas';
 
 /** Every rule's number that a manager can change. */
 export const clubSettings = z.object({
+  postalAddress: line(200),
   releaseTime: clockTime,
   reminderMinutes: wholeNumber(0, 2880),
 
@@ -40,6 +41,7 @@ export const clubSettings = z.object({
 export type ClubSettings = z.infer<typeof clubSettings>;
 
 export const DEFAULT_SETTINGS: ClubSettings = {
+  postalAddress: '',
   releaseTime: '00:00',
   reminderMinutes: 180,
 

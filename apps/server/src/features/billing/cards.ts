@@ -5,15 +5,31 @@ import { lockRows } from '../../core/database/lock';
 import { anyOf } from '../../core/database/rows';
 import type { Tables } from '../../core/database/tables';
 import { transaction } from '../../core/database/transaction';
-import { conflict, invalid } from '../../core/errors';
+import { conflict, invalid, Refusal } from '../../core/errors';
+import { hourlyLimit } from '../../core/hourly-limit';
 import { publish } from '../../core/live/publish';
 import type { PaymentGateway } from '../../services/payments/payment-gateway';
+import type { StripeGateway } from '../../services/payments/stripe';
 import { testGateway } from '../../services/payments/test-gateway';
 
+// Thieves try stolen numbers on any form that will check them.
+const countCardSetup = hourlyLimit(10);
+
+// The demo's invented members never reach a real gateway.
+export const stripeOf = ({ app, club }: Ctx): StripeGateway | undefined =>
+  club.demo ? undefined : app.services.stripe;
+
 /** Stripe if it is configured; otherwise the test gateway, but only where a manager has turned it on. */
-export function activeGateway({ app, club }: Ctx): PaymentGateway | undefined {
-  // The demo's invented members never reach a real gateway.
-  return (club.demo ? undefined : app.services.stripe) ?? (club.settings.testPayments ? testGateway : undefined);
+export function activeGateway(ctx: Ctx): PaymentGateway | undefined {
+  return stripeOf(ctx) ?? (ctx.club.settings.testPayments ? testGateway : undefined);
+}
+
+/** For a call that moves no money, and so can simply be made again. */
+export function answerOf<Answer>({ app }: Ctx, call: Promise<Answer>): Promise<Answer> {
+  return call.catch((err) => {
+    app.log.error({ err }, 'the card gateway failed');
+    throw new Refusal(502, 'gateway_failed', 'The card service did not answer. Try again in a moment.');
+  });
 }
 
 export function requireGateway(ctx: Ctx): PaymentGateway {
@@ -49,24 +65,26 @@ async function storeWallet({ db }: Ctx, wallet: Tables['paymentMethods']): Promi
 }
 
 export async function startCardSetup(call: Call, returnTo: string | undefined): Promise<{ url: string }> {
-  const { stripe } = call.app.services;
+  const stripe = stripeOf(call);
   if (!stripe) throw conflict('no_hosted_form', 'This club does not save cards with Stripe.');
   const memberId = call.actor.id;
-  const made = (await loadWallet(call, memberId))?.customerId ?? (await stripe.createCustomer(memberId));
+  countCardSetup(call, memberId);
+  const made =
+    (await loadWallet(call, memberId))?.customerId ?? (await answerOf(call, stripe.createCustomer(memberId)));
   const customerId = await transaction(call, async (tx) => {
     await lockRows(tx, 'members', [memberId]);
     const wallet = await loadWallet(tx, memberId);
     if (!wallet) await storeWallet(tx, { memberId, gateway: 'stripe', customerId: made, card: null, enteredAt: null });
     return wallet?.customerId ?? made;
   });
-  return { url: await stripe.startCardSetup(call, customerId, returnTo) };
+  return { url: await answerOf(call, stripe.startCardSetup(call, customerId, returnTo)) };
 }
 
 /** Safe to repeat, and in any order. Whatever failed on the old card is tried on the new one. */
 export async function saveCard(ctx: Ctx, memberId: string, token: string): Promise<void> {
   const gateway = requireGateway(ctx);
   const customerId = (await loadWallet(ctx, memberId))?.customerId;
-  const saved = await gateway.tokenizeCard(ctx, token, customerId);
+  const saved = await answerOf(ctx, gateway.tokenizeCard(ctx, token, customerId));
   if (!saved) throw invalid('token', 'This card was not saved. Try again.');
   const replaced = await transaction(ctx, async (tx) => {
     await lockRows(tx, 'members', [memberId]);
@@ -88,8 +106,10 @@ export async function saveCard(ctx: Ctx, memberId: string, token: string): Promi
 }
 
 /** Detaching cannot be undone, so it comes last, and a failure only leaves an unused card at Stripe. */
-export async function detachCard({ app }: Ctx, cardId: string): Promise<void> {
-  await app.services.stripe?.detachCard(cardId).catch((err) => app.log.warn({ err }, 'an old card was not detached'));
+export async function detachCard(ctx: Ctx, cardId: string): Promise<void> {
+  await stripeOf(ctx)
+    ?.detachCard(cardId)
+    .catch((err) => ctx.app.log.warn({ err }, 'an old card was not detached'));
 }
 
 /** The card that each of these members is charged on: for a dependant, their household's payer's. */

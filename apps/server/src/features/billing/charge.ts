@@ -8,7 +8,8 @@ import type { Call, Ctx, Tx } from '../../core/context';
 import type { Tables } from '../../core/database/tables';
 import { conflict, forbidden, Refusal, refusalOf } from '../../core/errors';
 import { loadPayingWallets, requireGateway } from './cards';
-import { concludeTransactions, firstCheckAt, loadTransactions, settle } from './settle';
+import { concludeTransactions } from './conclude';
+import { firstCheckAt, loadTransactions, settle } from './settle';
 import type { TransactionRow } from './tables';
 
 type Owed = Pick<TransactionRow, 'memberId' | 'amountCents' | 'kind' | 'description' | 'billId'>;

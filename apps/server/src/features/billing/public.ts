@@ -1,6 +1,8 @@
-export { addFee, addOpeningBalances, chargeDueBills, dropDuesBetween } from './bills';
+export { addFee, addOpeningBalances, dropDuesBetween } from './bills';
 export { detachCard } from './cards';
 export { beginCharge, earlierCharge, finishCharge, throwIfDeclined } from './charge';
+export { programPaymentJob } from './conclude';
+export { chargeDueBills } from './due-charges';
 export { beginRefund, refundableCents } from './refunds';
-export { loadTransactions, programPaymentJob, settle, settleSoon } from './settle';
+export { loadTransactions, settle, settleSoon } from './settle';
 export type { TransactionRow } from './tables';

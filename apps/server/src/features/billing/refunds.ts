@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { refundInput, TransactionView } from '@club/domain/billing/schemas';
 import { formatMoney } from '@club/domain/format/money';
+import { sql } from 'kysely';
 import type { z } from 'zod';
 import { audit } from '../../core/audit';
 import type { Call, Ctx, Tx } from '../../core/context';
@@ -8,8 +9,9 @@ import { lockRows } from '../../core/database/lock';
 import { transaction } from '../../core/database/transaction';
 import { conflict } from '../../core/errors';
 import { earlierCharge, finishCharge } from './charge';
+import { concludeTransactions } from './conclude';
 import { loadOwnTransaction, toTransactionView } from './ledger';
-import { concludeTransactions, firstCheckAt } from './settle';
+import { firstCheckAt } from './settle';
 import type { TransactionRow } from './tables';
 
 /** What is left of a paid charge. A refund counts from the moment it is begun, unless it fails. */
@@ -78,7 +80,12 @@ export async function refundCharge(
       charge.memberId,
       (other) => other.refundOf === chargeId && other.amountCents === -amountCents,
     );
-    if (!earlier) await beginRefund(tx, charge, amountCents, id);
+    if (earlier) return;
+    await beginRefund(tx, charge, amountCents, id);
+    // This takes the place of a refund that failed, which the desk must then not pay as well.
+    await sql`update transactions set failure_code = 'repaid' where id = (
+      select id from transactions where refund_of = ${chargeId} and amount_cents = ${-amountCents} and status = 'failed' and failure_code <> 'repaid' limit 1
+    )`.execute(tx.db);
   });
   return toTransactionView((await finishCharge(call, id)) as TransactionRow);
 }

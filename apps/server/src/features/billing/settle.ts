@@ -1,27 +1,19 @@
-import { describeMethod, failureReason } from '@club/domain/billing/rules';
-import { formatMoney } from '@club/domain/format/money';
 import { HOUR_MS } from '@club/domain/time/plain-date';
 import { plusMinutes } from '@club/domain/time/span';
 import { sql } from 'kysely';
-import { today } from '../../core/club/current-club';
 import type { Ctx, Tx } from '../../core/context';
 import { lockRows } from '../../core/database/lock';
 import { anyOf } from '../../core/database/rows';
 import { transaction } from '../../core/database/transaction';
 import { inTurns } from '../../core/jobs/in-turns';
-import { defineJob } from '../../core/jobs/job';
-import { publish } from '../../core/live/publish';
 import { KEY_LIFETIME_MS, type Settlement } from '../../services/payments/payment-gateway';
 import { testGateway } from '../../services/payments/test-gateway';
-import { type Notice, notify } from '../notifications/public';
+import { concludeTransactions } from './conclude';
 import type { TransactionRow } from './tables';
 
 const RECHECK_MINUTES = 1;
 const RECHECK_OLD_MINUTES = 60;
 const AT_A_TIME = 20;
-
-/** Queued in the transaction that settles a charge for a program. */
-export const programPaymentJob = defineJob<null>('billing.program-payment');
 
 export const firstCheckAt = ({ now }: Ctx): Date => plusMinutes(now, RECHECK_MINUTES);
 
@@ -37,87 +29,13 @@ async function askGateway(ctx: Ctx, payment: TransactionRow): Promise<Settlement
   const chargeId = payment.refundOf
     ? ((await loadTransactions(ctx, [payment.refundOf]))[0]?.providerId ?? undefined)
     : undefined;
+  // A later try looks first: a key replays a server error for ever, though the money may have moved.
+  const found = (payment.providerId || ctx.now > payment.createdAt) && (await gateway.find(ctx, payment, chargeId));
+  if (found) return found;
   const keyStillKnown = ctx.now.getTime() - payment.createdAt.getTime() < KEY_LIFETIME_MS - HOUR_MS;
   if (payment.providerId || !keyStillKnown)
-    return (
-      (await gateway.find(ctx, payment, chargeId)) ?? {
-        status: 'failed',
-        code: chargeId ? 'refund_failed' : 'not_completed',
-      }
-    );
-  try {
-    return await (chargeId ? gateway.refund(ctx, payment, chargeId) : gateway.charge(ctx, payment));
-  } catch (error) {
-    // A key replays a server error for ever, though the money may have moved.
-    if (ctx.now > payment.createdAt) return (await gateway.find(ctx, payment, chargeId)) ?? Promise.reject(error);
-    throw error;
-  }
-}
-
-function noticeOf({
-  id,
-  memberId,
-  kind,
-  status,
-  description,
-  amountCents,
-  number,
-  failureCode,
-  billId,
-  ...payment
-}: TransactionRow): Notice[] {
-  const about = `${description}: ${formatMoney(Math.abs(amountCents))}, ${describeMethod(payment)}.`;
-  const notice = { memberId, topic: 'billing', id, link: `/transactions/${id}` } as const;
-  if (status === 'paid')
-    return [
-      {
-        ...notice,
-        type: kind === 'refund' ? 'refund' : 'receipt',
-        title: kind === 'refund' ? 'Your refund' : 'Your receipt',
-        body: `${about} Receipt ${number}.`,
-      },
-    ];
-  // A declined purchase is shown on the screen where it was made.
-  if (kind === 'program') return [];
-  return [
-    {
-      ...notice,
-      type: 'payment_failed',
-      title: billId ? 'A payment failed' : 'A refund failed',
-      body: `${about} ${failureReason(failureCode ?? '')}`,
-      link: '/account/billing',
-    },
-  ];
-}
-
-/** Everything that follows from transactions having just been paid or having failed. The caller holds the members' locks. */
-export async function concludeTransactions(tx: Tx, concluded: TransactionRow[]): Promise<void> {
-  if (concluded.length === 0) return;
-  const billsThat = (status: string) => anyOf(concluded.flatMap((row) => (row.status === status && row.billId) || []));
-  await tx.db
-    .updateTable('bills')
-    .set({ status: 'paid', chargeOn: null })
-    .where('id', '=', billsThat('paid'))
-    .execute();
-  await tx.db
-    .updateTable('bills')
-    .set({ failedOn: today(tx) })
-    .where('id', '=', billsThat('failed'))
-    .where('kind', '<>', 'opening')
-    .where('failedOn', 'is', null)
-    .execute();
-  await sql`update transactions charge set status = case when amount_cents + (
-    select coalesce(sum(amount_cents), 0) from transactions where refund_of = charge.id and status = 'paid'
-  ) = 0 then 'refunded' else 'paid' end where id = any(${concluded.flatMap(({ refundOf }) => refundOf ?? [])})`.execute(
-    tx.db,
-  );
-  await notify(tx, concluded.flatMap(noticeOf));
-  if (concluded.some(({ kind }) => kind === 'program')) await programPaymentJob.queue(tx, null);
-  await publish(
-    tx,
-    ['/api/billing', '/api/me/transactions', '/api/transactions'],
-    concluded.map(({ memberId }) => memberId),
-  );
+    return { status: 'failed', code: chargeId ? 'refund_failed' : 'not_completed' };
+  return chargeId ? gateway.refund(ctx, payment, chargeId) : gateway.charge(ctx, payment);
 }
 
 /** Calls the gateway with no lock held, and records its answers. Whatever stays unknown stays pending, for the sweep. Returns whether every one was answered. */
@@ -158,14 +76,15 @@ export async function settle(ctx: Ctx, ids: string[]): Promise<boolean> {
   return answers.every(Boolean);
 }
 
-export function settleOverdue({ app, ...ctx }: Ctx): Promise<void> {
-  return inTurns(app, async () => {
+export function settleOverdue(began: Ctx): Promise<void> {
+  return inTurns(began.app, async () => {
+    const ctx = { ...began, now: began.app.clock.now() };
     const { rows } = await sql<{ id: string }>`update transactions
       set check_at = case when created_at > ${plusMinutes(ctx.now, -RECHECK_OLD_MINUTES)} then ${plusMinutes(ctx.now, RECHECK_MINUTES)}::timestamptz else ${plusMinutes(ctx.now, RECHECK_OLD_MINUTES)} end
       where id = any(array(select id from transactions where check_at <= ${ctx.now} limit ${AT_A_TIME} for update skip locked))
       returning id`.execute(ctx.db);
     await settle(
-      { app, ...ctx },
+      ctx,
       rows.map(({ id }) => id),
     );
     return rows.length > 0;

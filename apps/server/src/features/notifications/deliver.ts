@@ -54,7 +54,7 @@ async function recordFailure(
   await db.updateTable('deliveries').set(failure).where('id', '=', item.id).execute();
   if (verdict !== 'unreachable') return;
   if (item.device) await db.deleteFrom('pushDevices').where('address', '=', item.device.address).execute();
-  else if (item.phone)
+  else if (channel === 'sms' && item.phone)
     await db
       .insertInto('stoppedPhones')
       .values({ phone: item.phone })

@@ -85,6 +85,6 @@ export const notificationsFeature: Feature = {
   routes,
   jobs: [deliverJob.handledBy(deliverDue)],
   sweeps: { deliverDue },
-  daily: { forgetOldNotices },
+  daily: { forgetOldNotices, forgetOldMail: async ({ app }) => app.services.mail.forgetOld?.() },
   refreshDemo: dropDemoDeliveries,
 };

@@ -1,10 +1,11 @@
 import type { PushDevice, preferenceInput, preferencesView } from '@club/domain/notifications/schemas';
 import { CHANNELS, isLocked, smsConsentWording, TOPICS } from '@club/domain/notifications/topics';
+import { sql } from 'kysely';
 import type { z } from 'zod';
 import type { Call, Ctx } from '../../core/context';
 import { transaction } from '../../core/database/transaction';
 import { conflict, invalid } from '../../core/errors';
-import { isPushService, vapidKeys } from '../../services/push/web-push';
+import { areUsableKeys, isPushService, vapidKeys } from '../../services/push/web-push';
 import { loadRecipients, type Recipient, smsState, wants } from './recipients';
 
 export async function loadRecipient(ctx: Ctx, memberId: string): Promise<Recipient> {
@@ -56,6 +57,8 @@ export async function setPreference(
 export function registerDevice(call: Call, device: PushDevice): Promise<void> {
   if (device.kind === 'web' && !isPushService(device.address))
     throw invalid('address', 'This is not a known push service.');
+  if (device.kind === 'web' && !areUsableKeys(device.keys))
+    throw invalid('keys', 'Nothing can be encrypted for these keys.');
   const row = { keys: null, ...device, sessionId: call.actor.sessionId, memberId: call.actor.id };
   return transaction(call, async ({ db }) => {
     await db
@@ -63,6 +66,9 @@ export function registerDevice(call: Call, device: PushDevice): Promise<void> {
       .where('address', '=', row.address)
       .where('sessionId', '<>', row.sessionId)
       .execute();
+    // A receipt that is still awaited speaks of the old address.
+    await sql`delete from deliveries using push_devices where push_devices.session_id = deliveries.session_id
+      and deliveries.session_id = ${row.sessionId} and ticket is not null and address <> ${row.address}`.execute(db);
     await db
       .insertInto('pushDevices')
       .values(row)

@@ -2,8 +2,7 @@ import { groupBy } from '@club/domain/common/collections';
 import type { PushDevice } from '@club/domain/notifications/schemas';
 import { type Channel, isLocked, pushBody } from '@club/domain/notifications/topics';
 import type { Ctx } from '../../core/context';
-import type { SendResult } from '../../services/push/push-channel';
-import { asSendFailure } from '../../services/send-failure';
+import { asSendFailure, type SendResult } from '../../services/send-failure';
 import type { Notice } from './tables';
 import { unsubscribeUrl } from './unsubscribe-url';
 
@@ -24,25 +23,37 @@ export interface Outgoing extends Omit<Notice, 'id'> {
 const shorten = (text: string, length: number): string =>
   [...text].length > length ? `${[...text].slice(0, length - 3).join('')}...` : text;
 
-function sendMail(ctx: Ctx, { memberId, topic, email, title, body, link }: Outgoing): Promise<void> {
+async function sendMail(ctx: Ctx, { memberId, topic, email, title, body, link }: Outgoing): Promise<undefined> {
   const action = {
     label: link === '/account/billing' ? 'Pay now' : 'Open in the app',
     url: ctx.app.config.publicUrl + link,
   };
   const unsubscribe = isLocked(topic, 'email') ? undefined : unsubscribeUrl(ctx, memberId, topic);
-  return ctx.app.services.mail.send(email ?? '', {
+  await ctx.app.services.mail.send(email ?? '', {
     clubName: ctx.club.name,
     subject: title,
     body,
     action,
+    smallPrint:
+      topic === 'marketing'
+        ? `This is an advertisement from ${[ctx.club.name, ctx.club.settings.postalAddress].filter(Boolean).join(', ')}.`
+        : undefined,
     unsubscribeUrl: unsubscribe,
   });
 }
 
-async function sendSms({ app, club }: Ctx, { phone, title, body }: Outgoing): Promise<void> {
-  // One curly quote would more than halve what fits in a text.
-  const text = shorten(`${club.name}: ${title}. ${body}`.replaceAll('’', "'"), SMS_LENGTH);
-  await app.services.sms?.send(phone ?? '', `${text} Reply STOP to opt out.`);
+// One character outside the GSM alphabet would more than halve what fits in a text.
+const plainPunctuation = (text: string): string =>
+  text
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/[–—−·]/g, '-')
+    .replaceAll('…', '...');
+
+async function sendSms({ app, club }: Ctx, { phone, title, body, ticket }: Outgoing): Promise<SendResult> {
+  if (ticket) return app.services.sms?.receipt(ticket).catch(() => undefined);
+  const text = shorten(plainPunctuation(`${club.name}: ${title}. ${body}`), SMS_LENGTH);
+  return app.services.sms?.send(phone ?? '', `${text} Reply STOP to opt out.`);
 }
 
 async function sendPushes({ app, club }: Ctx, items: Outgoing[]): Promise<SendResult[]> {
@@ -72,5 +83,5 @@ async function sendPushes({ app, club }: Ctx, items: Outgoing[]): Promise<SendRe
 export function sendOn(ctx: Ctx, channel: Channel, items: Outgoing[]): Promise<SendResult[]> {
   if (channel === 'push') return sendPushes(ctx, items);
   const send = channel === 'email' ? sendMail : sendSms;
-  return Promise.all(items.map((item) => send(ctx, item).then(() => undefined, asSendFailure)));
+  return Promise.all(items.map((item) => send(ctx, item).catch(asSendFailure)));
 }

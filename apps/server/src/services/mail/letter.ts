@@ -6,15 +6,16 @@ export interface Letter {
   subject: string;
   body: string;
   action?: { label: string; url: string };
+  smallPrint?: string | undefined;
   unsubscribeUrl?: string | undefined;
 }
 
-export function letterText({ clubName, subject, body, action, unsubscribeUrl }: Letter): string {
+export function letterText({ clubName, subject, body, action, smallPrint, unsubscribeUrl }: Letter): string {
   return [
     subject,
     body,
     action && `${action.label}: ${action.url}`,
-    clubName,
+    smallPrint ?? clubName,
     unsubscribeUrl && `Unsubscribe: ${unsubscribeUrl}`,
   ]
     .filter(Boolean)
@@ -36,10 +37,11 @@ ${content}
 </div></main></body></html>`;
 }
 
-export function letterHtml({ clubName, subject, body, action, unsubscribeUrl }: Letter): string {
+export function letterHtml({ clubName, subject, body, action, smallPrint, unsubscribeUrl }: Letter): string {
   const parts = [
     `<p style="margin:0 0 24px">${escapeHtml(body).replaceAll('\n', '<br>')}</p>`,
     action && `<a href="${escapeHtml(action.url)}" style="${BUTTON_STYLE}">${escapeHtml(action.label)}</a>`,
+    smallPrint && `<p style="margin:24px 0 0;font-size:13px;color:#56635C">${escapeHtml(smallPrint)}</p>`,
     unsubscribeUrl &&
       `<p style="margin:24px 0 0;font-size:13px"><a href="${escapeHtml(unsubscribeUrl)}" style="color:#56635C">Unsubscribe</a></p>`,
   ];

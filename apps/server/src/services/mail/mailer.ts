@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { DAY_MS } from '@club/domain/time/plain-date';
 import { createTransport, type SendMailOptions } from 'nodemailer';
 import { z } from 'zod';
 import { type Config, readSettings } from '../../core/config';
@@ -18,8 +19,12 @@ export interface Mailer {
   kind: 'smtp' | 'folder';
   /** One recipient to a message: with several, a refused one would not be an error. Throws a SendFailure. */
   send(to: string, letter: Letter): Promise<void>;
+  /** Removes the files of old mail, which would otherwise fill the disk. */
+  forgetOld?(): Promise<void>;
 }
 
+const FILES_KEPT_MS = 30 * DAY_MS;
+const SIGN_IN_FIRST = 530;
 const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];
 const offline = { disableFileAccess: true, disableUrlAccess: true };
 
@@ -44,10 +49,22 @@ function compose(from: string, to: string, letter: Letter): SendMailOptions {
   };
 }
 
+// A refused password, sender or relay is the operator's to fix, after which the mail should still go.
+function failureOf({
+  message,
+  code,
+  command = '',
+  responseCode = 0,
+}: Error & { code?: string; command?: string; responseCode?: number }): SendFailure {
+  const refused = ['RCPT TO', 'DATA'].includes(command) && responseCode >= 500 && responseCode !== SIGN_IN_FIRST;
+  const malformed = code === 'EENVELOPE' && command === 'API';
+  return new SendFailure(refused || malformed ? 'give-up' : 'retry', message);
+}
+
 function smtpMailer(url: URL, from: string): Mailer {
   const secure = url.protocol === 'smtps:';
   const transport = createTransport({
-    host: url.hostname,
+    host: url.hostname.replace(/[[\]]/g, ''),
     port: Number(url.port) || (secure ? 465 : 587),
     secure,
     requireTLS: !LOOPBACK.includes(url.hostname),
@@ -60,13 +77,7 @@ function smtpMailer(url: URL, from: string): Mailer {
   return {
     kind: 'smtp',
     async send(to, letter) {
-      await transport
-        .sendMail(compose(from, to, letter))
-        .catch((error: Error & { code?: string; responseCode?: number }) => {
-          // A refused password is the operator's to fix, after which the mail should still go.
-          const final = error.code !== 'EAUTH' && (error.responseCode ?? 0) >= 500;
-          throw new SendFailure(final ? 'give-up' : 'retry', error.message);
-        });
+      await transport.sendMail(compose(from, to, letter)).catch((error) => Promise.reject(failureOf(error)));
     },
   };
 }
@@ -79,6 +90,10 @@ function folderMailer(folder: string, from: string): Mailer {
       const { message } = await transport.sendMail(compose(from, to, letter));
       await mkdir(folder, { recursive: true, mode: 0o700 });
       await writeFile(join(folder, `${Date.now()}-${randomUUID()}.eml`), message as Buffer, { mode: 0o600 });
+    },
+    async forgetOld() {
+      for (const name of await readdir(folder).catch(() => []))
+        if (Number.parseInt(name, 10) < Date.now() - FILES_KEPT_MS) await rm(join(folder, name), { force: true });
     },
   };
 }

@@ -1,8 +1,9 @@
-import { HOUR_MS } from '@club/domain/time/plain-date';
 import { plusMinutes } from '@club/domain/time/span';
 import type Stripe from 'stripe';
 import type { Ctx } from '../../core/context';
-import { idempotencyKey, type PaymentGateway, type Settlement } from './payment-gateway';
+import { type Card, idempotencyKey, type PaymentGateway } from './payment-gateway';
+import { findAtStripe } from './stripe-find';
+import { fromEvent, fromIntent, fromMethod, fromRefund, fromSession, type Hint, refusedAs } from './stripe-replies';
 
 declare module '../../core/context' {
   interface Services {
@@ -15,12 +16,10 @@ export interface StripeGateway extends PaymentGateway {
   /** The address of a hosted page that saves a card. Its session id is the token. */
   startCardSetup(ctx: Ctx, customerId: string, returnTo: string | undefined): Promise<string>;
   detachCard(cardId: string): Promise<void>;
-  /** Throws unless the signature is Stripe's. An event is only a hint of what to fetch again. */
-  readWebhook(
-    ctx: Ctx,
-    body: Buffer,
-    signature: string,
-  ): Promise<{ transactionId?: string | undefined; cardToken?: string | undefined; customerId?: string | undefined }>;
+  /** The card as it is now, or undefined if it can no longer be charged. */
+  readCard(cardId: string): Promise<Card | undefined>;
+  /** Throws unless the signature is Stripe's. */
+  readWebhook(ctx: Ctx, body: Buffer, signature: string): Promise<Hint>;
 }
 
 // The app gives up after ten seconds, and the sweep repeats whatever is left unknown.
@@ -28,43 +27,6 @@ const TIMEOUT_MS = 8000;
 // Stripe's shortest session is 30 minutes. A place is held for this long.
 const CHECKOUT_MINUTES = 35;
 const CARD_ONLY = { currency: 'usd', allowed_payment_method_types: ['card' as const] };
-
-function fromIntent({ id, status, last_payment_error: error }: Stripe.PaymentIntent): Settlement {
-  if (status === 'succeeded') return { status: 'paid', providerId: id };
-  // An intent that is found while its request is still running has neither succeeded nor an error yet.
-  return status !== 'canceled' && !error
-    ? { status: 'pending', providerId: id }
-    : { status: 'failed', code: error?.decline_code ?? error?.code ?? 'not_completed' };
-}
-
-function fromSession({ id, status, payment_status, payment_intent, url }: Stripe.Checkout.Session): Settlement {
-  if (payment_status === 'paid') return { status: 'paid', providerId: String(payment_intent) };
-  return status === 'expired'
-    ? { status: 'failed', code: 'not_completed' }
-    : { status: 'pending', providerId: id, checkoutUrl: url };
-}
-
-function fromRefund({ id, status }: Stripe.Refund): Settlement {
-  if (status === 'failed' || status === 'canceled') return { status: 'failed', code: 'refund_failed' };
-  return { status: status === 'succeeded' ? 'paid' : 'pending', providerId: id };
-}
-
-/** Only a decline or a refused request is known not to have moved money. */
-function refusedAs(code: string): (error: Stripe.errors.StripeError) => Settlement {
-  return (error) => {
-    if (error.type === 'StripeCardError') return { status: 'failed', code: error.decline_code || error.code || code };
-    if (error.type === 'StripeInvalidRequestError') return { status: 'failed', code };
-    throw error;
-  };
-}
-
-async function withTransaction<Item extends { metadata: Stripe.Metadata | null }>(
-  items: AsyncIterable<Item>,
-  transactionId: string,
-): Promise<Item | undefined> {
-  for await (const item of items) if (item.metadata?.transactionId === transactionId) return item;
-  return undefined;
-}
 
 export function stripeGateway(
   secretKey: string,
@@ -89,6 +51,7 @@ export function stripeGateway(
       const session = await (await connect()).checkout.sessions.create({
         mode: 'setup',
         customer,
+        client_reference_id: ctx.actor?.id,
         ...CARD_ONLY,
         success_url: `${back}&token={CHECKOUT_SESSION_ID}&customer=${customer}`,
         cancel_url: back,
@@ -101,10 +64,13 @@ export function stripeGateway(
         .catch((error) => (error.type === 'StripeInvalidRequestError' ? undefined : Promise.reject(error)));
       const intent = session?.setup_intent as Stripe.SetupIntent | null | undefined;
       const method = intent?.payment_method as Stripe.PaymentMethod | null | undefined;
-      if (!session || session.customer !== customerId || intent?.status !== 'succeeded' || !method?.card)
-        return undefined;
-      const { brand, last4, exp_month: expMonth, exp_year: expYear } = method.card;
-      return { card: { id: method.id, brand, last4, expMonth, expYear }, enteredAt: new Date(session.created * 1000) };
+      const card = method && fromMethod(method);
+      if (!session || session.customer !== customerId || intent?.status !== 'succeeded' || !card) return undefined;
+      return { card, enteredAt: new Date(session.created * 1000) };
+    },
+    async readCard(cardId) {
+      const method = await (await connect()).paymentMethods.retrieve(cardId);
+      return method.customer ? fromMethod(method) : undefined;
     },
     detachCard: async (cardId) => void (await (await connect()).paymentMethods.detach(cardId)),
     async charge(ctx, payment) {
@@ -135,7 +101,15 @@ export function stripeGateway(
       const expires_at = Math.floor(plusMinutes(payment.createdAt, CHECKOUT_MINUTES).getTime() / 1000);
       return stripe.checkout.sessions
         .create(
-          { ...shared, ...CARD_ONLY, mode: 'payment', line_items: [item], expires_at, success_url: returnUrl(ctx) },
+          {
+            ...shared,
+            ...CARD_ONLY,
+            mode: 'payment',
+            line_items: [item],
+            expires_at,
+            success_url: returnUrl(ctx),
+            cancel_url: returnUrl(ctx),
+          },
           once,
         )
         .then(fromSession, refusedAs('not_completed'));
@@ -146,26 +120,7 @@ export function stripeGateway(
         .create(request, { idempotencyKey: idempotencyKey(payment) })
         .then(fromRefund, refusedAs('refund_failed'));
     },
-    // Lists, not search: search lags, so it cannot prove that something was not charged.
-    async find(_ctx, { id, providerId, customerId, hosted, createdAt }, payment_intent) {
-      const { refunds, checkout, paymentIntents } = await connect();
-      if (payment_intent) {
-        const refund = await withTransaction(refunds.list({ payment_intent, limit: 100 }), id);
-        return refund && fromRefund(refund);
-      }
-      if (providerId)
-        return hosted
-          ? fromSession(await checkout.sessions.retrieve(providerId))
-          : fromIntent(await paymentIntents.retrieve(providerId));
-      const since = {
-        customer: customerId ?? undefined,
-        created: { gte: Math.floor((createdAt.getTime() - HOUR_MS) / 1000) },
-        limit: 100,
-      };
-      if (hosted)
-        return withTransaction(checkout.sessions.list(since), id).then((session) => session && fromSession(session));
-      return withTransaction(paymentIntents.list(since), id).then((intent) => intent && fromIntent(intent));
-    },
+    find: async (ctx, payment, chargeId) => findAtStripe(await connect(), ctx.now, payment, chargeId),
     async readWebhook({ now }, body, signature) {
       const event = (await connect()).webhooks.constructEvent(
         body,
@@ -175,13 +130,7 @@ export function stripeGateway(
         undefined,
         now.getTime(),
       );
-      const object = event.data.object as { id: string; mode?: string; customer?: string; metadata?: Stripe.Metadata };
-      const savedCard = event.type === 'checkout.session.completed' && object.mode === 'setup';
-      return {
-        transactionId: object.metadata?.transactionId,
-        cardToken: savedCard ? object.id : undefined,
-        customerId: object.customer,
-      };
+      return fromEvent(event);
     },
   };
 }

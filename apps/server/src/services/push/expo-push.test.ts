@@ -6,6 +6,7 @@ import { addCourt, reserve } from '../../../test/steps';
 import { expoPush } from './expo-push';
 
 const TOKEN = 'ExponentPushToken[phone]';
+const FOREIGN = 'ExponentPushToken[another-project]';
 const failure = (error) => ({ status: 'error', message: `${TOKEN} failed`, details: { error } });
 const expo = {};
 
@@ -16,6 +17,11 @@ beforeAll(async () => {
     if (expo.down) return [503, { errors: [{ code: 'UNAVAILABLE', message: 'Try later' }] }];
     if (request.url === '/--/api/v2/push/getReceipts')
       return [200, { data: Object.fromEntries(body.ids.map((id) => [id, expo.receipt])) }];
+    const [ours, theirs] = [true, false].map((own) =>
+      body.map(({ to }) => to).filter((to) => own !== (to === FOREIGN)),
+    );
+    if (ours.length > 0 && theirs.length > 0)
+      return [400, { errors: [{ code: 'PUSH_TOO_MANY_EXPERIENCE_IDS', message: 'Mixed', details: { ours, theirs } }] }];
     expo.requests.push(body);
     return [200, { data: body.map(() => expo.ticket ?? { status: 'ok', id: randomUUID() }) }];
   });
@@ -33,7 +39,7 @@ async function bookedWithPhone() {
   await usePhone(member);
   const { id } = await must(reserve(member, await addCourt(club)));
   await club.catchUp();
-  return { club, id };
+  return { club, member, id };
 }
 
 test('a notice is pushed with what it is about, and is done when its receipt is good', async () => {
@@ -99,3 +105,17 @@ test.each(['signs out', 'does not sign out'])(
     expect([expo.requests, (await must(b.delete('/api/me/push-queue'))).items]).toEqual([[], []]);
   },
 );
+
+test('a token of another project does not stop the others’ pushes', async () => {
+  const messages = [TOKEN, FOREIGN, TOKEN].map((address) => ({ device: { kind: 'expo', address }, title: 'A' }));
+  expect(await expoPush(undefined).send({}, messages)).toEqual(Array(3).fill({ ticket: expect.any(String) }));
+});
+
+test('the receipt for a phone’s old token does not remove its new one', async () => {
+  expo.receipt = failure('DeviceNotRegistered');
+  const { club, member } = await bookedWithPhone();
+  await must(member.put('/api/me/push-device', { kind: 'expo', address: 'ExponentPushToken[new]' }));
+  club.advance(15);
+  await club.catchUp();
+  expect(await club.rows('select from push_devices')).toHaveLength(1);
+});

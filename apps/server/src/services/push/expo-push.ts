@@ -1,7 +1,11 @@
 import { setTimeout } from 'node:timers/promises';
-import type { ExpoPushErrorReceipt } from 'expo-server-sdk';
-import { asSendFailure, SEND_TIMEOUT_MS, SendFailure, type Verdict } from '../send-failure';
-import { PUSH_TTL_SECONDS, type PushChannel, type SendResult } from './push-channel';
+import { groupBy } from '@club/domain/common/collections';
+import type { Expo, ExpoPushErrorReceipt, ExpoPushMessage } from 'expo-server-sdk';
+import { asSendFailure, SEND_TIMEOUT_MS, SendFailure, type SendResult, type Verdict } from '../send-failure';
+import { PUSH_TTL_SECONDS, type PushChannel } from './push-channel';
+
+// Expo takes 600 messages a second from a project.
+const MS_PER_MESSAGE = 2;
 
 const VERDICTS: Record<string, Verdict> = {
   DeviceNotRegistered: 'unreachable',
@@ -26,6 +30,30 @@ function inTime<T>(request: Promise<T>): Promise<T> {
   ]);
 }
 
+interface RequestError extends Error {
+  code?: string;
+  /** For tokens of several projects, each project's. */
+  details?: Record<string, string[]>;
+}
+
+async function sendChunk(expo: Expo, chunk: ExpoPushMessage[]): Promise<SendResult[]> {
+  try {
+    const tickets = await inTime(expo.sendPushNotificationsAsync(chunk));
+    return tickets.map((ticket) => (ticket.status === 'ok' ? { ticket: ticket.id } : failureOf(ticket)));
+  } catch (error) {
+    const { code, details = {} } = error as RequestError;
+    // One token from another build of the app fails the whole request.
+    const projects = code === 'PUSH_TOO_MANY_EXPERIENCE_IDS' ? Object.values(details) : [];
+    const groups = [
+      ...groupBy(chunk, ({ to }) => projects.findIndex((tokens) => tokens.includes(String(to)))).values(),
+    ];
+    if (groups.length < 2)
+      return chunk.map(() => (code ? new SendFailure('retry', `Expo push: ${code}`) : asSendFailure(error)));
+    const [sent, results] = [groups.flat(), (await Promise.all(groups.map((group) => sendChunk(expo, group)))).flat()];
+    return chunk.map((message) => results[sent.indexOf(message)]);
+  }
+}
+
 export function expoPush(accessToken: string | undefined): PushChannel {
   const connect = async () => new (await import('expo-server-sdk')).Expo({ accessToken });
   return {
@@ -40,10 +68,7 @@ export function expoPush(accessToken: string | undefined): PushChannel {
         ttl: PUSH_TTL_SECONDS,
       }));
       for (const chunk of expo.chunkPushNotifications(outgoing)) {
-        const answers = await inTime(expo.sendPushNotificationsAsync(chunk)).then(
-          (tickets) => tickets.map((ticket) => (ticket.status === 'ok' ? { ticket: ticket.id } : failureOf(ticket))),
-          (error) => chunk.map(() => asSendFailure(error)),
-        );
+        const [answers] = await Promise.all([sendChunk(expo, chunk), setTimeout(chunk.length * MS_PER_MESSAGE)]);
         results.push(...answers);
       }
       return results;

@@ -1,6 +1,6 @@
 import type { PushDevice } from '@club/domain/notifications/schemas';
 import type { Club } from '../../core/club/club';
-import type { SendFailure } from '../send-failure';
+import type { SendResult } from '../send-failure';
 
 declare module '../../core/context' {
   interface Services {
@@ -15,9 +15,6 @@ export interface PushMessage {
   body: string;
   data: { type: string; id: string; link: string };
 }
-
-/** Sent; or queued by the service, with a ticket for its receipt; or not taken. */
-export type SendResult = undefined | { ticket: string } | SendFailure;
 
 export interface PushChannel {
   /** One result for each message, in order. */

@@ -13,6 +13,11 @@ export function isPushService(endpoint: string): boolean {
   return PUSH_SERVICES.test(endpoint);
 }
 
+/** The library would refuse other lengths at every send. */
+export function areUsableKeys({ p256dh, auth }: { p256dh: string; auth: string }): boolean {
+  return Buffer.from(p256dh, 'base64url').length === 65 && Buffer.from(auth, 'base64url').length >= 16;
+}
+
 /** Subscriptions are tied to these keys. They follow from the club's secret, so every server has the same. */
 export function vapidKeys(club: Club): { publicKey: string; privateKey: string } {
   const privateKey = sign(club, 'web-push', '');

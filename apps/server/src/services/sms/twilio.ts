@@ -1,5 +1,5 @@
 import type { Twilio } from 'twilio';
-import { SEND_TIMEOUT_MS, SendFailure } from '../send-failure';
+import { SEND_TIMEOUT_MS, SendFailure, type SendResult } from '../send-failure';
 
 declare module '../../core/context' {
   interface Services {
@@ -9,7 +9,9 @@ declare module '../../core/context' {
 
 export interface SmsChannel {
   /** Throws a SendFailure, which is `unreachable` when the person has replied STOP. */
-  send(to: string, text: string): Promise<void>;
+  send(to: string, text: string): Promise<SendResult>;
+  /** A text that was accepted can still fail on its way, as every one does from an unregistered sender. */
+  receipt(ticket: string): Promise<SendResult>;
 }
 
 export interface TwilioAccount {
@@ -27,7 +29,7 @@ function failureOf({ status, code }: { status?: number; code?: number | string }
   const notSent =
     status === 429 ||
     status === 401 ||
-    (status ?? 0) >= 500 ||
+    status === 503 ||
     ['ECONNREFUSED', 'ENOTFOUND', 'EAI_AGAIN'].includes(String(code));
   return new SendFailure(notSent ? 'retry' : 'give-up', `Twilio error ${code ?? status}`);
 }
@@ -43,7 +45,15 @@ export function twilioSms(account: TwilioAccount, connect = connectTwilio): SmsC
   return {
     async send(to, body) {
       client ??= connect(account);
-      await (await client).messages.create({ to, body, ...sender }).catch((error) => Promise.reject(failureOf(error)));
+      const { sid } = await (await client).messages
+        .create({ to, body, ...sender })
+        .catch((error) => Promise.reject(failureOf(error)));
+      return { ticket: sid };
+    },
+    async receipt(sid) {
+      client ??= connect(account);
+      const { status, errorCode } = await (await client).messages(sid).fetch();
+      return status === 'failed' || status === 'undelivered' ? failureOf({ code: errorCode ?? status }) : undefined;
     },
   };
 }
