@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { OFFICE_ROWS } from './access-office';
 import { ANYONE, FAMILY_AND_STAFF, MANAGER, SIGNED_IN, STAFF } from './access-people';
-import { PLAY_ROWS } from './access-play';
 import {
   CARD,
   CLOSURE,
@@ -17,17 +15,16 @@ import {
   things,
   unsubscribe,
 } from './access-things';
-import { TRAINING_ROWS } from './access-training';
 import { must, PASSWORD, ZONE } from './club';
 import { useFakeStripe } from './fake-stripe';
 import { giveCard } from './money';
 import { fixture, TOMORROW } from './steps';
 
+const AREAS = import.meta.glob('./access-{office,play,progress,training}.ts', { eager: true });
+
 // Route: who may call it, the thing that its {id} names, and the rest of a valid request. Written by hand.
 export const MATRIX = {
-  ...TRAINING_ROWS,
-  ...PLAY_ROWS,
-  ...OFFICE_ROWS,
+  ...Object.assign({}, ...Object.values(AREAS).flatMap(Object.values)),
   'GET /api/health': [ANYONE],
   'GET /api/openapi.json': [ANYONE],
   'GET /api/club': [ANYONE],
