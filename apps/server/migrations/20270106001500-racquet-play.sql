@@ -1,3 +1,8 @@
+-- Not a closure, but courts that are held for a lesson, a program or a league match.
+alter table closures add column held boolean not null default false;
+update closures set held = true where id in (select closure_id from lessons union select closure_id from programs);
+create index lessons_by_closure on lessons (closure_id);
+
 create table court_watches (
   id uuid primary key default gen_random_uuid(),
   member_id uuid not null references members,
@@ -71,6 +76,8 @@ create table matches (
   home_id uuid not null references league_teams,
   -- Null for a bye.
   away_id uuid references league_teams,
+  -- Null unless it holds a court, which it does by a row in closures that has the match's id.
+  court_id uuid references courts on delete set null,
   place text not null,
   starts_at timestamptz not null,
   ends_at timestamptz not null,
@@ -81,3 +88,4 @@ create table matches (
   winner text
 );
 create index matches_by_league on matches (league_id, starts_at);
+create index matches_to_play on matches (ends_at) where state = 'scheduled';

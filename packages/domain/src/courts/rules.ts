@@ -5,9 +5,9 @@ import { countOf } from '../format/names';
 import type { MemberStatus } from '../members/roles';
 import { weekdayOf } from '../time/plain-date';
 import { minutesIn, overlaps, plusMinutes, type Span } from '../time/span';
-import { atClubTime } from '../time/zone';
+import { atClubTime, clubDate } from '../time/zone';
 import type { Court } from './schemas';
-import { SLOT_MINUTES } from './sports';
+import { SLOT_MINUTES, type Sport } from './sports';
 
 /** Time in which courts cannot be booked: a reservation on one, or a closure of some or (null) all. */
 export interface Occupied extends Span {
@@ -34,6 +34,14 @@ export function openHours(court: Court, date: string, zone: string): Span {
 
 export function fitsIn(slot: Span, hours: Span): boolean {
   return slot.startsAt >= hours.startsAt && slot.endsAt <= hours.endsAt;
+}
+
+/** Whether a court's hours, and its sports if the use has one, allow it. */
+export function canHost(court: Court, use: Span & { sport?: Sport }, zone: string): boolean {
+  return (
+    (!use.sport || court.sports.includes(use.sport)) &&
+    fitsIn(use, openHours(court, clubDate(use.startsAt, zone), zone))
+  );
 }
 
 /** Whether this time on a court can be booked by anyone. `occupied` is what blocks that court. */

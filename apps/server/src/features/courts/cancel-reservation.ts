@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { combineImpacts, freeCancelUntil, NO_IMPACT } from '@club/domain/bookings/rules';
 import type { Impact } from '@club/domain/bookings/schemas';
 import { lateFee } from '@club/domain/courts/rules';
-import type { Court, ReservationReply } from '@club/domain/courts/schemas';
+import type { ReservationReply } from '@club/domain/courts/schemas';
 import { formatMoney } from '@club/domain/format/money';
 import { audit } from '../../core/audit';
 import { actingFor } from '../../core/auth/acting-for';
@@ -14,7 +14,7 @@ import { addFee } from '../billing/public';
 import { bookingNotice, onBehalfEntries, upcomingTargets } from '../bookings/public';
 import { notify } from '../notifications/public';
 import { removeGuest } from './change-reservation';
-import { loadCourts, loadReservationsFrom } from './floor-plan';
+import { loadReservationsFrom } from './floor-plan';
 import { playerIdsOf } from './players';
 import { checkChangeable, lockReservation, lockReservations, saveReservation } from './reservation-store';
 import type { ReservationRow } from './tables';
@@ -60,13 +60,10 @@ export function cancelReservation(call: Call, reservationId: string, waiveFee = 
 /** The club cancels, without penalty, the unfinished reservations that `covers` picks. Every player is told. */
 export async function cancelReservationsWhere(
   tx: Tx,
-  covers: (reservation: ReservationRow, courts: Court[]) => boolean,
+  covers: (reservation: ReservationRow) => boolean,
   why: string,
 ): Promise<Impact> {
-  const reservations = await lockReservations(tx, async () => {
-    const courts = await loadCourts(tx);
-    return (await loadReservationsFrom(tx, tx.now)).filter((reservation) => covers(reservation, courts));
-  });
+  const reservations = await lockReservations(tx, async () => (await loadReservationsFrom(tx, tx.now)).filter(covers));
   const impacts: Impact[] = [];
   for (const reservation of reservations) {
     const entries = await saveReservation(tx, reservation, { status: 'cancelled' });

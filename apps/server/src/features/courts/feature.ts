@@ -1,5 +1,4 @@
-import { savedWithImpact } from '@club/domain/bookings/schemas';
-import { forMember, idParams, ok, pageOf, previewQuery } from '@club/domain/common/schemas';
+import { forMember, idParams, ok, pageOf } from '@club/domain/common/schemas';
 import {
   courtInput,
   courtView,
@@ -15,7 +14,6 @@ import {
 import { z } from 'zod';
 import { actingFor, checkOverride } from '../../core/auth/acting-for';
 import { wholeList } from '../../core/database/page';
-import { transactionOrPreview } from '../../core/database/transaction';
 import type { Feature } from '../../core/feature';
 import type { Api } from '../../core/http/api';
 import { cancelReservation } from './cancel-reservation';
@@ -23,7 +21,7 @@ import { dropOut, moveReservation, replaceGuests } from './change-reservation';
 import { addDemoCourtHistory, addDemoCourts, addDemoReservations } from './demo';
 import { loadCourts } from './floor-plan';
 import { loadGrid } from './grid';
-import { changeCourt, createCourt, removeCourt } from './manage-courts';
+import { createCourt } from './manage-courts';
 import { recentPartners } from './players';
 import { viewReservation } from './reservation-store';
 import { reserve } from './reserve';
@@ -105,31 +103,6 @@ function staffRoutes(api: Api): void {
     '/api/courts',
     { summary: 'Add a court', access: 'manager', body: courtInput, reply: courtView },
     (call, { body }) => createCourt(call, body),
-  );
-  api.put(
-    '/api/courts/:id',
-    {
-      summary: 'Change a court',
-      access: 'manager',
-      params: idParams,
-      query: previewQuery,
-      body: courtInput,
-      reply: savedWithImpact,
-    },
-    (call, { params, query, body }) =>
-      transactionOrPreview(call, query.preview, async (tx) => ({
-        ...params,
-        impact: await changeCourt(tx, params.id, body),
-      })),
-  );
-  api.delete(
-    '/api/courts/:id',
-    { summary: 'Remove a court', access: 'manager', params: idParams, query: previewQuery, reply: savedWithImpact },
-    (call, { params, query }) =>
-      transactionOrPreview(call, query.preview, async (tx) => ({
-        ...params,
-        impact: await removeCourt(tx, params.id),
-      })),
   );
 }
 

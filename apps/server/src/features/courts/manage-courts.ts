@@ -1,8 +1,7 @@
 import type { Impact } from '@club/domain/bookings/schemas';
-import { fitsIn, openHours } from '@club/domain/courts/rules';
+import { canHost } from '@club/domain/courts/rules';
 import type { Court, CourtInput } from '@club/domain/courts/schemas';
 import { overlaps } from '@club/domain/time/span';
-import { clubDate } from '@club/domain/time/zone';
 import { sql } from 'kysely';
 import type { Ctx, Tx } from '../../core/context';
 import { jsonb } from '../../core/database/rows';
@@ -51,7 +50,12 @@ async function lockCourt(tx: Tx, courtId: string): Promise<{ courts: Court[]; co
 }
 
 /** Reservations that no longer fit the court's hours, sports or floor are cancelled. */
-export async function changeCourt(tx: Tx, courtId: string, input: CourtInput): Promise<Impact> {
+export async function changeCourt(
+  tx: Tx,
+  courtId: string,
+  input: CourtInput,
+  why: string,
+): Promise<{ before: Court; impact: Impact }> {
   const { courts, coming } = await lockCourt(tx, courtId);
   checkCourt(input, courts, courtId);
   await tx.db
@@ -59,10 +63,8 @@ export async function changeCourt(tx: Tx, courtId: string, input: CourtInput): P
     .set({ ...input, weekdayHours: jsonb(input.weekdayHours) })
     .where('id', '=', courtId)
     .execute();
-  const zone = tx.club.timeZone;
   const fits = (reservation: ReservationRow): boolean =>
-    input.sports.includes(reservation.sport) &&
-    fitsIn(reservation, openHours({ ...input, id: courtId }, clubDate(reservation.startsAt, zone), zone)) &&
+    canHost({ ...input, id: courtId }, reservation, tx.club.timeZone) &&
     !coming.some((other) => other.courtId === input.linedOnId && overlaps(other, reservation));
   const own = coming.filter((reservation) => reservation.courtId === courtId);
   await putAgenda(
@@ -74,27 +76,25 @@ export async function changeCourt(tx: Tx, courtId: string, input: CourtInput): P
       ),
   );
   await publish(tx, ['/api/court']);
-  return cancelReservationsWhere(
+  const impact = await cancelReservationsWhere(
     tx,
     (reservation) => reservation.courtId === courtId && !fits(reservation),
-    'The court is no longer available then.',
+    why,
   );
+  return { before: courts.find(({ id }) => id === courtId) as Court, impact };
 }
 
-/** A court that was never booked is deleted; any other is archived. */
-export async function removeCourt(tx: Tx, courtId: string): Promise<Impact> {
+/** A court that was never booked or held is deleted; any other is archived. */
+export async function removeCourt(tx: Tx, courtId: string, why: string): Promise<Impact> {
   await lockCourt(tx, courtId);
-  const outcome = await cancelReservationsWhere(
-    tx,
-    (reservation) => reservation.courtId === courtId,
-    'The court is no longer in use.',
-  );
+  const outcome = await cancelReservationsWhere(tx, (reservation) => reservation.courtId === courtId, why);
   await tx.db.updateTable('courts').set({ linedOnId: null }).where('linedOnId', '=', courtId).execute();
   await tx.db.updateTable('courts').set({ archived: true }).where('id', '=', courtId).execute();
   await tx.db
     .deleteFrom('courts')
     .where('id', '=', courtId)
     .where(sql<boolean>`not exists (select from court_reservations where court_id = courts.id)`)
+    .where(sql<boolean>`not exists (select from closures where held and courts.id = any(court_ids))`)
     .execute();
   await publish(tx, ['/api/court']);
   return outcome;
