@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { must } from './club';
 import { addProgram, buy } from './money';
 import { addCourt, reserve, TOMORROW } from './steps';
@@ -38,3 +39,29 @@ export async function drawnLeague(club, players, more = {}) {
 }
 
 export const tableOf = (who, { id }) => itemsAt(who, `/api/leagues/${id}/standings`);
+export const matchStates = async (who, { id }) =>
+  (await must(who.get(`/api/leagues/${id}`))).matches.map(({ state }) => state);
+
+export const holdFor = (club, program, courts, startsAt, endsAt) =>
+  club.manager.put(`/api/programs/${program.id}/courts`, {
+    courtIds: courts.map(({ id }) => id),
+    startsAt,
+    endsAt,
+    reason: program.title,
+  });
+
+/** A member with a free pack of five, and how its trainer schedules an hour of it. */
+export async function lessonPack(club) {
+  const [member, trainer] = [await club.person(), await club.person('trainer')];
+  const details = { kind: 'lesson', title: 'Lessons', priceCents: 0, pack: { sessions: 5, trainerId: trainer.id } };
+  const program = await addProgram(club, details);
+  const { id } = await must(buy(member, program));
+  return {
+    member,
+    trainer,
+    program,
+    schedule: (startsAt, court?, by = trainer) =>
+      by.post(`/api/packs/${id}/lessons`, { id: randomUUID(), startsAt, durationMin: 60, courtId: court?.id }),
+    left: async () => (await itemsAt(member, '/api/packs'))[0].left,
+  };
+}

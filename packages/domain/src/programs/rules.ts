@@ -1,3 +1,6 @@
+/** For a program or a league. */
+export const DAYS_LISTED_AFTER_END = 90;
+
 export interface Purchase {
   paidCents: number;
   /** What has not been refunded already. */

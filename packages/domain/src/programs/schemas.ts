@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { paymentInput } from '../billing/schemas';
+import { closureView } from '../closures/schemas';
 import { forMember, id, instant, instantInput, price, prose, requiredLine, wholeNumber } from '../common/schemas';
 import { personView } from '../members/schemas';
 
@@ -27,12 +28,17 @@ export const programView = programInput
     refundUntil: instant,
     registeredCount: z.int(),
     cancelled: z.boolean(),
-    holdsCourts: z.boolean(),
+    /** The courts that it holds, and when. */
+    hold: closureView.nullable(),
+    /** A league whose fixtures are out takes no more players. */
+    hasFixtures: z.boolean(),
     trainerName: z.string().nullable(),
     mine: z.object({ id, status: z.enum(['held', 'booked']), refundCents: z.int() }).nullable(),
   })
   .meta({ id: 'Program' });
 export type ProgramView = z.infer<typeof programView>;
+
+export const programsQuery = forMember.extend({ ended: z.stringbool().optional() });
 
 /** `priceCents` is the price that was shown. */
 export const enrolmentInput = paymentInput.extend({ priceCents: z.int().default(0), ...forMember.shape });
@@ -55,12 +61,16 @@ export const lessonInput = z.object({
   courtId: id.nullish(),
 });
 
+/** Staff can give the session back although the deadline has passed. */
+export const lessonCancellation = z.object({ returnSession: z.stringbool().optional() });
+
 export const packView = z
   .object({
     id,
     programId: id,
     title: z.string(),
     member: personView,
+    trainerName: z.string().nullable(),
     sessions: z.int(),
     left: z.int(),
     lessons: z.array(z.object({ id, place: z.string(), startsAt: instant, freeCancelUntil: instant })),

@@ -101,7 +101,7 @@ function HoldSheet({ program, onClose }: { program: Program; onClose(): void }):
   }
   return (
     <Sheet title="Hold courts" onClose={onClose}>
-      {program.holdsCourts && <Banner text="This replaces the program’s current hold, which is under Closures." />}
+      {program.hold && <Banner text="This replaces the program’s current hold." />}
       <Form schema={closureInput} initial={initial} submit="Hold these courts" onSubmit={save}>
         <MultiSelectField
           name="courtIds"

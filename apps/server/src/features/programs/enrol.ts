@@ -15,6 +15,8 @@ import { lockMember, setMemberColumns } from '../members/public';
 import { notify } from '../notifications/public';
 import {
   findEnrolment,
+  hasFixtures,
+  isTrainer,
   loadEnrolments,
   loadProgram,
   lockEnrolment,
@@ -28,13 +30,11 @@ type Reply = z.infer<typeof enrolmentView>;
 
 async function confirm(tx: Tx, program: ProgramRow, enrolment: Enrolment): Promise<void> {
   await setEnrolmentStatus(tx, program, enrolment, 'booked');
-  if (
-    program.trainerId &&
-    program.trainerId !== enrolment.memberId &&
-    !(await lockMember(tx, enrolment.memberId)).trainerId
-  )
-    await setMemberColumns(tx, enrolment.memberId, { trainerId: program.trainerId });
-  if (program.trainerId) await publish(tx, ['/api/coaching', '/api/clients'], [enrolment.memberId, program.trainerId]);
+  const [{ trainerId }, { memberId }] = [program, enrolment];
+  if (trainerId && trainerId !== memberId && (await isTrainer(tx, trainerId))) {
+    if (!(await lockMember(tx, memberId)).trainerId) await setMemberColumns(tx, memberId, { trainerId });
+    await publish(tx, ['/api/coaching', '/api/clients'], [memberId, trainerId]);
+  }
   await notify(tx, [
     bookingNotice(tx, programEntry(program, enrolment.memberId, 'booked'), 'program_booked', 'You’re registered'),
   ]);
@@ -86,6 +86,11 @@ async function holdPlace(
   const inactive = denyInactive((await lockMember(tx, memberId)).status);
   if (inactive) throw refusalOf(inactive);
   if (program.cancelled || program.endsAt <= tx.now) throw conflict('program_closed', 'This is no longer open.');
+  if (await hasFixtures(tx, programId))
+    throw conflict(
+      'program_closed',
+      'This league’s fixtures are out, so it takes no more players. You were not charged.',
+    );
   if (new Set(enrolments.map((other) => other.memberId)).add(memberId).size > program.capacity)
     throw conflict('program_full', 'This is full. You were not charged.');
   if (input.priceCents !== program.priceCents)

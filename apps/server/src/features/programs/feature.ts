@@ -6,10 +6,12 @@ import {
   attendanceInput,
   enrolmentInput,
   enrolmentView,
+  lessonCancellation,
   lessonInput,
   packView,
   participantView,
   programInput,
+  programsQuery,
   programView,
 } from '@club/domain/programs/schemas';
 import { wholeList } from '../../core/database/page';
@@ -18,17 +20,25 @@ import type { Feature } from '../../core/feature';
 import type { Api } from '../../core/http/api';
 import { programPaymentJob } from '../billing/public';
 import { listParticipants, listPrograms, viewProgram } from './catalogue';
+import { holdForProgram, releaseHold } from './court-holds';
 import { addDemoPrograms } from './demo';
+import { cancelLesson } from './end-lessons';
 import { enrol, finishHeld } from './enrol';
-import { cancelLesson, listPacks, scheduleLesson } from './lessons';
-import { cancelProgram, holdCourts, markAttendance, saveProgram } from './manage-programs';
+import { cancelProgram, markAttendance, saveProgram } from './manage-programs';
+import { listPacks } from './packs';
+import { scheduleLesson } from './schedule-lesson';
 import { cancelAnyRegistration } from './withdraw';
 
 function memberRoutes(api: Api): void {
   api.get(
     '/api/programs',
-    { summary: 'Programs that have not ended', access: 'signed-in', query: forMember, reply: pageOf(programView) },
-    (call, { query }) => listPrograms(call, query.memberId),
+    {
+      summary: 'Programs that have not ended, or those that ended lately',
+      access: 'signed-in',
+      query: programsQuery,
+      reply: pageOf(programView),
+    },
+    (call, { query }) => listPrograms(call, query),
   );
   api.get(
     '/api/programs/:id',
@@ -68,8 +78,8 @@ function memberRoutes(api: Api): void {
   );
   api.delete(
     '/api/lessons/:id',
-    { summary: 'Cancel a lesson', access: 'signed-in', params: idParams, reply: ok },
-    (call, { params }) => transaction(call, (tx) => cancelLesson(tx, params.id)),
+    { summary: 'Cancel a lesson', access: 'signed-in', params: idParams, query: lessonCancellation, reply: ok },
+    (call, { params, query }) => transaction(call, (tx) => cancelLesson(tx, params.id, query.returnSession)),
   );
 }
 
@@ -122,7 +132,12 @@ function staffRoutes(api: Api): void {
       reply: savedWithImpact,
     },
     (call, { params, query, body }) =>
-      transactionOrPreview(call, query.preview, (tx) => holdCourts(tx, params.id, body)),
+      transactionOrPreview(call, query.preview, (tx) => holdForProgram(tx, params.id, body)),
+  );
+  api.delete(
+    '/api/programs/:id/courts',
+    { summary: 'Release the courts that a program holds', access: 'manager', params: idParams, reply: ok },
+    (call, { params }) => transaction(call, async (tx) => void (await releaseHold(tx, params.id))),
   );
   api.delete(
     '/api/programs/:id',

@@ -1,11 +1,9 @@
-import type { Impact, savedWithImpact } from '@club/domain/bookings/schemas';
-import type { ClosureInput } from '@club/domain/closures/schemas';
+import type { Impact } from '@club/domain/bookings/schemas';
 import { formatMoney } from '@club/domain/format/money';
 import { countOf } from '@club/domain/format/names';
 import type { Attendance, ProgramInput, ProgramView } from '@club/domain/programs/schemas';
 import { toInstant } from '@club/domain/time/zone';
 import { sql } from 'kysely';
-import type { z } from 'zod';
 import { audit } from '../../core/audit';
 import type { Call, Tx } from '../../core/context';
 import { lockWithMembers } from '../../core/database/lock';
@@ -13,11 +11,18 @@ import { conflict, invalid, notFound } from '../../core/errors';
 import { publish } from '../../core/live/publish';
 import { loadTransactions, settleSoon } from '../billing/public';
 import { bookingNotice, putAgenda } from '../bookings/public';
-import { close, removeClosure } from '../closures/public';
-import { loadMember } from '../members/public';
+import { removeBlocks } from '../courts/public';
 import { notify } from '../notifications/public';
 import { viewProgram } from './catalogue';
-import { findEnrolment, loadEnrolments, loadProgram, lockEnrolment, programEntry } from './program-store';
+import {
+  findEnrolment,
+  hasFixtures,
+  isTrainer,
+  loadEnrolments,
+  loadProgram,
+  lockEnrolment,
+  programEntry,
+} from './program-store';
 import type { Enrolment, ProgramRow } from './tables';
 import { withdraw } from './withdraw';
 
@@ -47,7 +52,7 @@ export async function saveProgram(
     trainerId: pack?.trainerId ?? null,
   };
   if (columns.endsAt <= columns.startsAt) throw invalid('endsAt', 'End after the start.');
-  if (pack && (await loadMember(tx, pack.trainerId)).role !== 'trainer')
+  if (pack && !(await isTrainer(tx, pack.trainerId)))
     throw invalid('pack.trainerId', 'Choose one of the club’s trainers.');
   await publish(tx, ['/api/programs']);
   const auditPrice = () =>
@@ -64,6 +69,8 @@ export async function saveProgram(
   if (booked.length > 0 && Boolean(pack) !== Boolean(program.sessions))
     throw conflict('program_in_use', 'Members have bought this, so it cannot become, or stop being, a pack.');
   if (program.priceCents !== details.priceCents) await auditPrice();
+  if (details.kind !== 'league' && (await hasFixtures(tx, programId)))
+    throw invalid('kind', 'This has fixtures, so it stays a league.');
   await tx.db.updateTable('programs').set(columns).where('id', '=', programId).execute();
   const entries = pack
     ? []
@@ -85,7 +92,7 @@ export async function cancelProgram(tx: Tx, programId: string): Promise<Impact> 
   const refundIds: string[] = [];
   for (const enrolment of booked) refundIds.push(...(await withdraw(tx, program, enrolment, true)));
   await tx.db.updateTable('programs').set({ cancelled: true }).where('id', '=', programId).execute();
-  if (program.closureId) await removeClosure(tx, program.closureId);
+  if (program.closureId) await removeBlocks(tx, [program.closureId]);
   await tx.db
     .deleteFrom('programs')
     .where('id', '=', programId)
@@ -107,20 +114,9 @@ export async function markAttendance(tx: Tx, registrationId: string, attendance:
   const enrolment = found && (await lockEnrolment(tx, found));
   if (enrolment?.status !== 'booked') throw notFound('registration');
   await tx.db.updateTable('programRegistrations').set({ attendance }).where('id', '=', registrationId).execute();
+  await publish(tx, ['/api/programs']);
   if (!enrolment.sessions)
     await putAgenda(tx, [
       programEntry(await loadProgram(tx, enrolment.programId), enrolment.memberId, attendance ?? 'booked'),
     ]);
-}
-
-/** A program holds courts by closing them to everyone else. A new hold replaces the old. */
-export async function holdCourts(
-  tx: Tx,
-  programId: string,
-  hold: ClosureInput,
-): Promise<z.infer<typeof savedWithImpact>> {
-  if (!hold.courtIds) throw invalid('courtIds', 'Choose a court');
-  const saved = await close(tx, hold, (await loadProgram(tx, programId)).closureId ?? undefined);
-  await tx.db.updateTable('programs').set({ closureId: saved.id }).where('id', '=', programId).execute();
-  return saved;
 }

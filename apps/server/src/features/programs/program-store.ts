@@ -19,6 +19,16 @@ export function loadProgram({ db }: Ctx, programId: string): Promise<ProgramRow>
     .executeTakeFirstOrThrow(() => notFound('program'));
 }
 
+export async function hasFixtures({ db }: Ctx, programId: string): Promise<boolean> {
+  return Boolean(await db.selectFrom('leagues').select('id').where('id', '=', programId).executeTakeFirst());
+}
+
+/** A pack may name someone who has since stopped being a trainer. */
+export async function isTrainer({ db }: Ctx, memberId: string): Promise<boolean> {
+  const person = await db.selectFrom('members').select('role').where('id', '=', memberId).executeTakeFirst();
+  return person?.role === 'trainer';
+}
+
 export function findEnrolment({ db }: Ctx, id: string): Promise<Enrolment | undefined> {
   return db.selectFrom('programRegistrations').selectAll().where('id', '=', id).executeTakeFirst();
 }
@@ -73,8 +83,10 @@ export async function setEnrolmentStatus(
 }
 
 /** Whether cancelling a lesson now gives its session back. The club's own cancellation always does. */
-export function isReturnable({ now, club }: Ctx, { status, startsAt }: LessonRow, byClub = false): boolean {
-  return status === 'booked' && now <= freeCancelUntil(startsAt, byClub ? 0 : club.settings.lessonCancelHours);
+export function isReturnable({ now, club }: Ctx, { status, startsAt, endsAt }: LessonRow, byClub = false): boolean {
+  return (
+    status === 'booked' && (byClub ? now < endsAt : now <= freeCancelUntil(startsAt, club.settings.lessonCancelHours))
+  );
 }
 
 /** What cancelling would give back now. */

@@ -1,4 +1,6 @@
+export { callOffSessionsWhere, releaseHold } from './court-holds';
+export { cancelLessonsWhere, releaseLessonsOf } from './end-lessons';
 export { enrol } from './enrol';
-export { holdCourts, lockProgram, saveProgram } from './manage-programs';
-export { loadProgram } from './program-store';
+export { saveProgram } from './manage-programs';
+export { hasFixtures, loadEnrolments } from './program-store';
 export { leagueLeftJob, releaseProgramsOf } from './withdraw';

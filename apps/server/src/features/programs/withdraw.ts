@@ -9,7 +9,7 @@ import { beginRefund, settle, settleSoon } from '../billing/public';
 import { bookingNotice, onBehalfEntries } from '../bookings/public';
 import { cancelRegistration } from '../classes/public';
 import { notify } from '../notifications/public';
-import { endLesson } from './lessons';
+import { endLesson } from './end-lessons';
 import {
   findEnrolment,
   loadLessons,
@@ -28,7 +28,8 @@ export const leagueLeftJob = defineJob<{ programId: string; memberId: string }>(
 export async function withdraw(tx: Tx, program: ProgramRow, enrolment: Enrolment, byClub: boolean): Promise<string[]> {
   const { charge, cents } = await refundDue(tx, program, enrolment, byClub);
   for (const lesson of await loadLessons(tx, [enrolment.id]))
-    if (lesson.status === 'booked' && lesson.startsAt > tx.now) await endLesson(tx, program, enrolment, lesson, byClub);
+    if (lesson.status === 'booked' && lesson.endsAt > tx.now)
+      await endLesson(tx, { program, enrolment }, lesson, byClub);
   await setEnrolmentStatus(tx, program, enrolment, 'cancelled');
   await audit(tx, onBehalfEntries(tx, 'Cancelled', programEntry(program, enrolment.memberId, 'cancelled')));
   if (program.kind === 'league') await leagueLeftJob.queue(tx, { programId: program.id, memberId: enrolment.memberId });
@@ -46,6 +47,10 @@ export async function withdraw(tx: Tx, program: ProgramRow, enrolment: Enrolment
   return charge && cents > 0 ? [await beginRefund(tx, charge, cents)] : [];
 }
 
+/** A pack outlasts the time in which it was on sale. */
+const isLive = ({ now }: Tx, { endsAt }: ProgramRow, { sessions }: Enrolment): boolean =>
+  endsAt > now || sessions !== null;
+
 /** Class and program registrations share this address. Cancelling twice gives the same answer. */
 export async function cancelAnyRegistration(call: Call, id: string): Promise<RegistrationView> {
   const found = await findEnrolment(call, id);
@@ -55,9 +60,10 @@ export async function cancelAnyRegistration(call: Call, id: string): Promise<Reg
     const enrolment = await lockEnrolment(tx, found);
     if (enrolment?.status === 'held')
       throw conflict('payment_pending', 'Your payment is still being checked. Try again in a moment.');
-    return enrolment?.status === 'booked'
-      ? withdraw(tx, await loadProgram(tx, enrolment.programId), enrolment, false)
-      : [];
+    if (enrolment?.status !== 'booked') return [];
+    const program = await loadProgram(tx, enrolment.programId);
+    if (!isLive(tx, program, enrolment)) throw conflict('program_closed', 'This is over, so it cannot be cancelled.');
+    return withdraw(tx, program, enrolment, false);
   });
   await settle(call, refundIds);
   return { ok: true, id, status: 'cancelled', position: null, late: false };
@@ -77,7 +83,6 @@ export async function releaseProgramsOf(tx: Tx, memberId: string): Promise<void>
   for (const enrolment of own) {
     await lockEnrolment(tx, enrolment);
     const program = await loadProgram(tx, enrolment.programId);
-    if (program.endsAt > tx.now || enrolment.sessions)
-      await settleSoon(tx, await withdraw(tx, program, enrolment, false));
+    if (isLive(tx, program, enrolment)) await settleSoon(tx, await withdraw(tx, program, enrolment, false));
   }
 }
