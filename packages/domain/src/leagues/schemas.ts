@@ -29,9 +29,11 @@ export const leagueView = z.object({
   sport: z.enum(SPORTS),
   playing: z.boolean(),
   finished: z.boolean(),
+  /** Matches that are disputed or postponed. */
+  forStaff: z.int(),
 });
 
-export const MATCH_STATES = ['scheduled', 'reported', 'disputed', 'confirmed', 'walkover', 'bye'] as const;
+export const MATCH_STATES = ['scheduled', 'postponed', 'reported', 'disputed', 'confirmed', 'walkover', 'bye'] as const;
 export type MatchState = (typeof MATCH_STATES)[number];
 
 export const matchView = z
@@ -41,8 +43,11 @@ export const matchView = z
     round: z.int(),
     home: z.string(),
     away: z.string().nullable(),
+    /** Null when it has no court and time: `place` and the times are then those it had. */
+    courtId: id.nullable(),
     place: z.string(),
     startsAt: instant,
+    endsAt: instant,
     state: z.enum(MATCH_STATES),
     score,
     reporter: z.enum(SIDES).nullable(),
@@ -50,8 +55,13 @@ export const matchView = z
     mySide: z.enum(SIDES).nullable(),
   })
   .meta({ id: 'Match' });
-export const matchDetail = matchView.extend({ title: z.string(), sport: z.enum(SPORTS), bestOf: z.int() });
-export const leagueDetail = leagueView.extend({ bestOf: z.int(), matches: z.array(matchView) });
+export const matchDetail = matchView.extend({
+  title: z.string(),
+  sport: z.enum(SPORTS),
+  bestOf: z.int(),
+  cancelled: z.boolean(),
+});
+export const leagueDetail = leagueView.extend({ bestOf: z.int(), cancelled: z.boolean(), matches: z.array(matchView) });
 
 export const standingView = z.object({
   id,
@@ -62,10 +72,12 @@ export const standingView = z.object({
   setDifference: z.int(),
   pointDifference: z.int(),
   withdrawn: z.boolean(),
+  mine: z.boolean(),
 });
 export type LeagueRow = z.infer<typeof standingView>;
 
 /** `score` is the one that the opponent was shown, so that they never confirm another. */
 export const answerInput = z.object({ agree: z.boolean(), score });
+export const matchTimeInput = z.object({ courtId: id, startsAt: instantInput });
 /** A score, or a walkover to one side or to neither. */
 export const rulingInput = z.object({ score: score.default([]), walkover: z.enum([...SIDES, 'neither']).optional() });

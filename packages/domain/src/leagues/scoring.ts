@@ -30,6 +30,8 @@ export interface MatchFormat {
   bestOf: number;
 }
 
+export const otherSide = (side: Side): Side => (side === 'home' ? 'away' : 'home');
+
 export const partName = (sport: Sport): string => capitalise(FORMATS[sport].part);
 
 export function describeFormat({ sport, bestOf }: MatchFormat): string {

@@ -1,8 +1,8 @@
-import { byId } from '../common/collections';
+import type { Sport } from '../courts/sports';
 import type { LeagueRow, Score, Side } from './schemas';
 
 export const TIE_BREAKS =
-  'The order is by wins; then by wins among those who are tied; then by difference in sets or games won; then by difference in points; then by name. A walkover is a win and a loss with no score. A bye or a double walkover is neither.';
+  'Ties go to wins among those who are tied, then to the difference in sets or games (+/−), then in points, then to the name.';
 
 interface Result {
   homeId: string;
@@ -11,44 +11,44 @@ interface Result {
   score: Score;
 }
 
-/** A match has a `winner` only once its result stands. */
-export function standingsOf(teams: Pick<LeagueRow, 'id' | 'name' | 'withdrawn'>[], matches: Result[]): LeagueRow[] {
-  const rows = byId(
-    teams.map((team) => ({
-      ...team,
-      played: 0,
-      won: 0,
-      lost: 0,
-      setDifference: 0,
-      pointDifference: 0,
-      beat: [] as string[],
-    })),
-  );
-  for (const { homeId, awayId, winner, score: parts } of matches) {
-    if (!winner || !awayId) continue;
-    for (const [side, ownId, otherId, sign] of [
-      ['home', homeId, awayId, 1],
-      ['away', awayId, homeId, -1],
-    ] as const) {
-      const row = rows.get(ownId);
-      if (!row) continue;
-      row.played++;
-      row[winner === side ? 'won' : 'lost']++;
-      if (winner === side) row.beat.push(otherId);
-      for (const { home, away } of parts) {
-        row.setDifference += sign * Math.sign(home - away);
-        // A tennis match tie-break counts as one game.
-        row.pointDifference +=
-          sign *
-          (Math.max(home, away) >= 10 && parts.some((part) => Math.max(part.home, part.away) <= 7)
-            ? Math.sign(home - away)
-            : home - away);
-      }
-    }
-  }
-  const amongTied = ({ beat, won }: { beat: string[]; won: number }): number =>
-    beat.filter((id) => rows.get(id)?.won === won).length;
-  return [...rows.values()].sort(
+/** The home side's margin. A tennis match tie-break counts as one game, not as its points. */
+function marginOf(sport: Sport, { home, away }: Score[number]): number {
+  return sport === 'tennis' && Math.max(home, away) >= 10 ? Math.sign(home - away) : home - away;
+}
+
+/** One team's record. A match has a `winner` only once its result stands. */
+function recordOf(sport: Sport, teamId: string, matches: Result[]) {
+  const own = matches
+    .filter(({ homeId, awayId, winner }) => winner && [homeId, awayId].includes(teamId))
+    .map(({ homeId, awayId, winner, score }) => {
+      const atHome = homeId === teamId;
+      return {
+        opponentId: atHome ? awayId : homeId,
+        won: atHome === (winner === 'home'),
+        margins: score.map((part) => (atHome ? 1 : -1) * marginOf(sport, part)),
+      };
+    });
+  const beat = own.filter(({ won }) => won).map(({ opponentId }) => opponentId);
+  const margins = own.flatMap((match) => match.margins);
+  return {
+    beat,
+    played: own.length,
+    won: beat.length,
+    lost: own.length - beat.length,
+    setDifference: margins.reduce((sum, margin) => sum + Math.sign(margin), 0),
+    pointDifference: margins.reduce((sum, margin) => sum + margin, 0),
+  };
+}
+
+export function standingsOf(
+  sport: Sport,
+  teams: Pick<LeagueRow, 'id' | 'name' | 'withdrawn' | 'mine'>[],
+  matches: Result[],
+): LeagueRow[] {
+  const rows = teams.map((team) => ({ ...team, ...recordOf(sport, team.id, matches) }));
+  const amongTied = ({ beat, won }: (typeof rows)[number]): number =>
+    rows.filter((other) => other.won === won && beat.includes(other.id)).length;
+  return [...rows].sort(
     (a, b) =>
       b.won - a.won ||
       amongTied(b) - amongTied(a) ||

@@ -6,6 +6,7 @@ import {
   leagueInput,
   leagueView,
   matchDetail,
+  matchTimeInput,
   rulingInput,
   scoreInput,
   standingView,
@@ -17,8 +18,10 @@ import type { Api } from '../../core/http/api';
 import { leagueLeftJob } from '../programs/public';
 import { addDemoLeague } from './demo';
 import { drawUpLeague } from './draw-up';
-import { answerScore, reportScore, settleMatch, withdrawLeaver, withdrawTeam } from './results';
+import { moveMatch } from './reschedule';
+import { answerScore, reportScore, settleMatch } from './results';
 import { listLeagues, loadTable, viewLeague, viewMatch } from './views';
+import { withdrawLeaver, withdrawTeam } from './withdraw';
 
 function routes(api: Api): void {
   api.get(
@@ -66,6 +69,17 @@ function routes(api: Api): void {
     '/api/matches/:id',
     { summary: 'One match', access: 'signed-in', params: idParams, reply: matchDetail },
     (call, { params }) => viewMatch(call, params.id),
+  );
+  api.put(
+    '/api/matches/:id/time',
+    {
+      summary: 'Give a match a new court and time',
+      access: 'staff',
+      params: idParams,
+      body: matchTimeInput,
+      reply: ok,
+    },
+    (call, { params, body }) => moveMatch(call, params.id, body),
   );
   api.put(
     '/api/matches/:id/score',

@@ -1,13 +1,11 @@
 import { byId } from '@club/domain/common/collections';
-import { SIDES, type Side } from '@club/domain/leagues/schemas';
 import type { MatchFormat } from '@club/domain/leagues/scoring';
 import { sql } from 'kysely';
 import type { Ctx, Tx } from '../../core/context';
-import { lockRows } from '../../core/database/lock';
+import { lockWithMembers } from '../../core/database/lock';
 import type { Tables } from '../../core/database/tables';
 import { notFound } from '../../core/errors';
 import { publish } from '../../core/live/publish';
-import type { AgendaEntry } from '../bookings/public';
 import type { MatchRow } from './tables';
 
 export type Team = Tables['leagueTeams'] & { name: string };
@@ -15,6 +13,7 @@ export type Team = Tables['leagueTeams'] & { name: string };
 export interface League extends MatchFormat {
   id: string;
   title: string;
+  cancelled: boolean;
   teams: Map<string, Team>;
   matches: MatchRow[];
 }
@@ -24,7 +23,7 @@ export async function loadLeague({ db }: Ctx, leagueId: string): Promise<League>
     .selectFrom('leagues')
     .innerJoin('programs', 'programs.id', 'leagues.id')
     .selectAll('leagues')
-    .select('title')
+    .select(['title', 'cancelled'])
     .where('leagues.id', '=', leagueId)
     .executeTakeFirstOrThrow(() => notFound('league'));
   const teams = await db
@@ -50,7 +49,10 @@ export async function loadLeague({ db }: Ctx, leagueId: string): Promise<League>
 }
 
 export async function lockLeague(tx: Tx, leagueId: string): Promise<League> {
-  await lockRows(tx, 'programs', [leagueId]);
+  const teams = tx.db.selectFrom('leagueTeams').select('memberIds').where('leagueId', '=', leagueId);
+  await lockWithMembers(tx, 'programs', [leagueId], async () =>
+    (await teams.execute()).flatMap(({ memberIds }) => memberIds),
+  );
   await publish(tx, ['/api/leagues', '/api/matches']);
   return loadLeague(tx, leagueId);
 }
@@ -63,34 +65,4 @@ export async function leagueIdOf({ db }: Ctx, table: 'matches' | 'leagueTeams', 
       .where('id', '=', id)
       .executeTakeFirstOrThrow(() => notFound(table === 'matches' ? 'match' : 'team'))
   ).leagueId;
-}
-
-export const teamOn = ({ teams }: League, match: MatchRow, side: Side): Team | undefined =>
-  teams.get(match[`${side}Id`] ?? '');
-export const otherSide = (side: Side): Side => (side === 'home' ? 'away' : 'home');
-export const isOpen = ({ state }: MatchRow): boolean => ['scheduled', 'reported', 'disputed'].includes(state);
-
-export function sideOf(league: League, match: MatchRow, memberId: string): Side | null {
-  return SIDES.find((side) => teamOn(league, match, side)?.memberIds.includes(memberId)) ?? null;
-}
-
-/** The match on each of its players' agendas. A bye is on nobody's. */
-export function matchEntries(league: League, match: MatchRow): AgendaEntry[] {
-  const { id, place, startsAt, endsAt, state } = match;
-  return SIDES.flatMap((side) => {
-    const opponent = teamOn(league, match, otherSide(side));
-    if (!opponent) return [];
-    return (teamOn(league, match, side)?.memberIds ?? []).map(
-      (memberId): AgendaEntry => ({
-        targetId: id,
-        memberId,
-        kind: 'match',
-        state: state === 'walkover' ? 'cancelled' : 'booked',
-        title: `${league.title}, round ${match.round}`,
-        place,
-        startsAt,
-        endsAt,
-      }),
-    );
-  });
 }

@@ -16,6 +16,8 @@ export interface MatchRow extends Span {
   round: number;
   homeId: string;
   awayId: string | null;
+  /** Null unless it holds a court. */
+  courtId: string | null;
   place: string;
   state: MatchState;
   score: Score;

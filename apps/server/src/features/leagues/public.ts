@@ -1,0 +1,1 @@
+export { postponeMatchesWhere, releaseMatchesOf } from './reschedule';
