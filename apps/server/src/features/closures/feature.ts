@@ -1,6 +1,7 @@
 import { savedWithImpact } from '@club/domain/bookings/schemas';
 import { closureInput, closureView } from '@club/domain/closures/schemas';
 import { idParams, ok, pageOf, previewQuery } from '@club/domain/common/schemas';
+import { courtInput } from '@club/domain/courts/schemas';
 import { addDays } from '@club/domain/time/plain-date';
 import { today } from '../../core/club/current-club';
 import type { Ctx } from '../../core/context';
@@ -10,8 +11,9 @@ import type { Feature } from '../../core/feature';
 import type { Api } from '../../core/http/api';
 import { loadCourts } from '../courts/public';
 import { close, listClosures, removeClosure } from './closures';
+import { retireCourt, reviseCourt } from './court-changes';
 
-function routes(api: Api): void {
+function closureRoutes(api: Api): void {
   api.get(
     '/api/closures',
     { summary: 'Closures that are not over', access: 'staff', reply: pageOf(closureView) },
@@ -47,6 +49,35 @@ function routes(api: Api): void {
   );
 }
 
+/** Changing or removing a court closes some of its time, so it reaches as far as a closure does. */
+function courtRoutes(api: Api): void {
+  api.put(
+    '/api/courts/:id',
+    {
+      summary: 'Change a court',
+      access: 'manager',
+      params: idParams,
+      query: previewQuery,
+      body: courtInput,
+      reply: savedWithImpact,
+    },
+    (call, { params, query, body }) =>
+      transactionOrPreview(call, query.preview, async (tx) => ({
+        ...params,
+        impact: await reviseCourt(tx, params.id, body),
+      })),
+  );
+  api.delete(
+    '/api/courts/:id',
+    { summary: 'Remove a court', access: 'manager', params: idParams, query: previewQuery, reply: savedWithImpact },
+    (call, { params, query }) =>
+      transactionOrPreview(call, query.preview, async (tx) => ({
+        ...params,
+        impact: await retireCourt(tx, params.id),
+      })),
+  );
+}
+
 async function addDemoClosure(ctx: Ctx): Promise<void> {
   const date = today(ctx);
   const courtIds = (await loadCourts(ctx)).filter(({ name }) => name === 'Tennis 1').map(({ id }) => id);
@@ -56,4 +87,11 @@ async function addDemoClosure(ctx: Ctx): Promise<void> {
   );
 }
 
-export const closuresFeature: Feature = { name: 'closures', routes, fillDemo: addDemoClosure };
+export const closuresFeature: Feature = {
+  name: 'closures',
+  routes(api) {
+    closureRoutes(api);
+    courtRoutes(api);
+  },
+  fillDemo: addDemoClosure,
+};

@@ -1,1 +1,0 @@
-export { close, removeClosure } from './closures';
