@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { clockTime, id, instant, plainDate } from '../common/schemas';
+import { clockTime, forMember, id, instant, plainDate } from '../common/schemas';
 import { SPORTS } from '../courts/sports';
 
-export const slotWish = z.object({
+export const slotWish = forMember.extend({
   sport: z.enum(SPORTS, 'Choose a sport'),
   earliest: clockTime,
   latest: clockTime,
@@ -27,5 +27,6 @@ export const watchView = z.object({
   date: z.string(),
   earliest: z.string(),
   latest: z.string(),
+  durationMin: z.int(),
   slot: freeSlot.nullable(),
 });

@@ -1,4 +1,4 @@
-import { idParams, ok, pageOf } from '@club/domain/common/schemas';
+import { forMember, idParams, ok, pageOf } from '@club/domain/common/schemas';
 import { freeSlot, slotWish, watchInput, watchView } from '@club/domain/court-watches/schemas';
 import { addDays } from '@club/domain/time/plain-date';
 import { today } from '../../core/club/current-club';
@@ -7,9 +7,10 @@ import { wholeList } from '../../core/database/page';
 import type { Demo } from '../../core/demo';
 import type { Feature } from '../../core/feature';
 import type { Api } from '../../core/http/api';
-import { courtFreedJob } from '../courts/public';
+import { courtFreedJob, loadCourts } from '../courts/public';
 import { nextFreeCourts } from './find-slots';
-import { addWatch, forgetPastWatches, listWatches, removeWatch, tellWatchers } from './watches';
+import { tellWatchers } from './tell-watchers';
+import { addWatch, forgetPastWatches, listWatches, removeWatch } from './watches';
 
 function routes(api: Api): void {
   api.get(
@@ -27,9 +28,10 @@ function routes(api: Api): void {
     {
       summary: 'The times that I watch, each with a slot if one is free',
       access: 'signed-in',
+      query: forMember,
       reply: pageOf(watchView),
     },
-    async (call) => wholeList(await listWatches(call)),
+    async (call, { query }) => wholeList(await listWatches(call, query.memberId)),
   );
   api.post(
     '/api/court-watches',
@@ -43,10 +45,11 @@ function routes(api: Api): void {
   );
 }
 
-async function addDemoWatch(ctx: Ctx, { as }: Demo): Promise<void> {
-  if ((await listWatches(as('member'))).length === 0)
+async function addDemoWatch(ctx: Ctx, { as, people }: Demo): Promise<void> {
+  const sport = (await loadCourts(ctx)).at(-1)?.sports[0];
+  if (sport && people.member.status === 'active' && (await listWatches(as('member'))).length === 0)
     await addWatch(as('member'), {
-      sport: 'tennis',
+      sport,
       date: addDays(today(ctx), 5),
       earliest: '18:00',
       latest: '19:30',

@@ -3,6 +3,6 @@ import type { Generated } from 'kysely';
 
 declare module '../../core/database/tables' {
   interface Tables {
-    courtWatches: WatchInput & { id: Generated<string>; memberId: string; offered: boolean };
+    courtWatches: Omit<WatchInput, 'memberId'> & { id: Generated<string>; memberId: string; offered: boolean };
   }
 }
