@@ -1,16 +1,24 @@
 import { denyInactive } from '@club/domain/bookings/rules';
+import { canHost } from '@club/domain/courts/rules';
 import { isPrimeDay, primeStarts } from '@club/domain/draw/rules';
-import type { drawDay, Wish } from '@club/domain/draw/schemas';
+import type { drawDay, wishesInput } from '@club/domain/draw/schemas';
+import { formatDay, formatTime } from '@club/domain/format/time';
 import { datesFrom } from '@club/domain/time/plain-date';
+import { spanFrom } from '@club/domain/time/span';
+import { atClubTime } from '@club/domain/time/zone';
 import { sql } from 'kysely';
 import type { z } from 'zod';
-import { clubDays, today } from '../../core/club/current-club';
+import { actingFor } from '../../core/auth/acting-for';
+import { clubDays, today, whenText } from '../../core/club/current-club';
 import type { Call, Ctx } from '../../core/context';
 import { lockRows } from '../../core/database/lock';
 import { jsonb } from '../../core/database/rows';
 import { transaction } from '../../core/database/transaction';
 import { conflict, invalid, refusalOf } from '../../core/errors';
 import { opensAtFor } from '../bookings/public';
+import { loadCourts } from '../courts/public';
+import { lockMember } from '../members/public';
+import { notify } from '../notifications/public';
 
 const DAYS_OPEN_FOR_WISHES = 7;
 
@@ -26,13 +34,13 @@ function openDates(ctx: Ctx): string[] {
 }
 
 /** The days to come that the member entered or can enter. */
-export async function listDrawDays(call: Call): Promise<z.infer<typeof drawDay>[]> {
+export async function listDrawDays(call: Call, memberId?: string): Promise<z.infer<typeof drawDay>[]> {
   const entries = await call.db
     .selectFrom('drawEntries as own')
     .leftJoin('draws', 'draws.date', 'own.date')
     .selectAll('own')
     .select(['seed', sql<number>`(select count(*) from draw_entries where date = draws.date)`.as('entrants')])
-    .where('memberId', '=', call.actor.id)
+    .where('memberId', '=', actingFor(call, memberId))
     .where('own.date', '>=', today(call))
     .execute();
   return [...new Set([...entries.map(({ date }) => date), ...openDates(call)])].sort().map((date) => {
@@ -44,26 +52,52 @@ export async function listDrawDays(call: Call): Promise<z.infer<typeof drawDay>[
   });
 }
 
-export function saveWishes(call: Call, date: string, wishes: Wish[]): Promise<void> {
+export function saveWishes(call: Call, date: string, { wishes, ...who }: z.infer<typeof wishesInput>): Promise<void> {
   return transaction(call, async (tx) => {
-    const { db, actor, club } = tx;
-    await lockRows(tx, 'members', [actor.id]);
+    const [{ db, club }, memberId] = [tx, actingFor(tx, who.memberId)];
+    const inactive = denyInactive((await lockMember(tx, memberId)).status);
+    // The draw locks the courts, so an entry at the last instant is either in it or refused.
+    await lockRows(tx, 'courts', 'all');
     const drawn = await db.selectFrom('draws').select('date').where('date', '=', date).executeTakeFirst();
     if (drawn || !openDates(tx).includes(date)) throw conflict('draw_closed', 'This day is not open for wishes.');
-    const inactive = denyInactive(actor.status);
+    await db.deleteFrom('drawEntries').where('memberId', '=', memberId).where('date', '=', date).execute();
+    if (wishes.length === 0) return;
     if (inactive) throw refusalOf(inactive);
-    if (
-      wishes.some(
-        ({ time, durationMin }) =>
-          !primeStarts(club.settings).includes(time) || !club.settings.courtLengths.includes(durationMin),
-      )
-    )
-      throw invalid('wishes', 'Wish for a start in prime time, and one of the club’s lengths.');
-    await db.deleteFrom('drawEntries').where('memberId', '=', actor.id).where('date', '=', date).execute();
-    if (wishes.length > 0)
-      await db
-        .insertInto('drawEntries')
-        .values({ date, memberId: actor.id, wishes: jsonb(wishes) })
-        .execute();
+    const courts = await loadCourts(tx);
+    for (const [index, { sport, time, durationMin }] of wishes.entries()) {
+      if (!primeStarts(club.settings).includes(time))
+        throw invalid(`wishes.${index}.time`, 'Choose a start in prime time.');
+      if (!club.settings.courtLengths.includes(durationMin))
+        throw invalid(`wishes.${index}.durationMin`, 'Choose one of the club’s lengths.');
+      const use = { sport, ...spanFrom(atClubTime(date, time, club.timeZone), durationMin) };
+      if (!courts.some((court) => canHost(court, use, club.timeZone)))
+        throw invalid(
+          `wishes.${index}.time`,
+          `No ${sport} court is open for ${durationMin} minutes from ${formatTime(time)}.`,
+        );
+    }
+    await db
+      .insertInto('drawEntries')
+      .values({ date, memberId, wishes: jsonb(wishes) })
+      .execute();
+  });
+}
+
+/** For a club that has turned the draw off: whoever was waiting for one is told to book as usual. */
+export function callOffDraws(ctx: Ctx): Promise<void> {
+  return transaction(ctx, async (tx) => {
+    const waiting = await tx.db.deleteFrom('drawEntries').where('outcome', 'is', null).returningAll().execute();
+    await notify(
+      tx,
+      waiting.map(({ memberId, date }) => ({
+        memberId,
+        id: memberId,
+        topic: 'bookings',
+        type: 'draw_off',
+        title: `There is no draw for ${formatDay(date)}`,
+        body: `Its courts open to everyone on ${whenText(tx, drawTimeOf(tx, date))}.`,
+        link: `/book?what=courts&day=${date}`,
+      })),
+    );
   });
 }

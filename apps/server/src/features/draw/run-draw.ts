@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { groupBy, groupOf } from '@club/domain/common/collections';
+import { clashOf } from '@club/domain/bookings/rules';
 import { denyLimit, type Player } from '@club/domain/courts/rules';
 import { drawOrder, type Entrant, LOSS_MEMORY_DAYS, lossesIn } from '@club/domain/draw/rules';
 import type { DrawOutcome, Wish } from '@club/domain/draw/schemas';
 import { formatDay } from '@club/domain/format/time';
 import { addDays } from '@club/domain/time/plain-date';
+import { spanFrom } from '@club/domain/time/span';
+import { atClubTime } from '@club/domain/time/zone';
 import { sql } from 'kysely';
 import { newToken } from '../../core/auth/tokens';
 import type { Ctx, Tx } from '../../core/context';
@@ -15,9 +17,11 @@ import { Refusal } from '../../core/errors';
 import { publish } from '../../core/live/publish';
 import { loadCourts, loadPlayers, reserveAll } from '../courts/public';
 import { notify } from '../notifications/public';
-import { drawTimeOf } from './entries';
+import { callOffDraws, drawTimeOf } from './entries';
 
-async function loadEntrants({ db }: Tx, date: string): Promise<(Entrant & { wishes: Wish[] })[]> {
+type Entered = Entrant & { wishes: Wish[] };
+
+async function loadEntrants({ db }: Tx, date: string): Promise<Entered[]> {
   const rows = await db
     .selectFrom('drawEntries as entry')
     .select(['memberId', 'wishes'])
@@ -34,29 +38,21 @@ async function loadEntrants({ db }: Tx, date: string): Promise<(Entrant & { wish
   return rows.map(({ outcomes, ...entrant }) => ({ ...entrant, losses: lossesIn(outcomes) }));
 }
 
-/** Each entrant in turn gets their best wish that is still free. The seed is made only now, so nobody can know it sooner. */
-async function runDraw(tx: Tx, date: string): Promise<void> {
-  await lockWithMembers(tx, 'courts', 'all', async () =>
-    (await loadEntrants(tx, date)).map(({ memberId }) => memberId),
-  );
-  const { seed } = await tx.db
-    .insertInto('draws')
-    .values({ date, seed: newToken(), drawnAt: tx.now })
-    .onConflict((existing) => existing.column('date').doUpdateSet({ date }))
-    .returning('seed')
-    .executeTakeFirstOrThrow();
-  const entrants = drawOrder(await loadEntrants(tx, date), seed).map((entrant) => ({ ...entrant, id: randomUUID() }));
+type Result = Entered & { outcome: DrawOutcome; reservationId: string | null };
+
+/** Each entrant in turn gets their best wish that is still free, by the path and the limits of any reservation. */
+async function grantWishes(tx: Tx, date: string, inOrder: Entered[]): Promise<Result[]> {
   const courts = await loadCourts(tx);
+  const entrants = inOrder.map((entrant) => ({ ...entrant, id: randomUUID() }));
   // One id for all of an entrant's requests: once one is accepted, the rest are refused as repeats.
   const requests = entrants.flatMap(({ id, memberId, wishes }) =>
-    wishes.flatMap(({ sport, time, durationMin }) =>
+    wishes.flatMap(({ time, ...wish }) =>
       courts
-        .filter(({ sports }) => sports.includes(sport))
+        .filter(({ sports }) => sports.includes(wish.sport))
         .map((court) => ({
+          ...wish,
           id,
           memberId,
-          sport,
-          durationMin,
           courtId: court.id,
           startsAt: `${date}T${time}`,
           guestMemberNumbers: [],
@@ -65,41 +61,38 @@ async function runDraw(tx: Tx, date: string): Promise<void> {
     ),
   );
   const replies = requests.length > 0 ? await reserveAll(tx, requests, []) : [];
-  const atLimit = await loadPlayers(
+  const won = new Set(replies.flatMap((reply) => (reply instanceof Refusal ? [] : reply.id)));
+  const players = await loadPlayers(
     tx,
     entrants.map(({ memberId }) => memberId),
   );
-  const codes = groupBy(replies.entries(), ([index]) => requests[index]?.id);
-  const results = entrants.map(({ id, memberId, wishes, losses }, place) => {
-    const own = groupOf(codes, id).map(([, reply]) => (reply instanceof Refusal ? reply.code : 'won'));
-    // Someone who could not have booked anyway, being at their limit say, earns no priority.
-    const outcome: DrawOutcome = own.includes('won')
-      ? 'won'
-      : own.includes('slot_taken') &&
-          !denyLimit(atLimit.get(memberId) as Player, tx.club.settings.courtReservationLimit)
-        ? 'lost'
-        : 'ineligible';
-    return {
-      date,
-      memberId,
-      wishes,
-      losses,
-      outcome,
-      position: place + 1,
-      reservationId: outcome === 'won' ? id : null,
-    };
+  return entrants.map(({ id, ...entrant }) => {
+    if (won.has(id)) return { ...entrant, outcome: 'won', reservationId: id };
+    // Someone who could not have taken a court anyway earns no priority.
+    const player = players.get(entrant.memberId) as Player;
+    const isFree = ({ time, durationMin }: Wish): boolean =>
+      !clashOf(player.commitments, { id, ...spanFrom(atClubTime(date, time, tx.club.timeZone), durationMin) });
+    const able = player.status === 'active' && !denyLimit(player, tx.club.settings.courtReservationLimit);
+    return { ...entrant, outcome: able && entrant.wishes.some(isFree) ? 'lost' : 'ineligible', reservationId: null };
   });
-  if (results.length === 0) return;
-  await insertRows(tx.db, 'drawEntries', results)
-    .onConflict((existing) =>
-      existing.columns(['memberId', 'date']).doUpdateSet(({ ref }) => ({
-        losses: ref('excluded.losses'),
-        outcome: ref('excluded.outcome'),
-        position: ref('excluded.position'),
-        reservationId: ref('excluded.reservationId'),
-      })),
-    )
-    .execute();
+}
+
+/** The seed is made only now, so nobody can know it sooner. Winners are told as for any reservation. */
+async function runDraw(tx: Tx, date: string): Promise<void> {
+  await lockWithMembers(tx, 'courts', 'all', async () =>
+    (await loadEntrants(tx, date)).map(({ memberId }) => memberId),
+  );
+  const [entrants, seed] = [await loadEntrants(tx, date), newToken()];
+  // Another server has just made this draw.
+  if (entrants.length === 0) return;
+  await tx.db.insertInto('draws').values({ date, seed, drawnAt: tx.now }).execute();
+  const results = await grantWishes(tx, date, drawOrder(entrants, seed));
+  await tx.db.deleteFrom('drawEntries').where('date', '=', date).execute();
+  await insertRows(
+    tx.db,
+    'drawEntries',
+    results.map((result, place) => ({ ...result, date, position: place + 1 })),
+  ).execute();
   await notify(
     tx,
     results
@@ -114,19 +107,21 @@ async function runDraw(tx: Tx, date: string): Promise<void> {
         body:
           outcome === 'lost'
             ? 'You move up in the next draw. What is left is open to all now.'
-            : 'Your wishes could not be booked: the courts were closed, or you were at your limit or busy.',
+            : 'You were at your limit, booked elsewhere then, or not able to book.',
       })),
   );
-  await publish(tx, ['/api/draws', '/api/court']);
+  await publish(tx, ['/api/draw', '/api/court']);
 }
 
 export async function runDueDraws(ctx: Ctx): Promise<void> {
-  for (const { date } of await ctx.db
+  const waiting = await ctx.db
     .selectFrom('drawEntries')
     .select('date')
     .distinct()
     .where('outcome', 'is', null)
     .orderBy('date')
-    .execute())
+    .execute();
+  if (waiting.length > 0 && !ctx.club.settings.drawOn) return callOffDraws(ctx);
+  for (const { date } of waiting)
     if (drawTimeOf(ctx, date) <= ctx.now) await transaction(ctx, (tx) => runDraw(tx, date));
 }
