@@ -1,10 +1,21 @@
-import { MANAGER, SIGNED_IN, STAFF } from './access-people';
+import { FAMILY_AND_STAFF, MANAGER, SIGNED_IN, STAFF } from './access-people';
 import { must } from './club';
 import { drawnLeague, GAME, leagueProgram, openGame, setLevel, tableOf, WATCH, WIN } from './play';
 import { addCourt } from './steps';
 
 const game = async ({ club, owner }) => openGame(owner, await addCourt(club));
-const league = async (cast) => drawnLeague(cast.club, [cast.owner, (cast.rival = await cast.club.person())]);
+
+async function league(cast) {
+  cast.rival = await cast.club.person();
+  return drawnLeague(cast.club, [cast.owner, cast.rival]);
+}
+
+const watch = ({ club }) => addCourt(club).then(() => ({ body: WATCH }));
+
+async function drawRecord({ club }) {
+  await club.rows(`insert into draws values ('2027-03-12', 'seed', now()) on conflict do nothing`);
+  return { url: '/api/draw-records/2027-03-12' };
+}
 
 async function playedMatch(cast) {
   const [match] = (await league(cast)).matches;
@@ -31,14 +42,19 @@ async function listedMember({ club }) {
 export const PLAY_ROWS = {
   'GET /api/court-finder': [SIGNED_IN, null, () => ({ query: `?${new URLSearchParams(WATCH)}` })],
   'GET /api/court-watches': [SIGNED_IN],
-  'POST /api/court-watches': [SIGNED_IN, null, WATCH],
-  'DELETE /api/court-watches/{id}': [['owner'], ({ owner }) => must(owner.post('/api/court-watches', WATCH))],
+  'POST /api/court-watches': [SIGNED_IN, null, watch],
+  'DELETE /api/court-watches/{id}': [
+    FAMILY_AND_STAFF,
+    async (cast) => must(cast.owner.post('/api/court-watches', (await watch(cast)).body)),
+  ],
   'GET /api/draws': [SIGNED_IN],
   'PUT /api/draws/{date}': [
     SIGNED_IN,
     null,
     ({ club }) => club.settings({ drawOn: true }).then(() => ({ url: '/api/draws/2027-03-12', body: { wishes: [] } })),
   ],
+  'GET /api/draw-records': [STAFF],
+  'GET /api/draw-records/{date}': [STAFF, null, drawRecord],
   'GET /api/open-games': [SIGNED_IN],
   'PUT /api/open-games/{id}': [['owner'], 'reservation', GAME],
   'DELETE /api/open-games/{id}': [['owner'], game],
@@ -55,6 +71,7 @@ export const PLAY_ROWS = {
     () => ({ url: '/api/me/levels/squash', body: { level: 1, listed: true } }),
   ],
   'GET /api/players': [SIGNED_IN, null, () => ({ query: '?sport=squash' })],
+  'DELETE /api/programs/{id}/courts': [MANAGER, 'program'],
   'GET /api/leagues': [SIGNED_IN],
   'GET /api/leagues/{id}': [SIGNED_IN, league],
   'GET /api/leagues/{id}/standings': [SIGNED_IN, league],
@@ -68,7 +85,12 @@ export const PLAY_ROWS = {
   ],
   'DELETE /api/league-teams/{id}': [STAFF, async (cast) => (await tableOf(cast.owner, await league(cast)))[0]],
   'GET /api/matches/{id}': [SIGNED_IN, playedMatch],
-  'PUT /api/matches/{id}/score': [['owner'], playedMatch, { score: WIN }],
-  'PUT /api/matches/{id}/answer': [['owner'], reportedMatch, { agree: true, score: WIN }],
+  'PUT /api/matches/{id}/time': [
+    STAFF,
+    playedMatch,
+    async ({ club }) => ({ body: { courtId: (await addCourt(club)).id, startsAt: '2027-03-10T10:00' } }),
+  ],
+  'PUT /api/matches/{id}/score': [['owner', 'guardian'], playedMatch, { score: WIN }],
+  'PUT /api/matches/{id}/answer': [['owner', 'guardian'], reportedMatch, { agree: true, score: WIN }],
   'PUT /api/matches/{id}/result': [STAFF, playedMatch, { walkover: 'home' }],
 };

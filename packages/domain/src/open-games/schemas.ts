@@ -27,6 +27,8 @@ export const openGameView = details
     endsAt: instant,
     players: z.array(z.string()),
     placesLeft: z.int(),
+    /** Only the host is told. */
+    invitedIds: z.array(id),
     me: z.enum(['host', 'guest']).nullable(),
   })
   .meta({ id: 'OpenGame' });

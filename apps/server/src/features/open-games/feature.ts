@@ -13,8 +13,10 @@ import { wholeList } from '../../core/database/page';
 import type { Feature } from '../../core/feature';
 import type { Api } from '../../core/http/api';
 import { addDemoLevels, addDemoOpenGames } from './demo';
+import { listOpenGames } from './game-store';
+import { closeGame, invitePlayer, openGame } from './host';
+import { joinGame } from './join';
 import { listLevels, listPlayers, saveLevel } from './levels';
-import { invitePlayer, joinGame, listOpenGames, setOpenGame } from './open-games';
 
 function routes(api: Api): void {
   api.get(
@@ -31,12 +33,12 @@ function routes(api: Api): void {
       body: openGameInput,
       reply: ok,
     },
-    (call, { params, body }) => setOpenGame(call, params.id, body),
+    (call, { params, body }) => openGame(call, params.id, body),
   );
   api.delete(
     '/api/open-games/:id',
     { summary: 'Close it to newcomers', access: 'signed-in', params: idParams, reply: ok },
-    (call, { params }) => setOpenGame(call, params.id, null),
+    (call, { params }) => closeGame(call, params.id),
   );
   api.post(
     '/api/open-games/:id/players',
