@@ -10,16 +10,20 @@ create table workout_logs (
   exercise_keys text[] not null,
   -- The session of the training plan that this performed.
   plan_session_id uuid,
-  -- manual, device or file. An imported workout keeps its id and start there, also after it is deleted here.
+  -- manual, device or file. An imported workout keeps its id, type and start there, whatever is done to it here.
   source text not null default 'manual',
   source_id text,
+  source_type text,
   started_at timestamptz,
+  -- The member changed it, so its source no longer changes or removes it.
+  edited boolean not null default false,
   deleted boolean not null default false,
   created_at timestamptz not null,
   changed_at timestamptz not null
 );
 create index workout_logs_by_date on workout_logs (member_id, date);
 create unique index workout_logs_by_source on workout_logs (member_id, source_id) where source_id is not null;
+create index workout_logs_from_files on workout_logs (member_id) where source = 'file';
 create index workout_logs_by_session on workout_logs (plan_session_id) where plan_session_id is not null;
 
 -- Derived from workout_logs at each write, so that reading it costs the same after years of logs.

@@ -1,16 +1,15 @@
 import { remember } from '../common/collections';
 import { type Sheet, squash } from '../common/sheet';
-import { readDecimal } from '../format/numbers';
 import { dateOf } from '../format/time';
 import { MINUTE_MS } from '../time/plain-date';
-import { type DateOrder, orderOf, readDate } from '../time/typed-date';
-import { readTime } from '../time/typed-time';
+import { orderOf } from '../time/typed-date';
+import { BadRow, quoted, readAmount, readMinutes, readWallTime } from './history-cells';
 import { type HistoryColumn, historyColumns } from './history-columns';
 import { believableMinutes } from './rules';
-import { type WorkoutInput, type WorkoutSet, workoutInput } from './schemas';
-import { toKg, UNITS, type Unit } from './units';
+import { type LoggedExercise, type WorkoutInput, type WorkoutSet, workoutInput } from './schemas';
+import { DISTANCES, MILE_KM, toKg, UNITS, type Unit } from './units';
 
-const KILOMETRES: Record<string, number> = { km: 1, mi: 1.609344, miles: 1.609344, m: 0.001, meters: 0.001 };
+const KILOMETRES = new Map(Object.entries({ km: 1, mi: MILE_KM, miles: MILE_KM, m: 0.001, meters: 0.001 }));
 
 /** `start` is wall time, "2026-11-02T18:05". */
 export type FileWorkout = WorkoutInput & { start: string };
@@ -23,30 +22,11 @@ export interface History {
   problem?: string;
 }
 
-class BadRow extends Error {}
-
 type Cell = (column: HistoryColumn) => string;
 
-function numberIn(cell: Cell, column: HistoryColumn): number | undefined {
-  const value = readDecimal(cell(column));
-  if (value === undefined && cell(column))
-    throw new BadRow(`The ${column} “${cell(column).slice(0, 30)}” is not a number.`);
-  return value || undefined;
-}
-
-function wallTime(text: string, order: DateOrder, thisYear: number): string {
-  const date = readDate(text, order, thisYear);
-  const [, clock = '0:00', half = ''] = /(\d{1,2}:\d\d)(?::\d\d)?\s*([ap]\.?m)?/i.exec(text) ?? [];
-  const time = readTime(clock + half);
-  if (!date || !time) throw new BadRow(`“${text.slice(0, 30)}” is not a date.`);
-  return `${date}T${time}`;
-}
-
-/** "1h 5m", or seconds. */
-function minutesInText(text: string): number {
-  const part = (letter: string): number =>
-    Number(new RegExp(`(\\d{1,9})\\s*${letter}`, 'i').exec(text.slice(0, 40))?.[1] ?? 0);
-  return /^\d+$/.test(text) ? Number(text) / 60 : part('h') * 60 + part('m') + part('s') / 60;
+/** The apps repeat an exercise's note on each of its sets, or give each set its own. */
+function withNote(notes: string | undefined, note: string): string | undefined {
+  return !note || notes?.includes(note) ? notes : [notes, note].filter(Boolean).join('\n');
 }
 
 /** A Strong or Hevy export, with one row for each set. `unit` is for a file that names none. */
@@ -62,45 +42,52 @@ export function readHistory({ headers, rows }: Sheet, unit: Unit | undefined, th
     (cells: string[]): Cell =>
     (column) =>
       cells[columns.get(column) ?? -1] ?? '';
-  const order = orderOf(rows.map(({ cells }) => cellsOf(cells)('start')));
+  const order = orderOf([...new Set(rows.map(({ cells }) => cellsOf(cells)('start')))]);
   if (order === 'unclear')
     return {
       ...history,
       problem:
         'The date column does not show whether the day or the month comes first. Use the file as the app exported it.',
     };
+  // Every set of a workout repeats these, and years of sets would otherwise hold up the server.
+  const [times, words] = [new Map<string, string>(), new Map<string, string>()];
+  const wallTime = (text: string): string => remember(times, text, () => readWallTime(text, order, thisYear));
+  const word = (text: string): string => remember(words, text, () => squash(text));
   const unitIn = (cell: Cell, column: 'weight' | 'distance'): string =>
-    squash(cell(`${column}Unit`)) || squash(cellsOf(headers)(column)).slice(column.length);
+    word(cell(`${column}Unit`)) || word(cellsOf(headers)(column)).slice(column.length);
 
   function setIn(cell: Cell): WorkoutSet {
-    const [weight, distance] = [numberIn(cell, 'weight'), numberIn(cell, 'distance')];
+    const amount = (column: HistoryColumn): number | undefined => readAmount(cell(column), column);
+    const [weight, distance, seconds] = [amount('weight'), amount('distance'), amount('seconds')];
     const named = unitIn(cell, 'weight');
     const weightUnit = named ? UNITS.find((known) => named.startsWith(known)) : unit;
-    if (weight && named && !weightUnit) throw new BadRow(`“${named.slice(0, 30)}” is not lb or kg.`);
-    const perUnit = KILOMETRES[unitIn(cell, 'distance') || (weightUnit ? { lb: 'mi', kg: 'km' }[weightUnit] : '')];
-    if (!weightUnit && (weight || (distance && !perUnit))) history.needsUnit = true;
-    const seconds = numberIn(cell, 'seconds');
+    if (weight && named && !weightUnit) throw new BadRow(`${quoted(named)} is not lb or kg.`);
+    const distanceUnit = unitIn(cell, 'distance') || (weightUnit && DISTANCES[weightUnit].name);
+    const perUnit = KILOMETRES.get(distanceUnit ?? 'km');
+    if (distance && !perUnit) throw new BadRow(`${quoted(distanceUnit ?? '')} is not km, mi or m.`);
+    if ((weight && !weightUnit) || (distance && !distanceUnit)) history.needsUnit = true;
     return {
       weightKg: weight && toKg(weight, weightUnit ?? 'kg'),
-      reps: numberIn(cell, 'reps'),
+      reps: amount('reps'),
       seconds: seconds && Math.round(seconds),
       distanceKm: distance && distance * (perUnit ?? 1),
-      rpe: numberIn(cell, 'rpe'),
-      warmUp: /^w(armup)?$/.test(squash(cell('setKind'))) || undefined,
+      rpe: amount('rpe'),
+      warmUp: /^w(armup)?$/.test(word(cell('setKind'))) || undefined,
     };
   }
 
   const workouts = new Map<string, FileWorkout & { line: number }>();
   for (const { line, cells } of rows) {
     const cell = cellsOf(cells);
-    if (/^(resttimer|note)$/.test(squash(cell('setKind')))) continue;
+    const kind = word(cell('setKind'));
+    if (kind === 'resttimer') continue;
     try {
-      const [start, set, title] = [wallTime(cell('start'), order, thisYear), setIn(cell), cell('title') || 'Workout'];
+      const [start, set, title] = [wallTime(cell('start')), setIn(cell), cell('title') || 'Workout'];
       if (!cell('exercise')) throw new BadRow('The exercise has no name.');
       const { exercises } = remember(workouts, `${start} ${title}`, () => {
         const minutes = cell('end')
-          ? (Date.parse(`${wallTime(cell('end'), order, thisYear)}Z`) - Date.parse(`${start}Z`)) / MINUTE_MS
-          : minutesInText(cell('duration'));
+          ? (Date.parse(`${wallTime(cell('end'))}Z`) - Date.parse(`${start}Z`)) / MINUTE_MS
+          : readMinutes(cell('duration'));
         return {
           line,
           start,
@@ -112,9 +99,11 @@ export function readHistory({ headers, rows }: Sheet, unit: Unit | undefined, th
           planSessionId: null,
         };
       });
-      if (exercises.at(-1)?.name !== cell('exercise'))
-        exercises.push({ name: cell('exercise'), note: cell('note') || undefined, sets: [] });
-      exercises.at(-1)?.sets.push(set);
+      const last = exercises.at(-1);
+      const exercise: LoggedExercise = last?.name === cell('exercise') ? last : { name: cell('exercise'), sets: [] };
+      if (exercise !== last) exercises.push(exercise);
+      exercise.note = withNote(exercise.note, cell('note'));
+      if (kind !== 'note') exercise.sets.push(set);
     } catch (error) {
       if (!(error instanceof BadRow)) throw error;
       history.rejected.push({ line, reason: error.message });
@@ -129,5 +118,6 @@ export function readHistory({ headers, rows }: Sheet, unit: Unit | undefined, th
       });
     else history.workouts.push(workout);
   }
+  history.rejected.sort((a, b) => a.line - b.line);
   return history;
 }

@@ -6,8 +6,8 @@ export const MEALS = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
 export const GOAL_METRICS = ['workouts_per_week', 'calories_per_day', 'weight_kg', 'steps_per_day'] as const;
 export type GoalMetric = (typeof GOAL_METRICS)[number];
 
-/** What a quick entry offers, and what the health stores' workout types become. */
-export const ACTIVITIES = [
+/** What a quick entry offers. */
+export const QUICK_ACTIVITIES = [
   'Tennis',
   'Pickleball',
   'Squash',
@@ -18,6 +18,17 @@ export const ACTIVITIES = [
   'Cycle',
   'Swim',
   'Yoga',
+] as const;
+
+/** What the health stores' workout types become. */
+export const ACTIVITIES = [
+  ...QUICK_ACTIVITIES,
+  'Badminton',
+  'Hike',
+  'Row',
+  'Elliptical',
+  'HIIT',
+  'Pilates',
   'Strength',
   'Workout',
 ] as const;

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { readDecimal } from '../format/numbers';
-import { goalFraction } from './rules';
+import { goalFraction, withHeldLogs } from './progress';
+import { describeSet } from './rules';
 import { fromKg, toKg, UNITS } from './units';
 
 test('any weight typed with up to three decimals reads back as typed', () => {
@@ -30,4 +31,19 @@ test('a goal shows true progress for loss and for gain', () => {
     goalFraction({ start: 60, target: 70 }, 62),
     goalFraction({ start: 90, target: 80 }, 95),
   ]).toEqual([0.5, 0.2, 0]);
+});
+
+test('a device’s own logs replace the totals of the days that it holds, and no others', () => {
+  const days = ['2027-03-06', '2027-03-07', '2027-03-08'].map((date) => ({ date, calories: 900, workouts: 1 }));
+  const items = [300, 75].map((calories) => ({ date: '2027-03-08', calories }));
+  expect(withHeldLogs(days, { nutrition: { since: '2027-03-07', items } })).toMatchObject(
+    [900, null, 375].map((calories) => ({ calories, workouts: 1 })),
+  );
+});
+
+test('a distance is in miles beside pounds, and in kilometres beside kilograms', () => {
+  expect(UNITS.map((unit) => describeSet({ distanceKm: 5, seconds: 1500 }, unit))).toEqual([
+    '3.11 mi in 25:00',
+    '5 km in 25:00',
+  ]);
 });

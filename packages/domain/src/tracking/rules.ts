@@ -1,9 +1,9 @@
 import { groupOf } from '../common/collections';
 import { countOf } from '../format/names';
-import { formatNumber } from '../format/numbers';
+import { formatClock } from '../format/time';
 import { MINUTE_MS } from '../time/plain-date';
-import type { ExerciseRecord, WorkoutInput, WorkoutSet } from './schemas';
-import { formatWeight, type Unit } from './units';
+import type { ExerciseRecord, LoggedExercise, WorkoutInput, WorkoutSet } from './schemas';
+import { formatDistance, formatWeight, type Unit } from './units';
 
 const SAME_WORKOUT_MS = 2 * MINUTE_MS;
 const LONGEST_WORKOUT_MINUTES = 12 * 60;
@@ -16,15 +16,15 @@ export function believableMinutes(minutes: number | undefined): number | null {
 }
 
 interface Started {
-  title: string;
+  sourceType: string;
   startedAt: Date;
 }
 
 /** The arrivals that are not, by type and start, a known workout or an earlier arrival. */
 export function newWorkouts<Arrival extends Started>(known: Started[], arrivals: Arrival[]): Arrival[] {
   const starts = new Map<string, number[]>();
-  const near = ({ title, startedAt }: Started, offset = 0): number[] =>
-    groupOf(starts, `${Math.floor(startedAt.getTime() / SAME_WORKOUT_MS) + offset} ${exerciseKey(title)}`);
+  const near = ({ sourceType, startedAt }: Started, offset = 0): number[] =>
+    groupOf(starts, `${Math.floor(startedAt.getTime() / SAME_WORKOUT_MS) + offset} ${sourceType}`);
   for (const workout of known) near(workout).push(workout.startedAt.getTime());
   return arrivals.filter((arrival) => {
     const time = arrival.startedAt.getTime();
@@ -35,12 +35,14 @@ export function newWorkouts<Arrival extends Started>(known: Started[], arrivals:
   });
 }
 
+const MEASURED = ['weightKg', 'reps', 'distanceKm', 'seconds'] as const;
+
+export const isBlank = (set: WorkoutSet): boolean => MEASURED.every((part) => (set[part] ?? null) === null) && !set.rpe;
+
 /** Heavier wins, then more repetitions, then longer. A warm-up is never a record. */
 export function beats(set: WorkoutSet, best: WorkoutSet | null): boolean {
   if (set.warmUp || set.reps === 0) return false;
-  const gaps = (['weightKg', 'reps', 'distanceKm', 'seconds'] as const).map(
-    (part) => (set[part] ?? 0) - (best?.[part] ?? 0),
-  );
+  const gaps = MEASURED.map((part) => (set[part] ?? 0) - (best?.[part] ?? 0));
   return (gaps.find((gap) => gap !== 0) ?? 0) > 0;
 }
 
@@ -57,13 +59,23 @@ export function recordsOf(workouts: Pick<WorkoutInput, 'date' | 'exercises'>[]):
   return records;
 }
 
-/** From 0 to 1, measured from where the goal began, so that it holds for loss and for gain. */
-export function goalFraction({ start, target }: { start: number; target: number }, current: number): number {
-  return start === target ? Number(current === target) : Math.min(1, Math.max(0, (current - start) / (target - start)));
+export function bestOf(sets: WorkoutSet[]): WorkoutSet | null {
+  return sets.reduce<WorkoutSet | null>((best, set) => (beats(set, best) ? set : best), null);
 }
 
-/** "135 lb × 5", "12 reps", "60 s" */
+/** Kilograms times repetitions, warm-ups aside. */
+export function volumeOf(exercises: LoggedExercise[]): number {
+  return exercises
+    .flatMap(({ sets }) => sets)
+    .reduce((total, { weightKg, reps, warmUp }) => total + (warmUp ? 0 : (weightKg ?? 0) * (reps ?? 0)), 0);
+}
+
+/** "45 s", "2:30" */
+export const formatSeconds = (seconds: number): string => (seconds < 100 ? `${seconds} s` : formatClock(seconds));
+
+/** "135 lb × 5", "12 reps", "3.1 mi in 25:00" */
 export function describeSet({ weightKg, reps, seconds, distanceKm }: WorkoutSet, unit: Unit): string {
   const lifted = weightKg ? formatWeight(weightKg, unit) + (reps ? ` × ${reps}` : '') : reps && countOf(reps, 'rep');
-  return [lifted, distanceKm && `${formatNumber(distanceKm)} km`, seconds && `${seconds} s`].filter(Boolean).join(', ');
+  const covered = [distanceKm && formatDistance(distanceKm, unit), seconds && formatSeconds(seconds)];
+  return [lifted, covered.filter(Boolean).join(' in ')].filter(Boolean).join(' for ');
 }

@@ -74,8 +74,15 @@ export interface LogInputs {
   weight: WeightInput;
 }
 
-/** Both days are included. */
-export const logsQuery = pageQuery.extend({ from: plainDate.optional(), to: plainDate.optional() });
+/** Both days are included. `exercise` picks the workouts that hold it. */
+export const logsQuery = pageQuery.extend({
+  from: plainDate.optional(),
+  to: plainDate.optional(),
+  exercise: requiredLine(100).optional(),
+});
+
+/** Whose data a device believes it is sending. A browser's cookie can change between storing it and sending it. */
+export const ownerQuery = z.object({ owner: id.optional() });
 
 export const exerciseRecord = z
   .object({
@@ -89,11 +96,24 @@ export type ExerciseRecord = z.infer<typeof exerciseRecord>;
 
 export const goalParams = z.object({ metric: z.enum(GOAL_METRICS) });
 export const goalInput = z.object({ target: amount(200_000).positive('Enter a target'), deadline: plainDate });
+export const GOAL_TARGETS = {
+  workouts_per_week: wholeNumber(1, 50),
+  calories_per_day: wholeNumber(1, 20_000),
+  weight_kg: bodyWeight,
+  steps_per_day: wholeNumber(1, 200_000),
+};
 export const goalView = goalInput
-  .extend({ ...goalParams.shape, start: z.number(), current: z.number(), fraction: z.number() })
+  .extend({
+    ...goalParams.shape,
+    start: z.number(),
+    startLogId: id.nullable(),
+    current: z.number(),
+    fraction: z.number(),
+  })
   .meta({ id: 'Goal' });
 
-export const progressQuery = z.object({ from: plainDate, days: z.coerce.number().int().min(1).max(31) });
+/** With no `from`, the days end with today. */
+export const progressQuery = z.object({ from: plainDate.optional(), days: z.coerce.number().int().min(1).max(366) });
 export const dayView = z
   .object({
     date: z.string(),
@@ -104,6 +124,7 @@ export const dayView = z
     steps: z.int().nullable(),
   })
   .meta({ id: 'Day' });
+export type Day = z.infer<typeof dayView>;
 
 export const profileInput = z.object({ unit: z.enum(UNITS), shareWithTrainer: z.boolean() });
 export const profileView = profileInput
@@ -112,6 +133,7 @@ export const profileView = profileInput
     lastSyncAt: instant.nullable(),
     /** The first day whose steps the club needs, or null while it needs none. */
     stepsFrom: z.string().nullable(),
+    hasImports: z.boolean(),
     exportUrl: z.string(),
   })
   .meta({ id: 'TrackingProfile' });
@@ -141,6 +163,8 @@ export const historyReport = z
     known: z.int(),
     sets: z.int(),
     sample: z.array(workoutInput),
+    rejectedCount: z.int(),
+    /** The first hundred. */
     rejected: z.array(z.object({ line: z.int(), reason: z.string() })),
   })
   .meta({ id: 'HistoryReport' });

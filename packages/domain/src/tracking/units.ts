@@ -18,3 +18,20 @@ export function fromKg(kilograms: number, unit: Unit): number {
 export function formatWeight(kilograms: number, unit: Unit): string {
   return `${formatNumber(fromKg(kilograms, unit))} ${unit}`;
 }
+
+export const MILE_KM = 1.609344;
+
+/** Distances follow the unit of weight. */
+export const DISTANCES: Record<Unit, { name: string; kilometres: number }> = {
+  lb: { name: 'mi', kilometres: MILE_KM },
+  kg: { name: 'km', kilometres: 1 },
+};
+
+export function fromKm(kilometres: number, unit: Unit): number {
+  return rounded(kilometres / DISTANCES[unit].kilometres, 3);
+}
+
+/** "3.1 mi" */
+export function formatDistance(kilometres: number, unit: Unit): string {
+  return `${formatNumber(fromKm(kilometres, unit))} ${DISTANCES[unit].name}`;
+}

@@ -1,4 +1,4 @@
-import { ACTIVITIES } from '@club/domain/tracking/kinds';
+import { QUICK_ACTIVITIES } from '@club/domain/tracking/kinds';
 import { workoutInput } from '@club/domain/tracking/schemas';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useFormikContext } from 'formik';
@@ -36,7 +36,9 @@ function KeepDraft(): null {
 
 function Activities(): ReactElement {
   const [title, setTitle] = useFormValue<string>('title');
-  return <Chips label="Activity" scroll choices={choicesOf<string>(ACTIVITIES)} value={title} onChange={setTitle} />;
+  return (
+    <Chips label="Activity" scroll choices={choicesOf<string>(QUICK_ACTIVITIES)} value={title} onChange={setTitle} />
+  );
 }
 
 export function WorkoutSheet({ workout, onClose }: { workout: WorkoutDraft; onClose(): void }): ReactElement {

@@ -1,8 +1,8 @@
-import { fromKg } from '@club/domain/tracking/units';
+import { fromKg, fromKm } from '@club/domain/tracking/units';
 import type { Call } from '../../core/context';
 import type { CsvCell } from '../../core/files/csv';
-import { allLogs } from './logs';
 import { loadProfile } from './profile';
+import { allLogs } from './read-logs';
 
 const COLUMNS = [
   'Log',
@@ -51,7 +51,7 @@ export async function logRows(call: Call): Promise<CsvCell[][]> {
           ...weight(set.weightKg),
           Reps: set.reps,
           Seconds: set.seconds,
-          Km: set.distanceKm,
+          Km: set.distanceKm && fromKm(set.distanceKm, 'kg'),
           RPE: set.rpe,
           Notes: note,
         })),

@@ -11,6 +11,7 @@ import {
   logsQuery,
   mealInput,
   mealView,
+  ownerQuery,
   profileInput,
   profileView,
   progressQuery,
@@ -29,10 +30,11 @@ import { readUpload } from '../../core/http/upload';
 import { addDemoLogs } from './demo';
 import { logRows } from './export-logs';
 import { syncHealth } from './health-sync';
-import { importHistory, LARGEST_HISTORY_MB } from './history';
-import { deleteLog, listLogs, saveLog } from './logs';
+import { importHistory, LARGEST_HISTORY_MB, removeHistory } from './history';
+import { checkOwner, deleteLog, saveLog } from './logs';
 import { EXPORT_PATH, loadProfile, saveProfile } from './profile';
 import { listGoals, loadDailyTotals, removeGoal, saveGoal } from './progress';
+import { listLogs } from './read-logs';
 import { listRecords } from './records';
 
 const SCHEMAS = {
@@ -53,13 +55,26 @@ function logRoutes(api: Api): void {
     );
     api.put(
       `${path}/:id`,
-      { summary: `Add or edit a ${kind} log`, access: 'signed-in', params: idParams, body, reply: ok },
-      (call, input) => saveLog(call, kind, input.params.id, input.body),
+      {
+        summary: `Add or edit a ${kind} log`,
+        access: 'signed-in',
+        params: idParams,
+        query: ownerQuery,
+        body,
+        reply: ok,
+      },
+      (call, input) => {
+        checkOwner(call, input.query.owner);
+        return saveLog(call, kind, input.params.id, input.body);
+      },
     );
     api.delete(
       `${path}/:id`,
-      { summary: `Delete a ${kind} log`, access: 'signed-in', params: idParams, reply: ok },
-      (call, { params }) => deleteLog(call, kind, params.id),
+      { summary: `Delete a ${kind} log`, access: 'signed-in', params: idParams, query: ownerQuery, reply: ok },
+      (call, { params, query }) => {
+        checkOwner(call, query.owner);
+        return deleteLog(call, kind, params.id);
+      },
     );
   }
   api.post(
@@ -72,6 +87,11 @@ function logRoutes(api: Api): void {
     },
     async (call, { query, request }) => importHistory(call, await readUpload(request, LARGEST_HISTORY_MB), query),
   );
+  api.delete(
+    '/api/me/workout-imports',
+    { summary: 'Remove every workout that came from a file', access: 'signed-in', reply: ok },
+    removeHistory,
+  );
   api.get(
     EXPORT_PATH,
     { summary: 'The file at `exportUrl`: all my logs', access: 'signed-url' },
@@ -83,7 +103,7 @@ function progressRoutes(api: Api): void {
   api.get(
     '/api/me/progress/days',
     { summary: 'My totals for each day', access: 'signed-in', query: progressQuery, reply: pageOf(dayView) },
-    async (call, { query }) => wholeList(await loadDailyTotals(call, call.actor.id, query.from, query.days)),
+    async (call, { query }) => wholeList(await loadDailyTotals(call, query.days, query.from)),
   );
   api.get(
     '/api/me/progress/records',
@@ -125,8 +145,11 @@ function progressRoutes(api: Api): void {
   );
   api.post(
     '/api/me/health-link/syncs',
-    { summary: 'Send what the health store holds', access: 'signed-in', body: syncInput, reply: ok },
-    (call, { body }) => syncHealth(call, body),
+    { summary: 'Send what the health store holds', access: 'signed-in', query: ownerQuery, body: syncInput, reply: ok },
+    (call, { query, body }) => {
+      checkOwner(call, query.owner);
+      return syncHealth(call, body);
+    },
   );
 }
 

@@ -2,7 +2,7 @@ import { fromKg } from '@club/domain/tracking/units';
 import { expect, test } from 'vitest';
 import { must, openClub } from '../../../test/club';
 import { fixture } from '../../../test/steps';
-import { logsOf } from '../../../test/training';
+import { itemsAt, log, logsOf } from '../../../test/training';
 
 const bring = (who, file, query = '') => who.post(`/api/me/workout-imports${query}`, Buffer.from(file));
 const setsOf = (workouts) => workouts.flatMap(({ exercises }) => exercises).flatMap(({ sets }) => sets);
@@ -66,4 +66,37 @@ test('Strong’s quoted layout in kilograms, under a title, with a bad row named
 test('another kind of file is refused with the reason', async () => {
   const member = await (await openClub()).person();
   expect((await bring(member, fixture('members-clean.csv'))).body.message).toMatch(/not a Strong or Hevy export/);
+});
+
+test('a file read in the wrong unit can be removed and imported again, and typed workouts stay', async () => {
+  const member = await (await openClub()).person();
+  await log(member, 'workout', { title: 'Typed' });
+  await must(bring(member, fixture('workouts-strong.csv'), '?unit=kg'));
+  await must(member.delete('/api/me/workout-imports'));
+  expect([await logsOf(member, 'workout'), await itemsAt(member, '/api/me/progress/records')]).toMatchObject([
+    [{ title: 'Typed' }],
+    [],
+  ]);
+  expect((await must(bring(member, fixture('workouts-strong.csv'), '?unit=lb'))).added).toBe(2);
+});
+
+test('Hevy in kilograms and kilometres keeps each note once', async () => {
+  const { workouts } = await imported(`title,start_time,exercise_title,exercise_notes,weight_kg,distance_km
+Carry,"3 Nov 2026, 07:00",Sled,Low handles,80,0.02
+Carry,"3 Nov 2026, 07:00",Sled,Low handles,80,0.02
+Carry,"3 Nov 2026, 07:00",Sled,Slipped,90,0.01`);
+  expect(workouts[0].exercises).toMatchObject([
+    { note: 'Low handles\nSlipped', sets: [{ weightKg: 80, distanceKm: 0.02 }, {}, { weightKg: 90 }] },
+  ]);
+});
+
+test('a spreadsheet’s times and durations are read, and a duration that cannot be is named', async () => {
+  const { report, workouts } = await imported(`Date,Workout Name,Duration,Exercise Name,Reps
+46328.25,Push,1:05:00,Dip,5
+46328.75,Push,2100.0,Dip,6
+46329.75,Push,a while,Dip,7`);
+  expect([workouts.map(({ date, durationMin }) => `${date} ${durationMin}`).sort(), report.rejected]).toMatchObject([
+    ['2026-11-02 35', '2026-11-02 65'],
+    [{ line: 4, reason: expect.stringContaining('a while') }],
+  ]);
 });

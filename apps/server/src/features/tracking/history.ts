@@ -12,7 +12,7 @@ import { transaction } from '../../core/database/transaction';
 import { checkedSheet, readDelimited, unreadable } from '../../core/files/delimited';
 import { addImported, unknownAmong } from './imported-workouts';
 import { announceLogs } from './logs';
-import { keysOf, refreshRecords } from './records';
+import { keysOf, rebuildRecords } from './records';
 
 export const LARGEST_HISTORY_MB = 15;
 const SAMPLE = 5;
@@ -33,6 +33,7 @@ export async function importHistory(
   const arrivals = workouts.map(({ start, ...workout }) => ({
     ...workout,
     sourceId: `${start} ${exerciseKey(workout.title)}`,
+    sourceType: exerciseKey(workout.title),
     startedAt: toInstant(start, call.club.timeZone),
   }));
   const fresh = await unknownAmong(call, arrivals);
@@ -40,7 +41,7 @@ export async function importHistory(
     for (const part of chunks(fresh, AT_A_TIME)) await transaction(call, (tx) => addImported(tx, 'file', part));
     await transaction(call, async (tx) => {
       await lockRows(tx, 'members', [tx.actor.id]);
-      await refreshRecords(tx, tx.actor.id, arrivals.flatMap(keysOf));
+      await rebuildRecords(tx, arrivals.flatMap(keysOf));
       await announceLogs(tx, tx.actor.id, false);
     });
   }
@@ -50,6 +51,25 @@ export async function importHistory(
     known: arrivals.length - fresh.length,
     sets: fresh.flatMap(({ exercises }) => exercises).reduce((count, { sets }) => count + sets.length, 0),
     sample: fresh.slice(0, SAMPLE),
+    rejectedCount: rejected.length,
     rejected: rejected.slice(0, MOST_REJECTIONS_LISTED),
   };
+}
+
+/** Removes every workout that came from a file, with no trace, so that a file read in the wrong unit can be imported again. */
+export function removeHistory(call: Call): Promise<void> {
+  return transaction(call, async (tx) => {
+    await lockRows(tx, 'members', [tx.actor.id]);
+    const removed = await tx.db
+      .deleteFrom('workoutLogs')
+      .where('memberId', '=', tx.actor.id)
+      .where('source', '=', 'file')
+      .returning('exerciseKeys')
+      .execute();
+    await rebuildRecords(
+      tx,
+      removed.flatMap(({ exerciseKeys }) => exerciseKeys),
+    );
+    await announceLogs(tx, tx.actor.id, false);
+  });
 }

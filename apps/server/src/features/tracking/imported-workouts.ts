@@ -6,7 +6,7 @@ import type { Call, Tx } from '../../core/context';
 import { anyOf, insertRows } from '../../core/database/rows';
 import { keysOf } from './records';
 
-type Imported = WorkoutInput & { sourceId: string; startedAt: Date };
+export type Imported = WorkoutInput & { sourceId: string; sourceType: string; startedAt: Date };
 
 /** Those that the member does not have already, and has not deleted. */
 export async function unknownAmong({ db, actor }: Call, arrivals: Imported[]): Promise<Imported[]> {
@@ -14,10 +14,10 @@ export async function unknownAmong({ db, actor }: Call, arrivals: Imported[]): P
   if (!first) return [];
   const known = await db
     .selectFrom('workoutLogs')
-    .select(['title', 'startedAt', 'sourceId'])
+    .select(['sourceType', 'startedAt', 'sourceId'])
     .where('memberId', '=', actor.id)
     .where('sourceId', 'is not', null)
-    .$narrowType<{ startedAt: Date }>()
+    .$narrowType<{ sourceType: string; startedAt: Date }>()
     .where((eb) =>
       eb('date', '>=', addDays(first, -1)).or('sourceId', '=', anyOf(arrivals.map(({ sourceId }) => sourceId))),
     )

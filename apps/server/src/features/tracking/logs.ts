@@ -1,17 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
-import { plainDate } from '@club/domain/common/schemas';
-import { addDays } from '@club/domain/time/plain-date';
 import { LOG_KINDS, type LogKind } from '@club/domain/tracking/kinds';
-import type { LogInputs, logsQuery, WorkoutInput } from '@club/domain/tracking/schemas';
-import type { z } from 'zod';
-import type { Call, Ctx, Tx } from '../../core/context';
+import type { LogInputs, WorkoutInput } from '@club/domain/tracking/schemas';
+import type { Call, Tx } from '../../core/context';
 import { lockRows } from '../../core/database/lock';
-import { PAGE_SIZE, type Page, readCursor, toCursor } from '../../core/database/page';
 import { jsonb } from '../../core/database/rows';
 import { transaction } from '../../core/database/transaction';
 import { conflict, forbidden } from '../../core/errors';
 import { defineJob } from '../../core/jobs/job';
 import { publish } from '../../core/live/publish';
+import { followWeight } from './progress';
+import { ownLogs, tableOf } from './read-logs';
 import { keysOf, refreshRecords } from './records';
 import type { LogRow } from './tables';
 
@@ -37,42 +35,8 @@ export async function announceLogs(tx: Tx, memberId: string, activity: boolean):
   if (sharing?.trainerId) await publish(tx, ['/api/coaching'], [sharing.trainerId]);
 }
 
-// The three tables share every column that this file names, so one of them stands for all in the types.
-const tableOf = (kind: LogKind) => `${kind}Logs` as 'workoutLogs';
-
-function ownLogs({ db }: Ctx, kind: LogKind, memberId: string) {
-  const own = db.selectFrom(tableOf(kind)).where('memberId', '=', memberId);
-  return kind === 'workout' ? own.where('deleted', '=', false) : own;
-}
-
-/** Newest first. A page ends with a whole day, so that its totals are right. */
-export async function listLogs<Kind extends LogKind>(
-  ctx: Ctx,
-  kind: Kind,
-  memberId: string,
-  { from = '1900-01-01', to = '2200-01-01', cursor }: z.infer<typeof logsQuery>,
-): Promise<Page<LogRow<Kind>>> {
-  const [last] = readCursor(cursor, [plainDate]) ?? [to];
-  const within = ownLogs(ctx, kind, memberId)
-    .where('date', '>=', from)
-    .where('date', '<=', last)
-    .orderBy('date', 'desc');
-  const edge = await within.select('date').offset(PAGE_SIZE).limit(1).executeTakeFirst();
-  const items = await within
-    .selectAll()
-    .where('date', '>=', edge?.date ?? from)
-    .orderBy('createdAt', 'desc')
-    .orderBy('id')
-    .execute();
-  return { items: items as LogRow<Kind>[], next: edge ? toCursor([addDays(edge.date, -1)]) : null };
-}
-
-export async function allLogs<Kind extends LogKind>(ctx: Ctx, kind: Kind, memberId: string): Promise<LogRow<Kind>[]> {
-  return (await ownLogs(ctx, kind, memberId)
-    .selectAll()
-    .orderBy('date')
-    .orderBy('createdAt')
-    .execute()) as LogRow<Kind>[];
+export function checkOwner({ actor }: Call, owner: string | undefined): void {
+  if (owner && owner !== actor.id) throw conflict('other_account', 'Someone else is signed in now.');
 }
 
 async function lockLog(tx: Tx<Call>, kind: LogKind, logId: string): Promise<LogRow<'workout'> | undefined> {
@@ -104,7 +68,12 @@ export function saveLog<Kind extends LogKind>(
       throw conflict('too_many_logs', `A day holds at most ${MOST_PER_DAY} entries of one kind.`);
     const workout =
       'exercises' in input
-        ? { exercises: jsonb(input.exercises), exerciseKeys: keysOf(input), deleted: false }
+        ? {
+            exercises: jsonb(input.exercises),
+            exerciseKeys: keysOf(input),
+            deleted: false,
+            edited: stored !== undefined,
+          }
         : undefined;
     const columns = { ...input, ...workout, changedAt: now } as WorkoutInput & {
       exerciseKeys: string[];
@@ -114,14 +83,8 @@ export function saveLog<Kind extends LogKind>(
       ? db.updateTable(tableOf(kind)).set(columns).where('id', '=', logId)
       : db.insertInto(tableOf(kind)).values({ ...columns, id: logId, memberId, createdAt: now })
     ).execute();
-    if (workout) await refreshRecords(tx, memberId, [...workout.exerciseKeys, ...(stored?.exerciseKeys ?? [])]);
-    if ('weightKg' in input)
-      await db
-        .updateTable('goals')
-        .set({ start: input.weightKg })
-        .where('memberId', '=', memberId)
-        .where('startLogId', '=', logId)
-        .execute();
+    if (workout) await refreshRecords(tx, [...workout.exerciseKeys, ...(stored?.exerciseKeys ?? [])], input.date);
+    if (kind === 'weight') await followWeight(tx, logId, input.date);
     await announceLogs(tx, memberId, kind === 'workout');
   });
 }
@@ -134,11 +97,12 @@ export function deleteLog(call: Call, kind: LogKind, logId: string): Promise<voi
     await (stored.sourceId
       ? tx.db
           .updateTable('workoutLogs')
-          .set({ deleted: true, exercises: jsonb([]), notes: '' })
+          .set({ deleted: true, exercises: jsonb([]), exerciseKeys: [], notes: '' })
           .where('id', '=', logId)
       : tx.db.deleteFrom(tableOf(kind)).where('id', '=', logId)
     ).execute();
-    if (kind === 'workout') await refreshRecords(tx, stored.memberId, stored.exerciseKeys);
+    if (kind === 'workout') await refreshRecords(tx, stored.exerciseKeys, stored.date);
+    if (kind === 'weight') await followWeight(tx, logId, stored.date);
     await announceLogs(tx, stored.memberId, kind === 'workout');
   });
 }

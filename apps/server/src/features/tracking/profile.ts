@@ -28,6 +28,13 @@ export async function loadProfile(call: Call, memberId = call.actor.id): Promise
     .selectAll()
     .where('memberId', '=', memberId)
     .executeTakeFirst();
+  const imported = await call.db
+    .selectFrom('workoutLogs')
+    .select('id')
+    .where('memberId', '=', memberId)
+    .where(sql<boolean>`source = 'file'`)
+    .limit(1)
+    .executeTakeFirst();
   return {
     unit: 'lb',
     shareWithTrainer: false,
@@ -35,6 +42,7 @@ export async function loadProfile(call: Call, memberId = call.actor.id): Promise
     ...stored,
     link: stored?.linkedAt ? (stored.foundData ? 'linked' : 'no_data') : 'not_linked',
     stepsFrom: await stepsWantedFrom(call, memberId),
+    hasImports: imported !== undefined,
     exportUrl: mediaUrl(call, EXPORT_PATH),
   };
 }

@@ -1,7 +1,7 @@
-import { datesFrom, mondayOf, weekdayOf } from '@club/domain/time/plain-date';
+import { addDays, datesFrom, weekdayOf } from '@club/domain/time/plain-date';
 import type { GoalMetric } from '@club/domain/tracking/kinds';
-import { goalFraction } from '@club/domain/tracking/rules';
-import type { dayView, goalInput, goalView } from '@club/domain/tracking/schemas';
+import { measureGoal } from '@club/domain/tracking/progress';
+import { type Day, GOAL_TARGETS, type goalInput, type goalView } from '@club/domain/tracking/schemas';
 import { sql } from 'kysely';
 import type { z } from 'zod';
 import { today } from '../../core/club/current-club';
@@ -9,11 +9,9 @@ import type { Call, Ctx } from '../../core/context';
 import { conflict, invalid } from '../../core/errors';
 import type { LogRow } from './tables';
 
-type Day = z.infer<typeof dayView>;
-
 /** One row for each day, with or without logs. */
-export async function loadDailyTotals({ db }: Ctx, memberId: string, from: string, days: number): Promise<Day[]> {
-  const ofDay = sql`member_id = ${memberId} and date = day.date`;
+export async function loadDailyTotals(call: Call, days: number, from = addDays(today(call), 1 - days)): Promise<Day[]> {
+  const ofDay = sql`member_id = ${call.actor.id} and date = day.date`;
   const { rows } = await sql<Day>`
     select day.date, workouts, minutes,
       (select sum(calories) from nutrition_logs where ${ofDay}) as calories,
@@ -21,7 +19,7 @@ export async function loadDailyTotals({ db }: Ctx, memberId: string, from: strin
       (select steps from daily_steps where ${ofDay}) as steps
     from unnest(${datesFrom(from, days)}::date[]) as day (date),
       lateral (select count(*) as workouts, coalesce(sum(duration_min), 0) as minutes from workout_logs where ${ofDay} and not deleted) trained
-    order by 1`.execute(db);
+    order by 1`.execute(call.db);
   return rows;
 }
 
@@ -46,22 +44,30 @@ export async function listGoals(call: Call): Promise<z.infer<typeof goalView>[]>
     .orderBy('metric', 'desc')
     .execute();
   if (goals.length === 0) return [];
-  const week = await loadDailyTotals(call, memberId, mondayOf(date), weekdayOf(date));
-  const currents: Record<GoalMetric, number | null | undefined> = {
-    weight_kg: (await latestWeight(call, memberId))?.weightKg,
-    workouts_per_week: week.reduce((count, { workouts }) => count + workouts, 0),
-    steps_per_day: week.at(-1)?.steps,
-    calories_per_day: week.at(-1)?.calories,
+  const facts = {
+    today: date,
+    days: await loadDailyTotals(call, weekdayOf(date)),
+    weightKg: (await latestWeight(call, memberId))?.weightKg,
   };
-  return goals.map((goal) => {
-    const current = currents[goal.metric] ?? goal.start;
-    return { ...goal, current, fraction: goalFraction(goal, current) };
-  });
+  return goals.map((goal) => ({ ...goal, ...measureGoal(goal, facts) }));
+}
+
+/** Correcting the weight that a goal began from corrects the goal. If that one is deleted, the nearest takes its place. */
+export async function followWeight({ db, actor }: Call, logId: string, date: string): Promise<void> {
+  await sql`
+    update goals set (start, start_log_id) = (
+      select weight_kg, id from weight_logs where member_id = ${actor.id}
+      order by id = ${logId} desc, abs(date - ${date}::date), created_at desc limit 1)
+    where member_id = ${actor.id} and metric = 'weight_kg'
+      and exists (select from weight_logs where member_id = ${actor.id})
+      and (start_log_id = ${logId} or not exists (select from weight_logs where id = start_log_id))`.execute(db);
 }
 
 /** Changing a goal keeps its starting value. */
 export async function saveGoal(call: Call, metric: GoalMetric, changes: z.infer<typeof goalInput>): Promise<void> {
   if (changes.deadline < today(call)) throw invalid('deadline', 'Choose today or a later day.');
+  const [issue] = GOAL_TARGETS[metric].safeParse(changes.target).error?.issues ?? [];
+  if (issue) throw invalid('target', issue.message);
   const weight = metric === 'weight_kg' ? await latestWeight(call, call.actor.id) : undefined;
   if (metric === 'weight_kg' && !weight)
     throw conflict('no_weight', 'Log your weight first, so that the goal has a starting point.');

@@ -1,3 +1,4 @@
-export { activityJob, listLogs, saveLog } from './logs';
+export { activityJob, saveLog } from './logs';
 export { loadProfile } from './profile';
 export { latestWeight } from './progress';
+export { listLogs } from './read-logs';

@@ -18,6 +18,8 @@ declare module '../../core/database/tables' {
         exerciseKeys: string[];
         source: Generated<'manual' | 'device' | 'file'>;
         sourceId: string | null;
+        sourceType: string | null;
+        edited: Generated<boolean>;
         startedAt: Date | null;
         deleted: Generated<boolean>;
       };
