@@ -9,6 +9,8 @@ create table challenges (
   prize_count integer,
   terms text not null,
   entrants integer not null default 0,
+  -- The managers were told that the winners can be confirmed.
+  managers_told boolean not null default false,
   confirmed_at timestamptz,
   cancelled boolean not null default false
 );
@@ -32,4 +34,5 @@ create table challenge_entries (
 );
 create index challenge_entries_ranked on challenge_entries (challenge_id, standing, seq);
 create index challenge_entries_live on challenge_entries (member_id) where live;
+create index challenge_entries_disqualified on challenge_entries (challenge_id) where disqualified_for is not null;
 create index challenge_entries_won on challenge_entries (member_id) where won;

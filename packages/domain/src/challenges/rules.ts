@@ -21,6 +21,16 @@ export function lastDayOf(month: string): string {
   return addDays(addMonths(`${month}-01`, 1), -1);
 }
 
+export function lastDayToJoin(month: string, settings: ClubSettings): string {
+  const day = addDays(`${month}-01`, settings.challengeJoinDay - 1);
+  return day.startsWith(month) ? day : lastDayOf(month);
+}
+
+/** Trackers have until the end of this day to send the month's workouts and steps. */
+export function lastDayOfGrace(month: string, settings: ClubSettings): string {
+  return addDays(lastDayOf(month), settings.challengeGraceDays);
+}
+
 function dailyCap(metric: ChallengeMetric, settings: ClubSettings): number {
   return {
     workouts: settings.challengeWorkoutsPerDay,
@@ -65,8 +75,8 @@ export function challengeState(
 ): ChallengeView['state'] {
   if (confirmedAt) return 'final';
   if (today < `${month}-01`) return 'upcoming';
-  if (today <= lastDayOf(month)) return Number(today.slice(8)) <= settings.challengeJoinDay ? 'open' : 'running';
-  return today <= addDays(lastDayOf(month), settings.challengeGraceDays) ? 'grace' : 'judging';
+  if (today <= lastDayOf(month)) return today <= lastDayToJoin(month, settings) ? 'open' : 'running';
+  return today <= lastDayOfGrace(month, settings) ? 'grace' : 'judging';
 }
 
 /** The official rules, which the app stores ask a contest to show. */
@@ -76,16 +86,15 @@ export function challengeRules(
   settings: ClubSettings,
 ): string[] {
   const cap = dailyCap(metric, settings);
-  const lastDay = lastDayOf(month);
-  const joinBy = [addDays(`${month}-01`, settings.challengeJoinDay - 1), lastDay].sort()[0] ?? lastDay;
   return [
-    `Reach ${countIn(metric, target)} in ${formatMonth(lastDay)}. Join by ${formatMonthDay(joinBy)}; everything from the 1st counts. Entry is free.`,
+    `Reach ${countIn(metric, target)} in ${formatMonth(month)}. Join by ${formatMonthDay(lastDayToJoin(month, settings))}; everything from the 1st counts. Entry is free.`,
     Number.isFinite(cap)
       ? `At most ${countIn(metric, cap)} a day count. Workouts dated in the future, and imported history files, do not.`
       : '',
     metric === 'steps' ? 'Steps come from your phone’s health store, once you link it under Progress.' : '',
     `${prizeCount ? `The first ${countOf(prizeCount, 'member')} to reach the target` : 'Everyone who reaches the target'} will win: ${prize}.`,
-    `The order is by when the club received, or last saw changed, the entry that reached the target. Winners are confirmed from ${formatMonthDay(addDays(lastDay, settings.challengeGraceDays + 1))}.`,
+    `The order is by when the club received, or last saw changed, the entry that reached the target.`,
+    `Entries must reach the club by ${formatMonthDay(lastDayOfGrace(month, settings))}. The winners are confirmed after that day, and told in the app.`,
     terms,
     `${clubName} sponsors this challenge. Apple and Google are not involved in it.`,
   ].filter(Boolean);

@@ -21,14 +21,24 @@ export const challengeView = challengeInput
     entrants: z.int(),
     /** `judging` is after the month and its grace, until a manager confirms. */
     state: z.enum(['upcoming', 'open', 'running', 'grace', 'judging', 'final']),
+    joinBy: z.string(),
     lastDay: z.string(),
     mine: result.extend({ anonymous: z.boolean(), disqualifiedFor: z.string().nullable() }).nullable(),
   })
   .meta({ id: 'Challenge' });
 export type ChallengeView = z.infer<typeof challengeView>;
 
-export const challengesQuery = pageQuery.extend({ when: z.enum(['current', 'past']).default('current') });
-export const challengeDetail = challengeView.extend({ rules: z.array(z.string()), myRank: z.int().nullable() });
+export const challengesQuery = pageQuery.extend({ when: z.enum(['current', 'past', 'won']).default('current') });
+export const challengeDetail = challengeView
+  .extend({
+    rules: z.array(z.string()),
+    myRank: z.int().nullable(),
+    /** For managers: how many would win if the results were confirmed now. Null until they can be. */
+    winnersToBe: z.int().nullable(),
+    /** For managers. */
+    disqualified: z.array(z.object({ memberId: id, name: z.string(), reason: z.string() })),
+  })
+  .meta({ id: 'ChallengeDetail' });
 
 /** Only managers get `memberId`, and full names. */
 export const leaderView = result
@@ -37,3 +47,4 @@ export const leaderView = result
 
 export const entryInput = z.object({ anonymous: z.boolean().default(false) });
 export const disqualification = z.object({ memberId: id, reason: requiredLine(200) });
+export const entrantParams = z.object({ id, memberId: id });

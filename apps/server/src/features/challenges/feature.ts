@@ -4,6 +4,7 @@ import {
   challengesQuery,
   challengeView,
   disqualification,
+  entrantParams,
   entryInput,
   leaderView,
 } from '@club/domain/challenges/schemas';
@@ -13,16 +14,18 @@ import type { Api } from '../../core/http/api';
 import { visitJob } from '../check-in/public';
 import { activityJob } from '../tracking/public';
 import { addDemoChallenges } from './demo';
-import { joinChallenge } from './join';
-import { confirmWinners, disqualify, removeChallenge, saveChallenge } from './manage-challenges';
-import { recomputeAll, recomputeJob, recomputeMembers } from './recompute';
-import { listChallenges, loadLeaderboard, viewChallenge } from './views';
+import { joinChallenge, leaveChallenge } from './join';
+import { confirmWinners, disqualify, reinstate, remindManagers } from './judge';
+import { loadLeaderboard } from './leaderboard';
+import { removeChallenge, saveChallenge } from './manage-challenges';
+import { recomputeAll, recomputeEdited, recomputeJob, recomputeMembers } from './recompute';
+import { listChallenges, viewChallenge } from './views';
 
 function routes(api: Api): void {
   api.get(
     '/api/challenges',
     {
-      summary: 'Current or past challenges, with my result',
+      summary: 'Current or past challenges, or those I won, with my result',
       access: 'signed-in',
       query: challengesQuery,
       reply: pageOf(challengeView),
@@ -55,6 +58,11 @@ function routes(api: Api): void {
     { summary: 'Join, or change how I am shown', access: 'signed-in', params: idParams, body: entryInput, reply: ok },
     (call, { params, body }) => joinChallenge(call, params.id, body.anonymous),
   );
+  api.delete(
+    '/api/challenges/:id/entry',
+    { summary: 'Leave a challenge', access: 'signed-in', params: idParams, reply: ok },
+    (call, { params }) => leaveChallenge(call, params.id),
+  );
   api.post(
     '/api/challenges',
     { summary: 'Add a challenge', access: 'manager', body: challengeInput, reply: idParams },
@@ -75,6 +83,11 @@ function routes(api: Api): void {
     { summary: 'Disqualify an entrant', access: 'manager', params: idParams, body: disqualification, reply: ok },
     (call, { params, body }) => disqualify(call, params.id, body),
   );
+  api.delete(
+    '/api/challenges/:id/disqualifications/:memberId',
+    { summary: 'Reinstate an entrant', access: 'manager', params: entrantParams, reply: ok },
+    (call, { params }) => reinstate(call, params.id, params.memberId),
+  );
   api.post(
     '/api/challenges/:id/winners',
     { summary: 'Confirm the winners and freeze the results', access: 'manager', params: idParams, reply: ok },
@@ -88,8 +101,8 @@ export const challengesFeature: Feature = {
   jobs: [
     activityJob.handledBy(recomputeMembers),
     visitJob.handledBy(recomputeMembers),
-    recomputeJob.handledBy(recomputeAll),
+    recomputeJob.handledBy(recomputeEdited),
   ],
-  daily: { recomputeAll },
+  daily: { recomputeAll, remindManagers },
   refreshDemo: addDemoChallenges,
 };

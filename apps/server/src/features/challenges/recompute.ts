@@ -1,4 +1,4 @@
-import { type Contribution, lastDayOf, scoreOf, standingOf } from '@club/domain/challenges/rules';
+import { type Contribution, lastDayOf, lastDayOfGrace, scoreOf, standingOf } from '@club/domain/challenges/rules';
 import { groupBy, groupOf } from '@club/domain/common/collections';
 import { daysBetween } from '@club/domain/time/plain-date';
 import { clubDate } from '@club/domain/time/zone';
@@ -38,10 +38,12 @@ async function loadContributions(ctx: Ctx, { metric, month }: ChallengeRow, memb
       changedAt: at,
     }));
   }
+  const closesAt = clubDays(ctx, lastDayOfGrace(month, club.settings)).endsAt;
+  const workouts = sql`workout_logs where not deleted and source <> 'file' and created_at < ${closesAt}`;
   const source = {
     steps: sql`steps as amount from daily_steps where true`,
-    workouts: sql`1 as amount from workout_logs where not deleted and source <> 'file'`,
-    minutes: sql`coalesce(duration_min, 0) as amount from workout_logs where not deleted and source <> 'file'`,
+    workouts: sql`1 as amount from ${workouts}`,
+    minutes: sql`coalesce(duration_min, 0) as amount from ${workouts}`,
   }[metric];
   const { rows } =
     await sql<Source>`select member_id, date, changed_at, ${source} and member_id = any(${memberIds}) and date between ${first} and ${last}`.execute(
@@ -100,7 +102,7 @@ export async function recomputeChallenge(ctx: Ctx, challenge: ChallengeRow): Pro
   if (parts.length > 0) throw overloaded();
 }
 
-function liveChallenges(ctx: Ctx): Promise<ChallengeRow[]> {
+export function liveChallenges(ctx: Ctx): Promise<ChallengeRow[]> {
   return ctx.db
     .selectFrom('challenges')
     .selectAll()
@@ -114,7 +116,12 @@ export async function recomputeAll(ctx: Ctx): Promise<void> {
   for (const challenge of await liveChallenges(ctx)) await recomputeChallenge(ctx, challenge);
 }
 
-export const recomputeJob = defineJob<null>('challenges.recompute');
+export const recomputeJob = defineJob<{ challengeId: string }>('challenges.recompute');
+
+export async function recomputeEdited(ctx: Ctx, { challengeId }: { challengeId: string }): Promise<void> {
+  const challenge = (await liveChallenges(ctx)).find(({ id }) => id === challengeId);
+  if (challenge) await recomputeChallenge(ctx, challenge);
+}
 
 export async function recomputeMembers(ctx: Ctx, { memberIds }: { memberIds: string[] }): Promise<void> {
   const entries = await ctx.db

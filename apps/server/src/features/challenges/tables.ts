@@ -7,6 +7,7 @@ declare module '../../core/database/tables' {
     challenges: ChallengeInput & {
       id: Generated<string>;
       entrants: Generated<number>;
+      managersTold: Generated<boolean>;
       confirmedAt: Date | null;
       cancelled: Generated<boolean>;
     };
@@ -26,3 +27,4 @@ declare module '../../core/database/tables' {
 }
 
 export type ChallengeRow = Selectable<Tables['challenges']>;
+export type EntryRow = Selectable<Tables['challengeEntries']>;
