@@ -45,7 +45,7 @@ export function cancelRegistration(call: Call, registrationId: string): Promise<
     if (memberId !== tx.actor.id) {
       await notify(
         tx,
-        entries.map((entry) => bookingNotice(tx, entry, 'booking_cancelled', 'The desk cancelled your booking')),
+        entries.map((entry) => bookingNotice(tx, entry, 'booking_cancelled', 'Your booking was cancelled for you')),
       );
       await audit(
         tx,
