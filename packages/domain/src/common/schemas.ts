@@ -79,9 +79,12 @@ export function blankable<Schema extends z.ZodType<string, string>>(
     .pipe(schema.nullable());
 }
 
-/** Nothing, or an amount that a card can be charged: processors refuse less than 50 cents. */
+/** Card processors refuse anything less. */
+export const SMALLEST_CHARGE_CENTS = 50;
+
+/** Nothing, or an amount that a card can be charged. */
 export const price = z
   .int('Enter an amount')
   .min(0, 'Enter an amount')
   .max(99_999_999, 'This amount is too large')
-  .refine((cents) => cents === 0 || cents >= 50, 'Use $0, or at least $0.50');
+  .refine((cents) => cents === 0 || cents >= SMALLEST_CHARGE_CENTS, 'Use $0, or at least $0.50');

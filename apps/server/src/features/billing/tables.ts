@@ -18,6 +18,8 @@ declare module '../../core/database/tables' {
       kind: 'dues' | 'fee' | 'opening';
       description: string;
       amountCents: number;
+      creditCents: Generated<number>;
+      creditFrom: string | null;
       status: Generated<'open' | 'paid' | 'waived'>;
       membershipId: string | null;
       periodOn: string | null;
