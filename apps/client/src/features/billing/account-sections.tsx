@@ -4,6 +4,7 @@ import { formatDate, formatMonthDay } from '@club/domain/format/time';
 import { type ReactElement, useState } from 'react';
 import { api, dataOf, http, PAGED, type Schemas } from '@/core/api/client';
 import { newId } from '@/core/new-id';
+import { useMay } from '@/core/signed-in';
 import { withId } from '@/core/url-state';
 import { Badge, type BadgeProps } from '@/ui/badge';
 import { Button } from '@/ui/button';
@@ -53,6 +54,7 @@ export function TransactionRow({ transaction }: { transaction: Schemas['Transact
 /** What is owed: one's own, or for staff a member's, which they can also waive. */
 export function Owed({ memberId }: { memberId?: string }): ReactElement {
   const account = useAccount(memberId).data;
+  const manager = useMay('manager');
   const [paying, setPaying] = useState<Schemas['Bill']>();
   const waive = useAction(async ({ id, description }: Schemas['Bill']) => {
     if (await askFirst({ title: 'Waive this?', message: description, confirm: 'Waive', danger: true }))
@@ -60,7 +62,9 @@ export function Owed({ memberId }: { memberId?: string }): ReactElement {
   });
   const actions = (bill: Schemas['Bill']): ReactElement => (
     <Row gap={0}>
-      {memberId && <Button kind="quiet" label="Waive" onPress={() => waive.run(bill)} />}
+      {memberId && (manager || bill.kind === 'fee') && (
+        <Button kind="quiet" label="Waive" onPress={() => waive.run(bill)} />
+      )}
       <Button kind="quiet" label={memberId ? 'Take payment' : 'Pay now'} onPress={() => setPaying(bill)} />
     </Row>
   );
