@@ -14,6 +14,12 @@ export async function lockRows({ db }: Tx, table: keyof Tables, ids: readonly st
   ) as locked`.execute(db);
 }
 
+/** Out of order, so it never waits, which could deadlock. */
+async function lockMembersIfFree({ db }: Tx, ids: string[]): Promise<boolean> {
+  const { rows } = await sql`select id from members where id = any(${ids}) for no key update skip locked`.execute(db);
+  return rows.length === ids.length;
+}
+
 /** For work that learns its members from the resource, such as a promotion or a closure. Returns those members. */
 export async function lockWithMembers(
   tx: Tx,
@@ -25,6 +31,8 @@ export async function lockWithMembers(
   await lockRows(tx, 'members', [...locked]);
   await lockRows(tx, table, ids);
   const current = await readMemberIds();
-  if (current.some((id) => !locked.has(id))) throw new StartOver();
+  // In a rush someone joins during every wait, so starting over each time would never end.
+  const newcomers = [...new Set(current)].filter((id) => !locked.has(id));
+  if (newcomers.length > 0 && !(await lockMembersIfFree(tx, newcomers))) throw new StartOver();
   return current;
 }
