@@ -1,5 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { isDataException, Refusal } from '../errors';
+import { StartOver } from '../database/transaction';
+import { isDataException, overloaded, Refusal } from '../errors';
 import { storageFull } from '../files/disk-space';
 
 const DISK_FULL = new Set(['53100', 'ENOSPC']);
@@ -19,6 +20,7 @@ function fromValidation(issues: NonNullable<FastifyError['validation']>): Refusa
 
 function asRefusal(error: FastifyError): Refusal | undefined {
   if (error instanceof Refusal) return error;
+  if ((error as Error) instanceof StartOver) return overloaded();
   if (error.validation) return fromValidation(error.validation);
   if (error.statusCode === 413) return new Refusal(413, 'too_large', 'This is larger than the club accepts.');
   if (error.statusCode && error.statusCode < 500 && error.code?.startsWith('FST_'))
