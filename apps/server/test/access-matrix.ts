@@ -18,6 +18,7 @@ import {
 import { must, PASSWORD, ZONE } from './club';
 import { useFakeStripe } from './fake-stripe';
 import { giveCard } from './money';
+import { turnOnSecondFactor } from './second-factor';
 import { fixture, TOMORROW } from './steps';
 
 const AREAS = import.meta.glob('./access-{office,play,progress,training}.ts', { eager: true });
@@ -49,6 +50,15 @@ export const MATRIX = {
 
   'POST /api/sessions': [ANYONE, null, ({ owner }) => ({ body: { email: owner.email, password: PASSWORD } })],
   'DELETE /api/sessions/current': [SIGNED_IN],
+  'DELETE /api/me/sessions': [SIGNED_IN],
+  'POST /api/me/second-factor/recovery-codes': [
+    SIGNED_IN,
+    null,
+    async ({ club, caller }) => {
+      if ((await caller.get('/api/me')).status === 200) await turnOnSecondFactor(club, caller);
+      return { body: { current: PASSWORD } };
+    },
+  ],
   'POST /api/members/{id}/activation': [STAFF, 'newcomer'],
   'GET /api/activations': [
     ANYONE,

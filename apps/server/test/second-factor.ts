@@ -6,5 +6,5 @@ export const codeAt = (club, secret) => new TOTP({ secret }).generate({ timestam
 export async function turnOnSecondFactor(club, who) {
   const { secret } = await must(who.post('/api/me/second-factor', { current: PASSWORD }));
   const code = () => codeAt(club, secret);
-  return { code, ...(await must(who.put('/api/me/second-factor', { code: code() }))) };
+  return { code, key: secret, ...(await must(who.put('/api/me/second-factor', { code: code() }))) };
 }

@@ -10,9 +10,17 @@ import {
 } from '@club/domain/accounts/schemas';
 import { idParams, ok, pageOf } from '@club/domain/common/schemas';
 import { wholeList } from '../../core/database/page';
+import { transaction } from '../../core/database/transaction';
 import type { Api } from '../../core/http/api';
 import { changeOwnEmail, changePassword, listDevices, provePassword, signOutDevice } from './own-account';
-import { beginSecondFactor, confirmSecondFactor, describeSecondFactor, removeSecondFactor } from './second-factor';
+import {
+  beginSecondFactor,
+  confirmSecondFactor,
+  describeSecondFactor,
+  removeSecondFactor,
+  renewRecoveryCodes,
+} from './second-factor';
+import { endOtherSessions } from './sessions';
 
 export function ownAccountRoutes(api: Api): void {
   api.put(
@@ -56,6 +64,11 @@ export function ownAccountRoutes(api: Api): void {
     (call, { body }) => confirmSecondFactor(call, body.code),
   );
   api.post(
+    '/api/me/second-factor/recovery-codes',
+    { summary: 'Replace my recovery codes', access: 'signed-in', body: passwordProof, reply: recoveryCodes },
+    (call, { body }) => provePassword(call, body.current).then(() => renewRecoveryCodes(call)),
+  );
+  api.post(
     '/api/me/second-factor/removal',
     { summary: 'Turn it off', access: 'signed-in', body: passwordProof, reply: ok },
     (call, { body }) => provePassword(call, body.current).then(() => removeSecondFactor(call, call.actor.id)),
@@ -64,6 +77,9 @@ export function ownAccountRoutes(api: Api): void {
     '/api/me/sessions',
     { summary: 'My signed-in devices', access: 'signed-in', reply: pageOf(deviceView) },
     async (call) => wholeList(await listDevices(call)),
+  );
+  api.delete('/api/me/sessions', { summary: 'Sign out all but this one', access: 'signed-in', reply: ok }, (call) =>
+    transaction(call, endOtherSessions),
   );
   api.delete(
     '/api/me/sessions/:id',

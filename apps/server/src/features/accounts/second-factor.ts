@@ -1,9 +1,8 @@
-import { randomBytes } from 'node:crypto';
 import type { recoveryCodes, secondFactorSetup, secondFactorView } from '@club/domain/accounts/schemas';
 import { Secret, TOTP } from 'otpauth';
 import type { z } from 'zod';
 import { audit } from '../../core/audit';
-import { hashToken } from '../../core/auth/tokens';
+import { hashToken, newToken, sign } from '../../core/auth/tokens';
 import type { Call, Ctx, Tx } from '../../core/context';
 import { lockRows } from '../../core/database/lock';
 import type { Tables } from '../../core/database/tables';
@@ -15,21 +14,29 @@ import { provePassword } from './own-account';
 import { endOtherSessions, endSessions } from './sessions';
 
 const RECOVERY_CODES = 10;
+// Long enough that a fast hash suffices.
+const RECOVERY_CODE_BYTES = 15;
 const STEP_MS = 30_000;
+const KEY_BYTES = 20;
 
 const loadFactor = ({ db }: Ctx, memberId: string) =>
   db.selectFrom('secondFactors').selectAll().where('memberId', '=', memberId).executeTakeFirst();
 const tidy = (code: string): string => code.replace(/[\s-]/g, '').toLowerCase();
 
+/** The database alone does not give an authenticator's key: that takes the club's secret too. */
+function keyOf({ club }: Ctx, seed: string): Secret {
+  return Secret.fromHex(Buffer.from(sign(club, 'second-factor', seed), 'base64url').toString('hex', 0, KEY_BYTES));
+}
+
 /** Uses up an authenticator's code or a recovery code. The caller holds the member's lock. */
 async function spendCode(
   tx: Tx,
-  { memberId, secret, lastStep, recoveryHashes }: Tables['secondFactors'],
+  { memberId, seed, lastStep, recoveryHashes }: Tables['secondFactors'],
   typed: string,
 ): Promise<void> {
   const code = tidy(typed);
   const drift = /^\d{6}$/.test(code)
-    ? new TOTP({ secret }).validate({ token: code, timestamp: tx.now.getTime(), window: 1 })
+    ? new TOTP({ secret: keyOf(tx, seed) }).validate({ token: code, timestamp: tx.now.getTime(), window: 1 })
     : null;
   const step = drift === null ? 0 : Math.floor(tx.now.getTime() / STEP_MS) + drift;
   const unused = recoveryHashes.filter((stored) => stored !== hashToken(code));
@@ -67,10 +74,11 @@ export async function describeSecondFactor(call: Call): Promise<z.infer<typeof s
 }
 
 export async function beginSecondFactor(call: Call, password: string): Promise<z.infer<typeof secondFactorSetup>> {
-  const totp = new TOTP({ issuer: call.club.name, label: await provePassword(call, password), secret: new Secret() });
+  const [seed, label] = [newToken(), await provePassword(call, password)];
+  const totp = new TOTP({ issuer: call.club.name, label, secret: keyOf(call, seed) });
   const factor = {
     memberId: call.actor.id,
-    secret: totp.secret.base32,
+    seed,
     confirmed: false,
     lastStep: 0,
     recoveryHashes: [],
@@ -85,7 +93,21 @@ export async function beginSecondFactor(call: Call, password: string): Promise<z
     .executeTakeFirstOrThrow(() =>
       conflict('already_on', 'Two-step sign-in is on. Turn it off first to move it to another app.'),
     );
-  return { secret: factor.secret, uri: totp.toString() };
+  return { secret: totp.secret.base32, uri: totp.toString() };
+}
+
+/** Any earlier ones stop working. */
+export async function renewRecoveryCodes({ db, actor }: Call): Promise<z.infer<typeof recoveryCodes>> {
+  const codes = Array.from({ length: RECOVERY_CODES }, () =>
+    new Secret({ size: RECOVERY_CODE_BYTES }).base32.toLowerCase().replace(/(.{6})\B/g, '$1-'),
+  );
+  await db
+    .updateTable('secondFactors')
+    .set({ recoveryHashes: codes.map((made) => hashToken(tidy(made))) })
+    .where((eb) => eb.and({ memberId: actor.id, confirmed: true }))
+    .returning('memberId')
+    .executeTakeFirstOrThrow(() => conflict('not_on', 'Turn on two-step sign-in first.'));
+  return { codes };
 }
 
 /** Other devices are signed out, since they never gave a code. */
@@ -96,19 +118,10 @@ export function confirmSecondFactor(call: Call, code: string): Promise<z.infer<t
     const factor = await loadFactor(tx, memberId);
     if (!factor || factor.confirmed) throw conflict('not_begun', 'Start setting it up again.');
     await spendCode(tx, factor, code);
-    const codes = Array.from({ length: RECOVERY_CODES }, () =>
-      randomBytes(15)
-        .toString('hex')
-        .replace(/(.{6})\B/g, '$1-'),
-    );
-    await tx.db
-      .updateTable('secondFactors')
-      .set({ confirmed: true, recoveryHashes: codes.map((made) => hashToken(tidy(made))) })
-      .where('memberId', '=', memberId)
-      .execute();
+    await tx.db.updateTable('secondFactors').set({ confirmed: true }).where('memberId', '=', memberId).execute();
     await endOtherSessions(tx);
     await recordChange(tx, memberId, 'on');
-    return { codes };
+    return renewRecoveryCodes(tx);
   });
 }
 
