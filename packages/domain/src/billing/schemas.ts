@@ -46,6 +46,8 @@ export const transactionView = z
   .meta({ id: 'Transaction' });
 export type TransactionView = z.infer<typeof transactionView>;
 export const transactionDetail = transactionView.extend({
+  member: personView,
+  refundOf: id.nullable(),
   refundableCents: z.int(),
   receiptUrl: z.string().nullable(),
 });

@@ -11,6 +11,7 @@ import { lockRows } from '../../core/database/lock';
 import { anyOf } from '../../core/database/rows';
 import { transaction } from '../../core/database/transaction';
 import { conflict, forbidden, notFound } from '../../core/errors';
+import { publish } from '../../core/live/publish';
 import { notify } from '../notifications/public';
 import { beginCharge, earlierCharge, finishCharge, throwIfDeclined } from './charge';
 import { toTransactionView } from './ledger';
@@ -26,6 +27,26 @@ export const owedFor = ({ id, memberId, amountCents, kind, description }: BillRo
   kind: kind === 'fee' ? kind : ('dues' as const),
 });
 
+/** A household's payer sees its members' bills too. */
+async function publishBalance(tx: Tx, memberId: string): Promise<void> {
+  const { payerId } = await tx.db
+    .selectFrom('members')
+    .leftJoin('households', 'households.id', 'householdId')
+    .select('payerId')
+    .where('members.id', '=', memberId)
+    .executeTakeFirstOrThrow();
+  await publish(tx, ['/api/billing'], [memberId, payerId ?? memberId]);
+}
+
+/** A retry is the same fee again. Anything else under its id must not be reported as saved. */
+async function checkRepeat({ db }: Tx, fee: z.infer<typeof feeInput> & { memberId: string }): Promise<void> {
+  await db
+    .selectFrom('bills')
+    .select('id')
+    .where((eb) => eb.and(fee))
+    .executeTakeFirstOrThrow(() => conflict('id_reused', 'This fee was already saved, with other details.'));
+}
+
 /** A fee that the club's rules impose is charged to the card; one that staff add waits for Pay now or the desk. */
 export async function addFee(
   tx: Tx,
@@ -34,16 +55,15 @@ export async function addFee(
   automatic: boolean,
 ): Promise<void> {
   const bill = { ...fee, memberId, kind: 'fee', chargeOn: automatic ? today(tx) : null, createdAt: tx.now } as const;
-  if (
-    !(await tx.db
-      .insertInto('bills')
-      .values(bill)
-      .onConflict((existing) => existing.doNothing())
-      .returning('id')
-      .executeTakeFirst()) ||
-    automatic
-  )
-    return;
+  const added = await tx.db
+    .insertInto('bills')
+    .values(bill)
+    .onConflict((existing) => existing.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (!added) return checkRepeat(tx, { ...fee, memberId });
+  await publishBalance(tx, memberId);
+  if (automatic) return;
   const body = `${fee.description}: ${formatMoney(fee.amountCents)}.`;
   await audit(tx, [{ area: 'money', summary: `Added a fee. ${body}`, memberId }]);
   await notify(tx, [
@@ -101,6 +121,7 @@ export function waiveBill(call: Call, billId: string): Promise<void> {
     if (bill.kind !== 'fee' && !belongsTo('manager', tx.actor)) throw forbidden('Only a manager can waive dues.');
     checkOpen(bill);
     await tx.db.updateTable('bills').set({ status: 'waived', chargeOn: null }).where('id', '=', billId).execute();
+    await publishBalance(tx, bill.memberId);
     await audit(tx, [
       {
         area: 'money',

@@ -45,6 +45,8 @@ export async function viewTransaction(call: Call, id: string): Promise<z.infer<t
   const row = await loadOwnTransaction(call, id);
   return {
     ...toTransactionView(row),
+    member: await loadMember(call, row.memberId),
+    refundOf: row.refundOf,
     refundableCents: await refundableCents(call, row),
     receiptUrl: hasReceipt(row) ? mediaUrl(call, `/api/transactions/${id}/receipt`) : null,
   };
