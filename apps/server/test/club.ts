@@ -60,11 +60,16 @@ export async function errorOf(replying) {
 }
 
 /** The real app on an empty database, with a clock that stands still until the test moves it. */
-export async function openClub({ env = {}, setUp = true, now = START, database = undefined } = {}) {
+export async function openClub({
+  env = {},
+  setUp = true,
+  now = START,
+  database = undefined,
+  dataDir = scratchFolder(),
+} = {}) {
   const { engine, url } = database ?? (await emptyDatabase());
   let time = toInstant(now, ZONE).getTime();
   const clock = { now: () => new Date(time) };
-  const dataDir = scratchFolder();
   const closers = [];
   const close = async () => {
     for (const closer of closers.splice(0).reverse()) await closer();
