@@ -1,6 +1,6 @@
 import { fullName } from '@club/domain/format/names';
 import { expect, test } from 'vitest';
-import { addProgram, ledgerOf, payer } from '../../apps/server/test/money';
+import { addProgram, GOOD_CARD, ledgerOf, payer } from '../../apps/server/test/money';
 import { fill, follow, press, see, sheetCloses } from '../support/actions';
 import { openSite } from '../support/browser';
 
@@ -62,4 +62,32 @@ test('staff sell a pack for cash, schedule a lesson, refund a part, and turn due
   await press(office, 'Record $65.00 by cheque');
   await see(office, /^Receipt \d+/);
   expect(await ledgerOf(member)).toEqual(['50000 paid', '-2000 paid', '6500 paid']);
+});
+
+test('the desk adds two fees and waives one, and the member sees each at once and pays the other with a new card', async () => {
+  const { club, visit } = await openSite();
+  await club.settings({ testPayments: true });
+  const member = await club.person();
+  const phone = await visit(member, '/account/billing');
+  await see(phone, 'You owe nothing.');
+  const desk = await visit(await club.person('desk'), `/manage/members/${member.id}`, { size: 'desktop' });
+  for (const [For, Amount] of Object.entries({ Restring: '28', 'Guest pass': '15.50' })) {
+    await press(desk, 'Add a fee');
+    await fill(desk, { For, Amount });
+    await press(desk, 'Add fee');
+    await sheetCloses(desk);
+  }
+  await see(phone, 'Owed · $43.50');
+  await desk.getByRole('group', { name: 'Guest pass' }).getByRole('button', { name: 'Waive' }).click();
+  await press(desk, 'Waive it');
+  await see(phone, 'Owed · $28.00');
+
+  await press(phone, 'Pay now');
+  await press(phone, 'Add a card');
+  await fill(phone, { 'Card number': GOOD_CARD, 'Expiry month': '1', 'Expiry year': '2035', 'Security code': '123' });
+  await press(phone, 'Save card');
+  await press(phone, 'Pay $28.00');
+  await press(phone, 'Printable receipt');
+  await phone.getByRole('cell', { name: '$28.00' }).waitFor();
+  expect(await ledgerOf(member)).toEqual(['2800 paid']);
 });

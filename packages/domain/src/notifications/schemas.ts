@@ -7,6 +7,7 @@ import { CHANNELS, TOPICS } from './topics';
 export const noticeView = z
   .object({
     seq: z.int(),
+    topic: z.enum(TOPICS),
     type: z.string(),
     id,
     title: z.string(),

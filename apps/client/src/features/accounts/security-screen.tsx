@@ -1,52 +1,19 @@
 import { emailChange, passwordChange } from '@club/domain/accounts/schemas';
-import { formatDay } from '@club/domain/format/time';
 import KeyRoundIcon from 'lucide-react-native/icons/key-round';
 import MailIcon from 'lucide-react-native/icons/mail';
-import SmartphoneIcon from 'lucide-react-native/icons/smartphone';
 import { type ReactElement, useState } from 'react';
-import { api, http } from '@/core/api/client';
-import { useToday } from '@/core/clock';
+import { http } from '@/core/api/client';
 import { useSignedIn } from '@/core/signed-in';
-import { withId } from '@/core/url-state';
 import { Button } from '@/ui/button';
 import { Form } from '@/ui/form/form';
 import { CurrentPasswordField, EmailField, PasswordField } from '@/ui/form/text-fields';
-import { Group, Section } from '@/ui/layout';
+import { Group } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { toast } from '@/ui/overlay-store';
-import { PagedGroup } from '@/ui/paged-group';
-import { onePage } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';
-import { useAction } from '@/ui/use-action';
-import { SecondFactorRow } from './second-factor';
-
-function Devices(): ReactElement {
-  const today = useToday();
-  const query = api.useQuery('get', '/api/me/sessions');
-  const signOut = useAction((sessionId: string) => http.DELETE('/api/me/sessions/{id}', withId(sessionId)));
-  return (
-    <Section title="Signed-in devices">
-      <PagedGroup
-        query={onePage(query, query.data?.items)}
-        empty="None."
-        row={({ id, device, current, lastSeenAt }) => (
-          <ListRow
-            key={id}
-            icon={SmartphoneIcon}
-            title={device || 'A device'}
-            detail={current ? 'This device' : `Last used: ${formatDay(lastSeenAt, today)}`}
-            action={
-              !current && (
-                <Button kind="quiet" label="Sign out" name={`Sign out ${device}`} onPress={() => signOut.run(id)} />
-              )
-            }
-          />
-        )}
-      />
-    </Section>
-  );
-}
+import { DevicesSection } from './devices-section';
+import { SecondFactorSection } from './second-factor';
 
 export function SecurityScreen(): ReactElement {
   const { me } = useSignedIn();
@@ -59,16 +26,21 @@ export function SecurityScreen(): ReactElement {
   return (
     <Screen title="Sign-in and devices" back="/account">
       <Group>
-        <ListRow icon={KeyRoundIcon} title="Change password" onPress={() => setSheet('password')} />
         <ListRow
           icon={MailIcon}
-          title="Change e-mail"
+          title="E-mail"
           detail={me.email ?? undefined}
-          onPress={() => setSheet('email')}
+          action={<Button kind="quiet" label="Change" name="Change e-mail" onPress={() => setSheet('email')} />}
         />
-        <SecondFactorRow />
+        <ListRow
+          icon={KeyRoundIcon}
+          title="Password"
+          detail="A new one signs out your other devices."
+          action={<Button kind="quiet" label="Change" name="Change password" onPress={() => setSheet('password')} />}
+        />
       </Group>
-      <Devices />
+      <SecondFactorSection />
+      <DevicesSection />
       {sheet === 'password' && (
         <Sheet title="Change password" onClose={close}>
           <Form
@@ -92,7 +64,7 @@ export function SecurityScreen(): ReactElement {
             submit="Save e-mail"
             onSubmit={(body) => http.PUT('/api/me/email', { body }).then(saved(`You now sign in with ${body.email}.`))}
           >
-            <EmailField label="New e-mail" />
+            <EmailField label="New e-mail" hint="You will sign in with it, and the club’s mail will go there." />
             <CurrentPasswordField />
           </Form>
         </Sheet>

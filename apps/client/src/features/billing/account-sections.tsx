@@ -1,85 +1,68 @@
 import { feeInput } from '@club/domain/billing/schemas';
 import { formatMoney } from '@club/domain/format/money';
-import { formatDate, formatMonthDay } from '@club/domain/format/time';
-import { type ReactElement, useState } from 'react';
+import { formatMonthDay } from '@club/domain/format/time';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { api, dataOf, http, PAGED, type Schemas } from '@/core/api/client';
 import { newId } from '@/core/new-id';
 import { useMay } from '@/core/signed-in';
 import { withId } from '@/core/url-state';
-import { Badge, type BadgeProps } from '@/ui/badge';
+import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Form } from '@/ui/form/form';
 import { MoneyField, TextField } from '@/ui/form/text-fields';
 import { Column, Group, Row, Section } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
-import { askFirst } from '@/ui/overlay-store';
+import { askFirst, toast } from '@/ui/overlay-store';
 import { PagedGroup } from '@/ui/paged-group';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { useAction } from '@/ui/use-action';
 import { useAccount } from './balance';
 import { PaySheet } from './pay-sheet';
+import { TransactionRow } from './transaction-row';
 
-const BADGES: Record<Schemas['Transaction']['status'], BadgeProps> = {
-  pending: { label: 'Pending', tone: 'warning' },
-  paid: { label: 'Paid', tone: 'brand' },
-  failed: { label: 'Failed', tone: 'danger' },
-  refunded: { label: 'Refunded', tone: 'muted' },
-};
-
-export function TransactionBadge({ status }: Pick<Schemas['Transaction'], 'status'>): ReactElement {
-  return <Badge {...BADGES[status]} />;
-}
-
-export function TransactionRow({ transaction }: { transaction: Schemas['Transaction'] }): ReactElement {
-  const { id, description, createdAt, amountCents, status, method, failureReason: reason } = transaction;
-  const amount = (
-    <Column gap={4} style={{ alignItems: 'flex-end' }}>
-      <Text kind="label" digits>
-        {formatMoney(amountCents)}
-      </Text>
-      {status !== 'paid' && <TransactionBadge status={status} />}
-    </Column>
-  );
+function BillRow({ bill, children }: { bill: Schemas['Bill']; children: ReactNode }): ReactElement {
   return (
-    <ListRow
-      title={description}
-      detail={[formatDate(createdAt), method === 'test' && 'Test', reason].filter(Boolean).join(' · ')}
-      trailing={amount}
-      href={`/transactions/${id}`}
-    />
+    <Column gap={8} role="group" aria-label={bill.description} style={{ padding: 16 }}>
+      <Row top gap={12}>
+        <Text kind="strong" style={{ flex: 1 }}>
+          {bill.description}
+        </Text>
+        <Text kind="strong" digits>
+          {formatMoney(bill.amountCents)}
+        </Text>
+      </Row>
+      {bill.failedOn && !bill.paying && (
+        <Text kind="detail" tone="warning">
+          Unpaid since {formatMonthDay(bill.failedOn)}
+        </Text>
+      )}
+      <Row wrap>{bill.paying ? <Badge label="Checking the payment" tone="warning" /> : children}</Row>
+    </Column>
   );
 }
 
 /** What is owed: one's own, or for staff a member's, which they can also waive. */
 export function Owed({ memberId }: { memberId?: string }): ReactElement {
   const account = useAccount(memberId).data;
-  const manager = useMay('manager');
   const [paying, setPaying] = useState<Schemas['Bill']>();
-  const waive = useAction(async ({ id, description }: Schemas['Bill']) => {
-    if (await askFirst({ title: 'Waive this?', message: description, confirm: 'Waive', danger: true }))
-      await http.DELETE('/api/bills/{id}', withId(id));
+  const manager = useMay('manager');
+  const waive = useAction(async ({ id, description, amountCents }: Schemas['Bill']) => {
+    const message = `${description} will no longer be owed. This cannot be undone.`;
+    if (await askFirst({ title: `Waive ${formatMoney(amountCents)}?`, message, confirm: 'Waive it', danger: true }))
+      await http.DELETE('/api/bills/{id}', withId(id)).then(() => toast('Waived'));
   });
-  const actions = (bill: Schemas['Bill']): ReactElement => (
-    <Row gap={0}>
-      {memberId && (manager || bill.kind === 'fee') && (
-        <Button kind="quiet" label="Waive" onPress={() => waive.run(bill)} />
-      )}
-      <Button kind="quiet" label={memberId ? 'Take payment' : 'Pay now'} onPress={() => setPaying(bill)} />
-    </Row>
-  );
   return (
     <>
       {account && account.bills.length > 0 && (
         <Section title={`Owed · ${formatMoney(account.balanceCents)}`}>
           <Group>
             {account.bills.map((bill) => (
-              <ListRow
-                key={bill.id}
-                title={bill.description}
-                detail={`${formatMoney(bill.amountCents)}${bill.paying ? ' · checking the payment' : bill.failedOn ? ` · unpaid since ${formatMonthDay(bill.failedOn)}` : ''}`}
-                action={!bill.paying && actions(bill)}
-              />
+              <BillRow key={bill.id} bill={bill}>
+                <Button label={memberId ? 'Take payment' : 'Pay now'} onPress={() => setPaying(bill)} />
+                {memberId && (manager || bill.kind === 'fee') && (
+                  <Button kind="quiet" label="Waive" onPress={() => waive.run(bill)} />
+                )}
+              </BillRow>
             ))}
           </Group>
         </Section>
@@ -99,9 +82,12 @@ export function Owed({ memberId }: { memberId?: string }): ReactElement {
 
 export function MemberLedger({ memberId }: { memberId: string }): ReactElement {
   const ledger = api.useInfiniteQuery('get', '/api/members/{id}/transactions', withId(memberId), PAGED);
-
   const [feeId, setFeeId] = useState<string>();
   const close = (): void => setFeeId(undefined);
+  function added(): void {
+    close();
+    toast('Fee added');
+  }
   return (
     <>
       <Owed memberId={memberId} />
@@ -118,10 +104,14 @@ export function MemberLedger({ memberId }: { memberId: string }): ReactElement {
             schema={feeInput}
             initial={{ id: feeId, description: '' }}
             submit="Add fee"
-            onSubmit={(body) => http.POST('/api/members/{id}/fees', { ...withId(memberId), body }).then(close)}
+            onSubmit={(body) => http.POST('/api/members/{id}/fees', { ...withId(memberId), body }).then(added)}
           >
-            <TextField name="description" label="For" />
-            <MoneyField name="amountCents" label="Amount" hint="It shows as owed until it is paid." />
+            <TextField name="description" label="For" hint="The member sees this, such as Guest pass or Restring." />
+            <MoneyField
+              name="amountCents"
+              label="Amount"
+              hint="No card is charged. It shows as owed until it is paid."
+            />
           </Form>
         </Sheet>
       )}

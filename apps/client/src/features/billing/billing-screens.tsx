@@ -1,21 +1,28 @@
 import { formatMoney } from '@club/domain/format/money';
 import { fullName } from '@club/domain/format/names';
+import { router } from 'expo-router';
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 import ReceiptIcon from 'lucide-react-native/icons/receipt';
 import type { ReactElement } from 'react';
 import { api, PAGED } from '@/core/api/client';
 import { Badge } from '@/ui/badge';
 import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
 import { Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
-import { PagedList } from '@/ui/paged-list';
+import { PagedGroup } from '@/ui/paged-group';
+import { onePage, PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
 import { EmptyState, QueryView } from '@/ui/states';
-import { Owed, TransactionRow } from './account-sections';
+import { Owed } from './account-sections';
 import { useAccount } from './balance';
 import { CardOnFile, TestPaymentsNote } from './card-on-file';
+import { TransactionRow } from './transaction-row';
+
+const RECENT = 3;
 
 export function BillingScreen(): ReactElement {
+  const ledger = api.useInfiniteQuery('get', '/api/me/transactions', {}, PAGED);
   return (
     <Screen title="Card and balance" back="/account">
       <TestPaymentsNote />
@@ -30,6 +37,16 @@ export function BillingScreen(): ReactElement {
           </>
         )}
       </QueryView>
+      <Section
+        title="Recent"
+        action={<Button kind="quiet" label="All transactions" onPress={() => router.push('/account/transactions')} />}
+      >
+        <PagedGroup
+          query={onePage(ledger, ledger.data?.pages[0]?.items.slice(0, RECENT))}
+          empty="Nothing has been paid yet."
+          row={(row) => <TransactionRow key={row.id} transaction={row} />}
+        />
+      </Section>
     </Screen>
   );
 }

@@ -2,9 +2,10 @@ import { testCardInput } from '@club/domain/billing/schemas';
 import { capitalise } from '@club/domain/format/names';
 import { usePathname } from 'expo-router';
 import CreditCardIcon from 'lucide-react-native/icons/credit-card';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import type { z } from 'zod';
 import { dataOf, http, type Schemas } from '@/core/api/client';
+import { useToday } from '@/core/clock';
 import { openPage, returnsByLink } from '@/platform/outside-page';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -37,23 +38,31 @@ function TestCardForm({ onSaved }: { onSaved(): void }): ReactElement {
         autoComplete="off"
       />
       <Pair>
-        <NumberField name="expMonth" label="Expiry month" />
-        <NumberField name="expYear" label="Expiry year" />
+        <NumberField name="expMonth" label="Expiry month" placeholder="MM" />
+        <NumberField name="expYear" label="Expiry year" placeholder="YYYY" />
       </Pair>
       <TextField name="cvc" label="Security code" inputMode="numeric" autoComplete="off" />
     </Form>
   );
 }
 
+function describeExpiry({ expMonth, expYear }: { expMonth: number; expYear: number }, today: string): string {
+  const month = String(expMonth).padStart(2, '0');
+  return `${`${expYear}-${month}` < today.slice(0, 7) ? 'Expired' : 'Expires'} ${month}/${expYear}`;
+}
+
 /** The member's own card, and the way to add or replace it without leaving what they were doing. */
 export function CardOnFile({
   account: { gateway, card },
   onChanged,
+  children,
 }: {
   account: Schemas['Account'];
   onChanged?(): void;
+  /** What pays with it. Hidden while another card is being typed, so that the old one is not charged by mistake. */
+  children?: ReactNode;
 }): ReactElement {
-  const path = usePathname();
+  const [path, today] = [usePathname(), useToday()];
   const [entering, setEntering] = useState(false);
   const hosted = useAction(async () =>
     openPage(
@@ -69,6 +78,7 @@ export function CardOnFile({
     return (
       <Card>
         <TestCardForm onSaved={saved} />
+        <Button kind="quiet" label="Not now" onPress={() => setEntering(false)} />
       </Card>
     );
   const change = (
@@ -80,13 +90,16 @@ export function CardOnFile({
     />
   );
   return (
-    <Group>
-      <ListRow
-        icon={CreditCardIcon}
-        title={card ? `${capitalise(card.brand)} ending ${card.last4}` : 'No card on file'}
-        detail={card ? `Expires ${card.expMonth}/${card.expYear}` : undefined}
-        action={change}
-      />
-    </Group>
+    <>
+      <Group>
+        <ListRow
+          icon={CreditCardIcon}
+          title={card ? `${capitalise(card.brand)} ending ${card.last4}` : 'No card on file'}
+          detail={card ? describeExpiry(card, today) : undefined}
+          action={change}
+        />
+      </Group>
+      {children}
+    </>
   );
 }

@@ -4,6 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ApiError, codeOf } from '@/core/api/api-error';
+import type { Schemas } from '@/core/api/client';
 import { newId } from '@/core/new-id';
 import { useSubject } from '@/core/subject';
 import { openPage } from '@/platform/outside-page';
@@ -65,6 +66,35 @@ export function PaySheet({ title, amountCents, memberId, pay, onClose }: Props):
   }, [checking, isPending, mutate]);
 
   const amount = formatMoney(amountCents);
+  const ways = (found: Schemas['Account']): ReactElement => (
+    <>
+      {send.error && (
+        <Banner tone="danger" text={send.error.message}>
+          {codeOf(send.error) === 'authentication_required' && !memberId && (
+            <Button label="Confirm with your bank" onPress={() => mutate({ hosted: true })} />
+          )}
+        </Banner>
+      )}
+      {found.gateway && (
+        <Button
+          kind="primary"
+          label={!found.card ? 'Add a card first' : memberId ? `Charge ${amount} to the card on file` : `Pay ${amount}`}
+          disabled={!found.card}
+          busy={isPending}
+          onPress={() => mutate({})}
+        />
+      )}
+      {memberId &&
+        DESK_METHODS.map((method) => (
+          <Button
+            key={method}
+            label={`Record ${amount} by ${method}`}
+            busy={isPending}
+            onPress={() => mutate({ method })}
+          />
+        ))}
+    </>
+  );
   return (
     <Sheet title={title} onClose={onClose}>
       <TestPaymentsNote />
@@ -72,42 +102,15 @@ export function PaySheet({ title, amountCents, memberId, pay, onClose }: Props):
         <Banner text="Checking your payment. You will not be charged twice, and you can close this: the result comes to your inbox and your transactions." />
       ) : (
         <QueryView query={account}>
-          {(found) => (
-            <>
-              {!memberId && <CardOnFile account={found} onChanged={send.reset} />}
-              {send.error && (
-                <Banner tone="danger" text={send.error.message}>
-                  {codeOf(send.error) === 'authentication_required' && !memberId && (
-                    <Button label="Confirm with your bank" onPress={() => mutate({ hosted: true })} />
-                  )}
-                </Banner>
-              )}
-              {found.gateway && (
-                <Button
-                  kind="primary"
-                  label={
-                    !found.card
-                      ? 'Add a card first'
-                      : memberId
-                        ? `Charge ${amount} to the card on file`
-                        : `Pay ${amount}`
-                  }
-                  disabled={!found.card}
-                  busy={isPending}
-                  onPress={() => mutate({})}
-                />
-              )}
-              {memberId &&
-                DESK_METHODS.map((method) => (
-                  <Button
-                    key={method}
-                    label={`Record ${amount} by ${method}`}
-                    busy={isPending}
-                    onPress={() => mutate({ method })}
-                  />
-                ))}
-            </>
-          )}
+          {(found) =>
+            memberId ? (
+              ways(found)
+            ) : (
+              <CardOnFile account={found} onChanged={send.reset}>
+                {ways(found)}
+              </CardOnFile>
+            )
+          }
         </QueryView>
       )}
     </Sheet>

@@ -1,10 +1,13 @@
 import { describeMethod } from '@club/domain/billing/rules';
 import { DESK_METHODS, refundInput } from '@club/domain/billing/schemas';
 import { formatMoney } from '@club/domain/format/money';
+import { fullName } from '@club/domain/format/names';
 import { formatDate, formatTime } from '@club/domain/format/time';
+import { router } from 'expo-router';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import CreditCardIcon from 'lucide-react-native/icons/credit-card';
 import ReceiptIcon from 'lucide-react-native/icons/receipt';
+import UserIcon from 'lucide-react-native/icons/user';
 import { type ReactElement, useState } from 'react';
 import type { z } from 'zod';
 import { api, dataOf, http } from '@/core/api/client';
@@ -25,7 +28,7 @@ import { Sheet } from '@/ui/sheet';
 import { QueryView } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { useAction } from '@/ui/use-action';
-import { TransactionBadge } from './account-sections';
+import { TransactionBadge } from './transaction-row';
 
 export function TransactionScreen(): ReactElement {
   const path = withId(useRouteId());
@@ -67,6 +70,7 @@ export function TransactionScreen(): ReactElement {
                   <TransactionBadge status={shown.status} />
                 </Row>
                 <Text kind="strong">{shown.description}</Text>
+                <Fact icon={UserIcon} text={fullName(shown.member)} />
                 <Fact icon={ClockIcon} text={`${formatDate(shown.createdAt)}, ${formatTime(shown.createdAt)}`} />
                 <Fact icon={CreditCardIcon} text={describeMethod(shown)} />
               </Card>
@@ -80,6 +84,9 @@ export function TransactionScreen(): ReactElement {
                     icon={ReceiptIcon}
                     onPress={() => openPage(clubUrl + shown.receiptUrl)}
                   />
+                )}
+                {shown.refundOf && (
+                  <Button label="Original payment" onPress={() => router.push(`/transactions/${shown.refundOf}`)} />
                 )}
                 {manager && shown.refundableCents > 0 && (
                   <Button kind="danger" label="Refund" onPress={() => setRefundId(newId())} />

@@ -1,6 +1,9 @@
 import { fullName } from '@club/domain/format/names';
 import { formatTime, formatWhen } from '@club/domain/format/time';
 import type { Channel } from '@club/domain/notifications/topics';
+import BellIcon from 'lucide-react-native/icons/bell';
+import MailIcon from 'lucide-react-native/icons/mail';
+import MessageSquareIcon from 'lucide-react-native/icons/message-square';
 import type { ReactElement } from 'react';
 import { api, http, PAGED } from '@/core/api/client';
 import { useToday } from '@/core/clock';
@@ -9,11 +12,18 @@ import { Button } from '@/ui/button';
 import { Group, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { toast } from '@/ui/overlay-store';
+import { PagedGroup } from '@/ui/paged-group';
 import { Screen } from '@/ui/screen';
 import { QueryView } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { useAction } from '@/ui/use-action';
 import { CHANNEL_LABELS } from './channel-labels';
+
+function describePush(phones: boolean, browsers: boolean): string {
+  if (phones && browsers) return 'Sent to phones and browsers, even with the app closed';
+  if (phones) return 'Sent to phones. A browser shows it when next open';
+  return browsers ? 'Sent to browsers. The phone app shows it when next open' : 'Shown when the app is next open';
+}
 
 export function ChannelsScreen(): ReactElement {
   const today = useToday();
@@ -32,7 +42,6 @@ export function ChannelsScreen(): ReactElement {
       onPress={() => test.run(channel)}
     />
   );
-  const onOff = (on: boolean): string => (on ? 'on' : 'off');
   return (
     <Screen title="Messaging" back="/manage" inSidebar>
       <QueryView query={channels}>
@@ -40,11 +49,13 @@ export function ChannelsScreen(): ReactElement {
           <Section title="Channels">
             <Group>
               <ListRow
+                icon={BellIcon}
                 title="Push"
-                detail={`Open apps: on · closed phone apps: ${onOff(expoPush)} · closed browsers: ${onOff(webPush)}`}
+                detail={describePush(expoPush, webPush)}
                 action={testButton('push')}
               />
               <ListRow
+                icon={MailIcon}
                 title="E-mail"
                 detail={
                   email === 'smtp'
@@ -54,44 +65,36 @@ export function ChannelsScreen(): ReactElement {
                 action={testButton('email')}
               />
               <ListRow
+                icon={MessageSquareIcon}
                 title="SMS"
                 detail={sms ? 'Sent through Twilio' : 'Not set up'}
                 action={sms && testButton('sms')}
               />
             </Group>
             <Text kind="detail" tone="muted">
-              Whoever runs the server turns channels on in its settings.
+              A test goes only to you. Whoever runs the server turns channels on in its settings.
             </Text>
           </Section>
         )}
       </QueryView>
       <Section title="Not delivered">
-        <QueryView query={failures}>
-          {({ pages }) =>
-            pages[0]?.items.length === 0 ? (
-              <Text tone="muted">Every message has been delivered.</Text>
-            ) : (
-              <Group>
-                {pages
-                  .flatMap(({ items }) => items)
-                  .map((failure) => (
-                    <ListRow
-                      key={failure.id}
-                      title={`${CHANNEL_LABELS[failure.channel]} to ${fullName(failure)}`}
-                      detail={`${failure.title} · ${formatWhen(failure.failedAt, today)} · ${failure.error}`}
-                      trailing={
-                        <Badge
-                          label={failure.retryAt ? `Retry ${formatTime(failure.retryAt)}` : 'Given up'}
-                          tone={failure.retryAt ? 'warning' : 'danger'}
-                        />
-                      }
-                    />
-                  ))}
-              </Group>
-            )
-          }
-        </QueryView>
-        {failures.hasNextPage && <Button kind="quiet" label="Show earlier" onPress={failures.fetchNextPage} />}
+        <PagedGroup
+          query={failures}
+          empty="No message has failed."
+          row={(failure) => (
+            <ListRow
+              key={failure.id}
+              title={`${CHANNEL_LABELS[failure.channel]} to ${fullName(failure)}`}
+              detail={`${failure.error} · ${failure.title} · ${formatWhen(failure.failedAt, today)}`}
+              trailing={
+                <Badge
+                  label={failure.retryAt ? `Retry ${formatTime(failure.retryAt)}` : 'Given up'}
+                  tone={failure.retryAt ? 'warning' : 'danger'}
+                />
+              }
+            />
+          )}
+        />
       </Section>
     </Screen>
   );

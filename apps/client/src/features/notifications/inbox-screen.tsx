@@ -1,6 +1,14 @@
 import { dateOf, formatMonthDay, formatTime } from '@club/domain/format/time';
+import type { Topic } from '@club/domain/notifications/topics';
 import { router, useIsFocused } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
+import CalendarCheckIcon from 'lucide-react-native/icons/calendar-check';
 import InboxIcon from 'lucide-react-native/icons/inbox';
+import MegaphoneIcon from 'lucide-react-native/icons/megaphone';
+import MessageCircleIcon from 'lucide-react-native/icons/message-circle';
+import ReceiptIcon from 'lucide-react-native/icons/receipt';
+import TagIcon from 'lucide-react-native/icons/tag';
+import TrophyIcon from 'lucide-react-native/icons/trophy';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { api, http, PAGED } from '@/core/api/client';
 import { refetchPaths } from '@/core/api/query-client';
@@ -12,6 +20,15 @@ import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
 import { EmptyState } from '@/ui/states';
 import { Text } from '@/ui/text';
+
+const ICONS: Record<Topic, LucideIcon> = {
+  bookings: CalendarCheckIcon,
+  billing: ReceiptIcon,
+  announcements: MegaphoneIcon,
+  challenges: TrophyIcon,
+  trainer: MessageCircleIcon,
+  marketing: TagIcon,
+};
 
 export function InboxScreen(): ReactElement {
   const today = useToday();
@@ -40,8 +57,9 @@ export function InboxScreen(): ReactElement {
       <PagedList
         query={notices}
         keyOf={({ seq }) => seq}
-        row={({ seq, title, body, link, createdAt }) => (
+        row={({ seq, topic, title, body, link, createdAt }) => (
           <ListRow
+            icon={ICONS[topic]}
             title={title}
             detail={body}
             href={link}

@@ -25,7 +25,7 @@ const TOPIC_LABELS: Record<Topic, string> = {
 
 const SMS_NOTES = {
   not_configured: 'SMS is not set up at this club yet, so those switches are off.',
-  no_phone: 'For SMS, ask the front desk to add your mobile number.',
+  no_phone: 'For SMS, add your mobile number to your details under Account.',
   stopped: 'You replied STOP, so no texts are sent. Reply START to that number, then turn a switch off and on again.',
 };
 
@@ -54,21 +54,23 @@ export function PreferencesScreen(): ReactElement {
                 ))}
               </Row>
               {[...groupBy(items, ({ topic }) => topic)].map(([topic, row]) => (
-                <Row key={topic} gap={4}>
-                  <Text kind="label" style={{ flex: 1 }}>
+                <Row key={topic} gap={0} wrap style={{ justifyContent: 'flex-end' }}>
+                  <Text kind="label" style={{ flexGrow: 1, minWidth: 130 }}>
                     {TOPIC_LABELS[topic]}
                   </Text>
-                  {row.map(({ channel, enabled, locked }) => (
-                    <View key={channel} style={cell}>
-                      <Toggle
-                        bare
-                        label={`${TOPIC_LABELS[topic]} by ${CHANNEL_LABELS[channel]}`}
-                        value={enabled}
-                        disabled={locked || (channel === 'sms' && (sms === 'not_configured' || sms === 'no_phone'))}
-                        onChange={(next) => change.run({ topic, channel, enabled: next })}
-                      />
-                    </View>
-                  ))}
+                  <Row gap={4}>
+                    {row.map(({ channel, enabled, locked }) => (
+                      <View key={channel} style={cell}>
+                        <Toggle
+                          bare
+                          label={`${TOPIC_LABELS[topic]} by ${CHANNEL_LABELS[channel]}`}
+                          value={enabled}
+                          disabled={locked || (channel === 'sms' && (sms === 'not_configured' || sms === 'no_phone'))}
+                          onChange={(next) => change.run({ topic, channel, enabled: next })}
+                        />
+                      </View>
+                    ))}
+                  </Row>
                 </Row>
               ))}
             </Card>
