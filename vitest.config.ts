@@ -28,6 +28,7 @@ export default defineConfig({
         testTimeout: 240_000,
         expect: { poll: { timeout: 20_000 } },
       }),
+      project('fixtures', ['e2e/store-fixtures.ts'], undefined, { expect: { poll: { timeout: 20_000 } } }),
       project('commands', ['e2e/commands/*.test.ts'], undefined, { testTimeout: 300_000 }),
     ],
   },

@@ -1,6 +1,6 @@
 import { pathToFileURL } from 'node:url';
 import { buildApiTypes, buildServer, buildWeb } from './build';
-import { runTests } from './checks/run-tests';
+import { runTests, storeFixtures } from './checks/run-tests';
 import { fromRoot, run } from './shell';
 
 const [task = '', ...args] = process.argv.slice(2);
@@ -30,8 +30,9 @@ const tasks: Record<string, () => Promise<unknown>> = {
   test: () => runTests(args),
   'test:faults': () => {
     process.env.FAULTS = 'long';
-    return runTests(['races', 'commands', 'faults']);
+    return runTests(['postgres', 'races', 'commands', 'faults', 'bad-input']);
   },
+  'store-fixtures': storeFixtures,
   bench: async () => {
     await buildWeb();
     await run(process.execPath, ['--import', 'tsx', 'bench/main.ts', ...args], { show: true });

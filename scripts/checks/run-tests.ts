@@ -72,6 +72,11 @@ function stagesFor(filters: string[]): Record<string, () => Promise<unknown>> {
   };
 }
 
+/** Saves a small club in today's formats, for every later version's tests to open. */
+export async function storeFixtures(): Promise<void> {
+  await runTool('vitest/vitest.mjs', ['run', '--project', 'fixtures'], { show: true, env: await chromium() });
+}
+
 /** Runs the named stages, or all. Any other argument picks test files by name. */
 export async function runTests(args: string[]): Promise<void> {
   const words = args.flatMap((word) => (word === 'quick' ? QUICK : word));

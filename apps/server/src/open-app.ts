@@ -1,4 +1,5 @@
 import { ensureClub } from './core/club/current-club';
+import { keepSecretInFile } from './core/club/secret';
 import type { Config } from './core/config';
 import type { App, Clock, Services } from './core/context';
 import { createDb } from './core/database/database';
@@ -16,6 +17,7 @@ export async function openApp(config: Config, engine: Engine, services: Services
   const db = createDb(engine);
   await migrate(db);
   await ensureClub(db);
+  await keepSecretInFile(engine, config);
   await installClips(db);
   return {
     config,

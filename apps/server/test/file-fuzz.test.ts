@@ -1,4 +1,6 @@
+import excel from 'exceljs';
 import fc from 'fast-check';
+import { unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { openClub } from './club';
 import { cardCode, fixture } from './steps';
@@ -24,16 +26,29 @@ const SCRAPS = [
 ];
 const edits = fc.array(fc.tuple(fc.nat(), fc.nat(12), fc.constantFrom(...SCRAPS)), { minLength: 1, maxLength: 5 });
 
-function damaged(name) {
+function damaged(file) {
   return fc.sample(edits, { seed: 11, numRuns: 40 }).map((list) =>
     Buffer.from(
       list.reduce(
         (text, [at, cut, scrap]) => text.slice(0, at % text.length) + scrap + text.slice((at % text.length) + cut),
-        fixture(name).toString('latin1'),
+        Buffer.from(file).toString('latin1'),
       ),
       'latin1',
     ),
   );
+}
+
+/** Damage to the archive, and to each part inside an archive that is sound. */
+async function damagedWorkbooks() {
+  const workbook = new excel.Workbook();
+  workbook.addWorksheet('Members').addRows([
+    ['Number', 'First name', 'Last name', 'Joined'],
+    [7, 'Ana', 'Ruiz', new Date(0)],
+  ]);
+  const file = Buffer.from(await workbook.xlsx.writeBuffer());
+  const parts = unzipSync(file);
+  const withDamaged = (name) => damaged(parts[name]).map((part) => Buffer.from(zipSync({ ...parts, [name]: part })));
+  return [...damaged(file), ...['xl/worksheets/sheet1.xml', 'xl/sharedStrings.xml'].flatMap(withDamaged)];
 }
 
 test('no damaged file makes an importer or the video reader fail with a server error', async () => {
@@ -43,11 +58,15 @@ test('no damaged file makes an importer or the video reader fail with a server e
     expect(reply.status, `${url} ${JSON.stringify(body.toString('latin1').slice(0, 900))}`).toBeLessThan(500);
     return reply.body;
   }
-  for (const file of ['workouts-strong.csv', 'workouts-hevy.csv', 'workouts-strong-semicolons.csv'].flatMap(damaged))
+  for (const file of ['workouts-strong.csv', 'workouts-hevy.csv', 'workouts-strong-semicolons.csv']
+    .map(fixture)
+    .flatMap(damaged))
     await send('/api/me/workout-imports?unit=kg', file);
-  for (const file of ['members-clean.csv', 'members-windows.csv'].flatMap(damaged)) {
+  const lists = ['members-clean.csv', 'members-windows.csv'].map(fixture).flatMap(damaged);
+  for (const file of [...lists, ...(await damagedWorkbooks())]) {
     const { id } = await send('/api/member-imports', file);
-    if (id) await send(`/api/member-imports/${id}/preview`, {});
+    if (id) for (const step of ['preview', 'run']) await send(`/api/member-imports/${id}/${step}`, {});
+    if (id) await club.catchUp();
   }
   for (const [at, byte] of fc.sample(fc.tuple(fc.nat(900), fc.nat(255)), { seed: 11, numRuns: 20 }))
     await send('/api/video-uploads?title=A&category=core', Buffer.from(MP4).fill(byte, at, at + 2));

@@ -9,6 +9,8 @@ export interface Config {
   host: string;
   port: number;
   databaseUrl: string | undefined;
+  /** Where the club's secret is kept, if the operator has chosen a place. */
+  secretsDir: string | undefined;
   /** Where members reach the club, with no trailing slash. Links are built from it, never from a request. */
   publicUrl: string;
   /** Addresses or ranges of the proxies whose forwarded headers are believed. */
@@ -44,6 +46,7 @@ const settings = z.object({
     .refine((url) => new URL(url).pathname === '/', 'must not have a path')
     .transform((url) => new URL(url).origin)
     .optional(),
+  CLUB_SECRETS_DIR: z.string().optional(),
   CLUB_TRUST_PROXY: z
     .string()
     .regex(/^[\d\sa-f.:,/]+$/i, 'must list addresses or ranges, such as 127.0.0.1,10.0.0.0/8')
@@ -65,6 +68,7 @@ export function readConfig({ data, host = '127.0.0.1', port }: ConfigOptions, en
     host,
     port: read['--port'],
     databaseUrl: read.DATABASE_URL,
+    secretsDir: read.CLUB_SECRETS_DIR && resolve(read.CLUB_SECRETS_DIR),
     publicUrl: read.CLUB_PUBLIC_URL ?? localUrl(host, read['--port']),
     trustProxy: read.CLUB_TRUST_PROXY,
     logLevel: read.CLUB_LOG_LEVEL,

@@ -34,6 +34,7 @@ export function SettingsScreen(): ReactElement {
         <Section title="Club">
           <Card gap={16}>
             <TextField name="name" label="Club name" />
+            <TextField name="settings.postalAddress" label="Postal address" hint="Promotional e-mail must give it." />
             <TimeZoneField />
             <TimeField name="settings.releaseTime" label="Release time" hint="When each new day opens for booking." />
             <Limit name="reminderMinutes" label="Reminder, in minutes before a booking" hint="0 sends no reminders." />

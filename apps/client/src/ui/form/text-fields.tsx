@@ -40,12 +40,12 @@ export function EmailField(props: Partial<FieldProps> & TextInputProps): ReactEl
   );
 }
 
-export function PasswordField({ isNew }: { isNew?: boolean }): ReactElement {
+export function PasswordField({ isNew, label = 'Password' }: { isNew?: boolean; label?: string }): ReactElement {
   const hint = isNew ? 'At least 8 characters. A few unrelated words work well.' : undefined;
   return (
     <TextField
       name="password"
-      label="Password"
+      label={label}
       hint={hint}
       secureTextEntry
       autoCapitalize="none"

@@ -10,6 +10,7 @@ import { type App, type Ctx, perApp } from '../context';
 import type { Db } from '../database/database';
 import type { Tables } from '../database/tables';
 import type { Club } from './club';
+import { readSecret } from './secret';
 
 const lastRead = perApp((): { club?: Club } => ({}));
 
@@ -27,7 +28,8 @@ export async function contextOf(app: App, seenRevision?: string): Promise<Ctx> {
   let { club } = cache;
   if (!club || club.revision !== seenRevision) {
     const row = await app.db.selectFrom('club').selectAll().executeTakeFirstOrThrow();
-    club = { ...row, settings: { ...DEFAULT_SETTINGS, ...row.settings } };
+    const secret = await readSecret(app.config, row.secret, club?.secret);
+    club = { ...row, secret, settings: { ...DEFAULT_SETTINGS, ...row.settings } };
     cache.club = club;
   }
   return { app, db: app.db, club, now: app.clock.now() };

@@ -10,10 +10,10 @@ import {
   testInput,
   unreadView,
 } from '@club/domain/notifications/schemas';
-import type { Ctx } from '../../core/context';
 import type { Feature } from '../../core/feature';
 import type { Api } from '../../core/http/api';
 import { deliverDue, deliverJob } from './deliver';
+import { tidyDemoInboxes } from './demo';
 import { countUnread, forgetOldNotices, listNotices, markRead, takePushQueue } from './inbox';
 import { describeChannels, listFailures, sendTest } from './oversight';
 import { loadPreferences, registerDevice, setPreference } from './preferences';
@@ -74,17 +74,11 @@ function routes(api: Api): void {
   );
 }
 
-/** The demo's invented bookings are in the inboxes, but nobody is written to about them. */
-async function dropDemoDeliveries({ db }: Ctx): Promise<void> {
-  await db.deleteFrom('deliveries').execute();
-  await db.updateTable('notifications').set({ pushQueued: false }).where('pushQueued', '=', true).execute();
-}
-
 export const notificationsFeature: Feature = {
   name: 'notifications',
   routes,
   jobs: [deliverJob.handledBy(deliverDue)],
   sweeps: { deliverDue },
   daily: { forgetOldNotices, forgetOldMail: async ({ app }) => app.services.mail.forgetOld?.() },
-  refreshDemo: dropDemoDeliveries,
+  refreshDemo: tidyDemoInboxes,
 };
