@@ -1,4 +1,5 @@
 import { statSync } from 'node:fs';
+import { CUES } from '@club/domain/videos/cues';
 import { CLIP_SECONDS, EXERCISES } from '@club/domain/videos/exercises';
 import { expect, test } from 'vitest';
 import { FRAMES_A_SECOND, framesOf, repsOf } from './movement';
@@ -17,7 +18,7 @@ test('over 100 exercises each have a movement of their own, and files that are u
 
 test('every movement has two or three cues, and its figure moves', () => {
   for (const [name, movement] of Object.entries(MOVEMENTS)) {
-    expect([2, 3], name).toContain(movement.cues.filter((cue) => cue.trim()).length);
+    expect([2, 3], name).toContain(CUES[name].filter((cue) => cue.trim()).length);
     const shapes = framesOf(movement).map(({ head, arms, legs }) => JSON.stringify([head, arms, legs]));
     expect(new Set(shapes).size, name).toBeGreaterThan(5);
   }

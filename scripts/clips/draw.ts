@@ -1,3 +1,4 @@
+import { CUES } from '@club/domain/videos/cues';
 import type { Exercise } from '@club/domain/videos/exercises';
 import { framesOf, type Movement } from './movement';
 import { type Point, plus, turn } from './pose';
@@ -25,12 +26,13 @@ function drawHead({ head, headAngle, shoulder }: Skeleton, front: boolean): stri
   return stroke(COLORS.skin, 8, shoulder, head) + disc(COLORS.ink, on(front ? 0 : -0.5, 1), 10.8) + face;
 }
 
-function drawFigure(figure: Skeleton, { gear = [], front = false }: Movement): string {
+function drawFigure(figure: Skeleton, { gear = [], front = false, edged = false }: Movement): string {
   const { hip, spine, shoulder, arms, legs } = figure;
   const arm = (side: 0 | 1): string => {
     const { root, joint, end } = arms[side];
     const skin = side === 0 || front ? COLORS.skin : COLORS.farSkin;
     return (
+      (edged && side === 0 ? stroke(COLORS.edge, 11.5, root, joint, end) : '') +
       stroke(skin, 9.5, root, joint) +
       stroke(skin, 8, joint, end) +
       stroke(COLORS.green, 12, root, mixPoints(root, joint, 0.3))
@@ -90,7 +92,7 @@ function wrap(text: string, width: number): string[] {
   return text.match(new RegExp(`\\S.{0,${width - 1}}(?=\\s|$)`, 'g')) ?? [];
 }
 
-function drawPanel({ name, category }: Exercise, cues: string[]): string {
+function drawPanel({ name, category }: Exercise): string {
   let y = 18;
   const lines = (text: string, size: number, weight: number, color: string, gap: number): string => {
     y += gap;
@@ -104,7 +106,7 @@ function drawPanel({ name, category }: Exercise, cues: string[]): string {
   const text = [
     lines(category.toUpperCase(), 14, 700, COLORS.accent, 0),
     lines(name, 27, 700, '#FFFFFF', 2),
-    ...cues.map((cue) => lines(cue, 18, 400, '#FFFFFF', 16)),
+    ...(CUES[name] ?? []).map((cue) => lines(cue, 18, 400, '#FFFFFF', 16)),
   ];
   return block(COLORS.green, -4, -4, STAGE.left, STAGE.height + 4) + text.join('');
 }
@@ -113,7 +115,7 @@ function drawPanel({ name, category }: Exercise, cues: string[]): string {
 export function drawRepetition(exercise: Exercise, movement: Movement): string[] {
   const frames = framesOf(movement);
   const camera = cameraFor(frames, exercise.equipment.includes('racquet') ? 62 : 36);
-  const [width, panel] = [STAGE.left + STAGE.width, drawPanel(exercise, movement.cues)];
+  const [width, panel] = [STAGE.left + STAGE.width, drawPanel(exercise)];
   const room =
     block(COLORS.ground, -4, -4, width + 4, STAGE.height) +
     block(COLORS.floor, -4, FLOOR_Y, width + 4, STAGE.height + 4);

@@ -1,4 +1,4 @@
-import { along, type Point, plus, radians } from './pose';
+import { along, type Point, plus, radians, turn } from './pose';
 import { block, COLORS, curve, disc, stroke } from './shapes';
 import { angleTo, type Chain, mixPoints, type Skeleton } from './skeleton';
 
@@ -34,15 +34,12 @@ export function bench(left: number, right: number, top: number): Gear {
 export const barbell = inNearHand(({ end }) => disc(accent, end, 21, `fill-opacity="0.55" ${RIM}`) + disc(ink, end, 3));
 export const wideBar = inNearHand(({ end }) => stroke(steel, 4, [-58, end[1]], [58, end[1]]));
 
-const bell = ({ end }: Chain): string =>
-  stroke(steel, 3, plus(end, [-9, 0]), plus(end, [9, 0])) +
-  [-9, 9]
-    .map(
-      (x) =>
-        stroke(ink, 8, plus(end, [x, -4]), plus(end, [x, 4])) +
-        stroke(accent, 5, plus(end, [x, -4]), plus(end, [x, 4])),
-    )
-    .join('');
+/** Its handle lies across the forearm, as a fist holds it. */
+function bell(arm: Chain): string {
+  const on = (x: number, y: number): Point => plus(arm.end, turn([x, y], -forearm(arm)));
+  const head = (x: number): string => stroke(ink, 8, on(x, -4), on(x, 4)) + stroke(accent, 5, on(x, -4), on(x, 4));
+  return stroke(steel, 3, on(-9, 0), on(9, 0)) + head(-9) + head(9);
+}
 export const dumbbells: Gear = { held: bell };
 export const dumbbell = inNearHand(bell);
 

@@ -12,7 +12,7 @@ export const TOE: Point = [15, -4];
 /**
  * A hand or ankle fixed at a point, or a limb's two angles: 0 is down, 90 forward and 180 up.
  * `pitch` turns the foot's toes down, or cocks the wrist.
- * `joint` places an elbow that points partly at the viewer, which a flat two-bone solution cannot show.
+ * `joint` places an elbow or knee that points partly at the viewer, which a flat two-bone solution cannot show.
  */
 export type Limb = ({ pin: Point; joint?: Point } | { angles: Point }) & { pitch?: number | undefined };
 
@@ -53,7 +53,7 @@ export const plus = (a: Point, b: Point): Point => [a[0] + b[0], a[1] + b[1]];
 export const along = (from: Point, angle: number, length: number): Point => plus(from, turn([0, -length], -angle));
 
 export const at = (x: number, y: number, pitch?: number): Limb => ({ pin: [x, y], pitch });
-export const flared = (hand: Point, elbow: Point): Limb => ({ pin: hand, joint: elbow });
+export const flared = (pin: Point, joint: Point): Limb => ({ pin, joint });
 export const bend = (upper: number, lower = upper, pitch?: number): Limb => ({ angles: [upper, lower], pitch });
 export const flat = (x: number, floor = 0): Limb => at(x, floor + ANKLE_HEIGHT, 0);
 

@@ -1,4 +1,5 @@
-// Renders every clip, or those named, with ffmpeg. With --sheet DIR it draws contact sheets of their poses instead.
+// Renders every clip and its thumbnail, or those named, with ffmpeg. --thumbnails leaves the clips as they are, and
+// --sheet DIR draws contact sheets of the key poses instead.
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -6,14 +7,18 @@ import { parseArgs } from 'node:util';
 import { EXERCISES, type Exercise } from '@club/domain/videos/exercises';
 import { fromRoot, run } from '../shell';
 import { drawRepetition, STAGE } from './draw';
-import { FRAMES_A_SECOND, type Movement, repsOf } from './movement';
+import { FRAMES_A_SECOND, keyFramesOf, type Movement, repsOf } from './movement';
 import { MOVEMENTS } from './movements/all';
 
-const POSES_ON_SHEET = 4;
-const CLIPS_ON_SHEET = 24;
+const MOST_POSES_ON_SHEET = 9;
+const X264 = '-c:v libx264 -preset slow -tune animation -crf 29 -g 360 -colorspace bt709 -movflags +faststart';
+const CROP_TO_STAGE = `crop=${STAGE.width}:${STAGE.height}:${STAGE.left}:0`;
 const OUTPUT = fromRoot('apps/server/assets/clips');
 
-const { values, positionals } = parseArgs({ allowPositionals: true, options: { sheet: { type: 'string' } } });
+const { values, positionals } = parseArgs({
+  allowPositionals: true,
+  options: { sheet: { type: 'string' }, thumbnails: { type: 'boolean' } },
+});
 const chosen = EXERCISES.filter(({ slug }) => positionals.length === 0 || positionals.includes(slug));
 const unknown = positionals.filter((name) => !chosen.some(({ slug }) => slug === name));
 if (unknown.length > 0) throw new Error(`No exercise has the slug ${unknown.join(', ')}.`);
@@ -35,45 +40,32 @@ function input(name: string, pictures: string[]): string[] {
 }
 
 async function renderClip(exercise: Exercise): Promise<void> {
-  const pictures = drawRepetition(exercise, movementOf(exercise));
-  const frames = input(exercise.slug, pictures);
+  const movement = movementOf(exercise);
+  const pictures = drawRepetition(exercise, movement);
   const file = join(OUTPUT, exercise.slug);
-  const repeated = `loop=${repsOf(movementOf(exercise)) - 1}:${pictures.length},setpts=N/${FRAMES_A_SECOND}/TB,scale=out_color_matrix=bt709,format=yuv420p`;
-  await ffmpeg([
-    ...frames,
-    '-vf',
-    repeated,
-    '-c:v',
-    'libx264',
-    '-preset',
-    'slow',
-    '-tune',
-    'animation',
-    '-crf',
-    '29',
-    '-g',
-    '360',
-    '-colorspace',
-    'bt709',
-    '-movflags',
-    '+faststart',
-    `${file}.mp4`,
-  ]);
-  const middle = `select=eq(n\\,${Math.floor(pictures.length / 2)}),crop=${STAGE.width}:${STAGE.height}:${STAGE.left}:0,scale=246:-2`;
-  await ffmpeg([...frames, '-vf', middle, '-frames:v', '1', '-q:v', '5', `${file}.jpg`]);
+  const poster = keyFramesOf(movement)[movement.poster ?? -1] ?? Math.floor(pictures.length / 2);
+  const still = input('poster', pictures.slice(poster, poster + 1));
+  await ffmpeg([...still, '-vf', CROP_TO_STAGE, '-frames:v', '1', '-q:v', '4', `${file}.jpg`]);
+  if (values.thumbnails) return;
+  const repeated = `loop=${repsOf(movement) - 1}:${pictures.length},setpts=N/${FRAMES_A_SECOND}/TB,scale=out_color_matrix=bt709,format=yuv420p`;
+  await ffmpeg([...input(exercise.slug, pictures), '-vf', repeated, ...X264.split(' '), `${file}.mp4`]);
+}
+
+/** Each key pose once, or some of a continuous movement's many. */
+function keyPictures(exercise: Exercise): string[] {
+  const movement = movementOf(exercise);
+  const pictures = drawRepetition(exercise, movement);
+  const poses = movement.keys.map(({ time, passing, ...pose }) => JSON.stringify(pose));
+  const frames = keyFramesOf(movement).filter((_, index) => poses.indexOf(poses[index] ?? '') === index);
+  const every = Math.ceil(frames.length / MOST_POSES_ON_SHEET);
+  const label = `<text x="${STAGE.left + 8}" y="352" font-family="Figtree" font-size="26">${exercise.name}</text></svg>`;
+  return frames.flatMap((frame, index) => (index % every === 0 && pictures[frame]?.replace('</svg>', label)) || []);
 }
 
 async function renderSheets(folder: string): Promise<void> {
-  const pictures = chosen.flatMap((exercise) => {
-    const all = drawRepetition(exercise, movementOf(exercise));
-    const label = `<text x="${STAGE.left + 8}" y="352" font-family="Figtree" font-size="30">${exercise.name}</text></svg>`;
-    return Array.from(
-      { length: POSES_ON_SHEET },
-      (_, index) => all[Math.floor((all.length * index) / POSES_ON_SHEET)]?.replace('</svg>', label) ?? '',
-    );
-  });
-  const tiles = `crop=${STAGE.width}:${STAGE.height}:${STAGE.left}:0,scale=164:-1,tile=${POSES_ON_SHEET * 3}x${CLIPS_ON_SHEET / 3}:padding=2`;
-  await ffmpeg([...input('sheet', pictures), '-vf', tiles, '-fps_mode', 'passthrough', join(folder, 'sheet-%d.png')]);
+  const tiles = `${CROP_TO_STAGE},scale=205:-1,tile=7x5:padding=2`;
+  const pictures = input('sheet', chosen.flatMap(keyPictures));
+  await ffmpeg([...pictures, '-vf', tiles, '-fps_mode', 'passthrough', join(folder, 'sheet-%d.png')]);
 }
 
 try {

@@ -9,6 +9,7 @@ export const COLORS = {
   accent: '#D7F25C',
   skin: '#D39A6F',
   farSkin: '#A9744E',
+  edge: '#7A4E30',
   steel: '#7D8982',
   pad: '#B9C2BC',
 };

@@ -42,8 +42,9 @@ type Part = 'hands' | 'feet';
 function sideOf(limbs: Limbs, side: 0 | 1, front: boolean): Limb {
   if (Array.isArray(limbs)) return limbs[side];
   if (side === 0 || !front) return limbs;
+  const mirrored = ([x, y]: Point): Point => [-x, y];
   return 'pin' in limbs
-    ? { ...limbs, pin: [-limbs.pin[0], limbs.pin[1]] }
+    ? { ...limbs, pin: mirrored(limbs.pin), ...(limbs.joint && { joint: mirrored(limbs.joint) }) }
     : { ...limbs, angles: [-limbs.angles[0], -limbs.angles[1]] };
 }
 

@@ -6,7 +6,7 @@ import { HANGING, PALMS, PLANK_TOES, plank, stand } from '../stances';
 const PUMPING: Limbs = [bend(-40, 50), bend(40, 135)];
 const bothDown = via(pose(0, 90, 3, bend(0, 90), tiptoe(0, 10)));
 const kneeUp = pose(4, 99, 0, PUMPING, [at(42, 57, 25), tiptoe(0, 28)]);
-const heelUp = pose(3, 99, 5, PUMPING, [at(-26, 74, 140), tiptoe(0, 28)]);
+const heelUp = pose(3, 99, 5, PUMPING, [at(-18, 82, 160), tiptoe(0, 28)]);
 const loaded = (x = 0, floor = 0): Pose => pose(x - 22, floor + 58, 42, bend(-45, -35), flat(x, floor));
 const takeOff = via(pose(4, 101, 4, bend(110, 130), tiptoe(0, 38)), 0.5);
 const airborne = pose(4, 124, 0, bend(165, 170), at(4, 38, 45), { time: 0.5 });
@@ -14,7 +14,7 @@ const crouch = pose(-46, 46.5, 74, bend(4), tiptoe(-28, 25), { round: 6 });
 const kickBack = via(pose(-45, 70, 103, at(8, 4), at(-80, 36, 70)), 0.5);
 const burpeePlank = plank(60, at(8, 4), [-122, 18.5]);
 const climbing = pose(-49, 54, 83, PALMS, [at(-62, 24, 65), PLANK_TOES]);
-const hopping = via(pose(-51, 68, 98, PALMS, at(-104, 32, 80)));
+const hopping = via(pose(-50, 57, 86, PALMS, at(-108, 27, 80)));
 const lunging = pose(0, 54, 5, PUMPING, [flat(42), tiptoe(-58, 70)]);
 const switching = via(pose(0, 114, 2, bend(0, 90), at(-2, 34, 35)));
 const guard = pose(0, 87, 8, [bend(18, 160), bend(35, 158)], [tiptoe(-32, 18), flat(24)], { nod: 6 });
@@ -25,23 +25,20 @@ const legsDown = via(pose(-15, 42, 14, bend(68), ROWER_FEET), 0.6);
 
 export const CARDIO: Movements = {
   'Jumping jack': {
-    cues: ['Arms all the way overhead', 'Land softly', 'Keep a steady beat'],
     reps: 10,
     front: true,
     keys: [spread(6, 10, 92), via(spread(85, 24, 101, 9)), spread(168, 40, 86), via(spread(85, 24, 101, 9))],
   },
   'High knees': {
-    cues: ['Knees to hip height', 'Stay on the balls of your feet', 'Pump your arms'],
     reps: 12,
     keys: [kneeUp, bothDown, swapped(kneeUp), bothDown],
   },
   'Butt kicks': {
-    cues: ['Heels to your glutes', 'Knees point down', 'Quick, light steps'],
     reps: 12,
     keys: [heelUp, bothDown, swapped(heelUp), bothDown],
   },
   Burpee: {
-    cues: ['Hands down, feet back', 'Keep the plank straight', 'Jump and reach'],
+    poster: 1,
     reps: 3,
     keys: [
       pose(-28, 94, 0, HANGING, flat(-28)),
@@ -56,22 +53,20 @@ export const CARDIO: Movements = {
     ],
   },
   'Mountain climber': {
-    cues: ['Shoulders over your hands', 'Drive your knees forward', 'Keep your hips low'],
     reps: 12,
     keys: [climbing, hopping, swapped(climbing), hopping],
   },
   'Jump squat': {
-    cues: ['Load your hips', 'Jump tall', 'Land softly into the next'],
+    poster: 0,
     reps: 6,
     keys: [loaded(), takeOff, airborne, takeOff],
   },
   'Jump lunge': {
-    cues: ['Switch legs in the air', 'Land with bent knees', 'Keep your chest up'],
     reps: 6,
     keys: [lunging, switching, swapped(lunging), switching],
   },
   'Box jump': {
-    cues: ['Swing your arms', 'Land quietly with both feet', 'Step down'],
+    poster: 3,
     reps: 3,
     gear: [box(48, 102, 45)],
     keys: [
@@ -87,14 +82,14 @@ export const CARDIO: Movements = {
     ],
   },
   'Jump rope': {
-    cues: ['Turn the rope with your wrists', 'Jump just high enough', 'Elbows close'],
+    poster: 0,
     reps: 18,
     front: true,
     gear: [skippingRope],
     keys: [pose(0, 92, 0, bend(12, 55), flat(9)), pose(0, 104, 0, bend(12, 42), flat(9, 11))],
   },
   'Treadmill run': {
-    cues: ['Land under your hips', 'Relax your shoulders', 'Look ahead'],
+    poster: 6,
     reps: 15,
     gear: [box(-85, 80, 12), frame([74, 12], [86, 122], [54, 118])],
     keys: cycle((sin, cos) => {
@@ -114,7 +109,6 @@ export const CARDIO: Movements = {
     }),
   },
   'Stationary bike': {
-    cues: ['Knee slightly bent at the bottom', 'Pedal in smooth circles', 'Keep your hips still'],
     reps: 12,
     gear: [bike],
     keys: cycle((sin, cos) =>
@@ -124,7 +118,6 @@ export const CARDIO: Movements = {
     ),
   },
   'Rowing machine': {
-    cues: ['Legs, then back, then arms', 'Pull to your lower ribs', 'Return slowly'],
     gear: [rower],
     keys: [
       pose(28, 42, 22, bend(70), ROWER_FEET, { time: 0.7 }),
@@ -134,7 +127,6 @@ export const CARDIO: Movements = {
     ],
   },
   'Battle ropes': {
-    cues: ['Stay in a quarter squat', 'Alternate your arms fast', 'Send the waves to the anchor'],
     reps: 18,
     gear: [battleRopes],
     keys: cycle((sin) =>
@@ -144,7 +136,7 @@ export const CARDIO: Movements = {
     ),
   },
   'Medicine ball slam': {
-    cues: ['Reach tall', 'Throw with your whole body', 'Squat to pick it up'],
+    poster: 3,
     reps: 5,
     gear: [medicineBall],
     keys: [
@@ -158,7 +150,7 @@ export const CARDIO: Movements = {
     ],
   },
   'Shadow boxing': {
-    cues: ['Jab, then cross', 'Hands back to your chin', 'Turn your back heel'],
+    poster: 3,
     reps: 8,
     gear: [gloves],
     keys: [

@@ -1,14 +1,14 @@
 import { dumbbell, frame, mat, wheel } from '../gear';
 import type { Movements } from '../movement';
-import { at, bend, flat, held, type Limbs, type Pose, pose, radians, swapped, via } from '../pose';
+import { at, bend, flared, flat, held, type Limbs, type Pose, pose, radians, swapped, via } from '../pose';
 import { ARMS_ON_FLOOR, allFours, bridge, facing, KNEELING, onBack, PALMS, PLANK_TOES, plank } from '../stances';
 
 const FOREARMS = bend(0, 90);
 const curled = (torso: number, feet: Limbs = flat(46), hands: Limbs = bend(75 - torso, 222 - torso)): Pose =>
-  pose(0, 12, torso, hands, feet, { round: (90 + torso) / 6 });
+  pose(0, 12, torso, hands, feet, { round: (90 + torso) / 2, nod: -(90 + torso) / 2 });
 const TABLE = bend(180, 92);
 const LONG = bend(88, 88);
-const cycling = curled(-62, [bend(205, 85), bend(106)]);
+const cycling = curled(-66, [bend(205, 85), bend(106)]);
 const fluttering = onBack(ARMS_ON_FLOOR, [bend(118), bend(98)], { nod: 18 });
 const bug = onBack(bend(180), TABLE);
 const bugOut = onBack([bend(262), bend(180)], [TABLE, bend(100)]);
@@ -25,43 +25,38 @@ const STACKED: Limbs = [at(-128, 7), at(-130, 19)];
 
 export const CORE: Movements = {
   Plank: {
-    cues: ['Elbows under your shoulders', 'Hips level with your back', 'Breathe steadily'],
     reps: 2,
     gear: [mat],
-    keys: [pose(-44, 20, 75, FOREARMS, PLANK_TOES, { time: 0.8 }), ...held(plank(34, FOREARMS), 4)],
+    keys: [pose(-49, 29, 85, flared([38, 5], [10, 5]), PLANK_TOES, { time: 0.8 }), ...held(plank(34, FOREARMS), 4)],
   },
   'Side plank': {
-    cues: ['Elbow under your shoulder', 'Stack your feet', 'Lift your hips into line'],
     reps: 2,
     front: true,
     gear: [mat],
     keys: [pose(-45, 19, 58, ON_ELBOW, STACKED), ...held(pose(-46, 35, 75, [bend(0, 90), bend(-178)], STACKED), 4)],
   },
   'Plank leg lift': {
-    cues: ['Hold a still plank', 'Lift one heel a little', 'Do not arch your back'],
+    poster: 1,
     reps: 3,
     gear: [mat],
     keys: [plank(34, FOREARMS), legUp, plank(34, FOREARMS), swapped(legUp)],
   },
   'Bear plank': {
-    cues: ['Knees under your hips', 'Lift them just off the floor', 'Keep your back flat'],
     reps: 3,
     gear: [mat],
     keys: [allFours({ feet: at(-92, 18.5, 80) }), ...held(pose(-52, 62, 91, PALMS, at(-92, 18.5, 80)), 3)],
   },
   Crunch: {
-    cues: ['Curl your ribs to your hips', 'Do not pull on your neck', 'Breathe out as you rise'],
     reps: 6,
     gear: [mat],
-    keys: [curled(-88), curled(-62)],
+    edged: true,
+    keys: [curled(-88), curled(-71)],
   },
   'Sit-up': {
-    cues: ['Feet stay on the floor', 'Roll up one bone at a time', 'Lower with control'],
     gear: [mat],
-    keys: [curled(-89, flat(56), bend(100, 240)), { ...curled(4, flat(56), bend(25, 160)), round: 7 }],
+    keys: [curled(-89, flat(56), bend(100, 240)), { ...curled(4, flat(56), bend(25, 160)), round: 7, nod: 0 }],
   },
   'Reverse crunch': {
-    cues: ['Curl your hips off the floor', 'Do not swing your legs', 'Lower slowly'],
     gear: [mat],
     keys: [
       bridge([-52, 12], -90, ARMS_ON_FLOOR, bend(165, 80)),
@@ -69,7 +64,7 @@ export const CORE: Movements = {
     ],
   },
   'Bicycle crunch': {
-    cues: ['Shoulder towards the opposite knee', 'Reach the other leg long', 'Slow and even'],
+    edged: true,
     reps: 6,
     gear: [mat],
     keys: [
@@ -78,41 +73,36 @@ export const CORE: Movements = {
     ],
   },
   'Lying leg raise': {
-    cues: ['Press your lower back down', 'Keep your legs long', 'Stop just above the floor'],
     gear: [mat],
     keys: [onBack(ARMS_ON_FLOOR, bend(94)), onBack(ARMS_ON_FLOOR, bend(178))],
   },
   'Flutter kick': {
-    cues: ['Lower back stays down', 'Small, quick kicks', 'Keep breathing'],
     reps: 15,
     gear: [mat],
     keys: [fluttering, swapped(fluttering)],
   },
   'V-up': {
-    cues: ['Lift arms and legs together', 'Reach for your feet', 'Land softly'],
     gear: [mat],
     keys: [onBack(bend(268), LONG), pose(0, 12, -30, bend(122), bend(148), { round: 5 })],
   },
   'Hollow hold': {
-    cues: ['Press your lower back down', 'Lift shoulders and legs', 'Arms by your ears'],
     reps: 2,
     gear: [mat],
     keys: [onBack(bend(270), LONG), ...held(pose(0, 12, -72, bend(243), bend(108, 108, -50), { round: 6 }), 4)],
   },
   'Dead bug': {
-    cues: ['Lower opposite arm and leg', 'Keep your back on the floor', 'Breathe out as you reach'],
+    poster: 1,
     reps: 2,
     gear: [mat],
     keys: [bug, bugOut, bug, swapped(bugOut)],
   },
   'Bird dog': {
-    cues: ['Reach opposite arm and leg', 'Keep your hips level', 'Pause at full length'],
+    poster: 1,
     reps: 2,
     gear: [mat],
     keys: [dog, ...held(dogOut, 0.5), dog, ...held(swapped(dogOut), 0.5)],
   },
   Superman: {
-    cues: ['Lift arms and legs a little', 'Look at the floor', 'Reach long, not high'],
     reps: 3,
     gear: [mat],
     keys: [
@@ -121,30 +111,25 @@ export const CORE: Movements = {
     ],
   },
   'Hanging knee raise': {
-    cues: ['Hang without swinging', 'Bring your knees above your hips', 'Lower slowly'],
     gear: [frame([-55, 2], [-55, 220], [2, 220])],
     keys: [hang(bend(2, -2)), { ...hang(bend(112, 5)), pivot: [6, 112], torso: -9, round: 4 }],
   },
   'Ab wheel rollout': {
-    cues: ['Tuck your hips under', 'Roll only as far as you can hold', 'Pull back with your stomach'],
     reps: 3,
     gear: [mat, wheel],
     keys: [rolled(5, 72, -2), via(rolled(34, 74, 46)), rolled(62, 79, 80), via(rolled(34, 74, 46))],
   },
   'Dumbbell side bend': {
-    cues: ['Bend straight to the side', 'Keep your hips still', 'Pull up with the other side'],
     front: true,
     gear: [dumbbell],
     keys: [facing([bend(8), bend(-125, -245)]), pose(-1, 94, 24, [bend(0), bend(-149, -269)], flat(13))],
   },
   'Toe reach': {
-    cues: ['Legs point at the ceiling', 'Lift your shoulder blades', 'Reach for your laces'],
     reps: 6,
     gear: [mat],
-    keys: [onBack(bend(165), bend(178)), curled(-58, bend(178), bend(150))],
+    keys: [onBack(bend(165), bend(178)), curled(-66, bend(184), bend(153))],
   },
   'Single-leg glute bridge': {
-    cues: ['Push through one heel', 'Keep your thighs in line', 'Hips stay level'],
     gear: [mat],
     keys: [
       bridge([-52, 12], -90, ARMS_ON_FLOOR, [bend(142), flat(42)]),

@@ -15,49 +15,40 @@ const backStride = via(pose(-14, 88, 8, HANGING, [flat(0), at(-46, 26, 50)]), 0.
 
 export const LOWER_BODY: Movements = {
   'Back squat': {
-    cues: ['Brace before you descend', 'Knees follow your toes', 'Keep the bar over mid-foot'],
     gear: [barbell],
     keys: [pose(3, 94, 7, barOnBack(7), flat(0)), pose(-22, 47, 38, barOnBack(38), flat(0))],
   },
   'Front squat': {
-    cues: ['Keep your elbows high', 'Sit straight down', 'Stay tall as you stand'],
     gear: [barbell],
     keys: [stand(racked(146)), pose(-17, 43, 20, racked(92), flat(0))],
   },
   'Goblet squat': {
-    cues: ['Hold the bell at your chest', 'Sit between your heels', 'Keep your whole foot down'],
     gear: [kettlebell],
     keys: [stand(GOBLET), pose(-19, 42, 24, GOBLET, flat(0))],
   },
   'Bodyweight squat': {
-    cues: ['Reach forward for balance', 'Thighs to parallel', 'Push the floor away'],
     reps: 5,
     keys: [stand(), pose(-25, 47, 35, bend(88), flat(0))],
   },
   'Sumo squat': {
-    cues: ['Wide stance, toes turned out', 'Press your knees outwards', 'Chest stays up'],
     front: true,
     gear: [sharedKettlebell],
     keys: [pose(0, 89, 0, bend(-13), flat(36)), pose(0, 54, 0, bend(-13), flat(36))],
   },
   'Box squat': {
-    cues: ['Send your hips back', 'Touch the box softly', 'Stand without rocking'],
     gear: [box(-66, -22, 40)],
     keys: [stand(bend(30, 140)), ...held(pose(-34, 51, 38, bend(35, 140), flat(0)), 0.3)],
   },
   'Wall sit': {
-    cues: ['Back flat on the wall', 'Knees over your ankles', 'Breathe as you hold'],
     reps: 2,
     gear: [wall(-66)],
     keys: [pose(-44, 80, 0, HANGING, flat(0)), ...held(pose(-44, 50, 0, bend(10, 40), flat(0)), 3)],
   },
   'Split squat': {
-    cues: ['Feet on two tracks', 'Lower the back knee', 'Drive through the front foot'],
     gear: [dumbbells],
     keys: [pose(-4, 82, 3, HANGING, SPLIT), pose(-4, 53, 5, HANGING, SPLIT)],
   },
   'Bulgarian split squat': {
-    cues: ['Rest your laces on the bench', 'Lean slightly forward', 'The front leg does the work'],
     gear: [dumbbells, bench(-105, -58, 42)],
     keys: [
       pose(8, 88, 8, HANGING, [flat(34), at(-58, 49, 160)]),
@@ -65,16 +56,14 @@ export const LOWER_BODY: Movements = {
     ],
   },
   'Forward lunge': {
-    cues: ['Take a long step', 'Both knees to right angles', 'Push back to standing'],
     keys: [stand(ON_HIPS), forwardStride, stepped(57, ON_HIPS), forwardStride],
   },
   'Reverse lunge': {
-    cues: ['Step back and down', 'Front shin stays upright', 'Rise on the front leg'],
     gear: [dumbbells],
     keys: [stand(), backStride, stepped(-44, HANGING), backStride],
   },
   'Step-up': {
-    cues: ['Whole foot on the box', 'Do not push off the floor', 'Come down slowly'],
+    poster: 0,
     reps: 3,
     gear: [dumbbells, box(28, 76, 40)],
     keys: [
@@ -85,7 +74,7 @@ export const LOWER_BODY: Movements = {
     ],
   },
   Deadlift: {
-    cues: ['Start with the bar over mid-foot', 'Keep your back flat', 'Push the floor away'],
+    poster: 0,
     gear: [barbell],
     keys: [
       pose(-34, 54, 61, bend(-3), flat(0), { time: 0.6 }),
@@ -95,23 +84,19 @@ export const LOWER_BODY: Movements = {
     ],
   },
   'Romanian deadlift': {
-    cues: ['Soft knees, hips back', 'Slide the bar down your legs', 'Stop when your back would round'],
     gear: [barbell],
     keys: [stand(bend(9)), pose(-27, 87, 76, bend(-16), flat(0))],
   },
   'Single-leg deadlift': {
-    cues: ['Reach the free heel back', 'Keep your hips level', 'Move as one straight line'],
     reps: 3,
     gear: [kettlebell],
     keys: [stand(HANGING, [flat(0), bend(-10, -35)]), pose(-12, 90, 80, bend(-4), [flat(0), bend(-80, -82, 85)])],
   },
   'Good morning': {
-    cues: ['Use a light bar', 'Hinge at the hips', 'Keep your spine long'],
     gear: [barbell],
     keys: [pose(2, 94, 5, barOnBack(5), flat(0)), pose(-28, 87, 72, barOnBack(72), flat(0))],
   },
   'Kettlebell swing': {
-    cues: ['Hinge, do not squat', 'Snap your hips forward', 'Let the bell float'],
     reps: 8,
     gear: [swungKettlebell],
     keys: [
@@ -122,7 +107,6 @@ export const LOWER_BODY: Movements = {
     ],
   },
   'Hip thrust': {
-    cues: ['Shoulder blades on the bench', 'Tuck your chin', 'Squeeze at the top'],
     gear: [barbell, bench(-88, -46, 39)],
     keys: [
       bridge([-50, 50], -48, at(-6, 33), flat(45)),
@@ -130,7 +114,6 @@ export const LOWER_BODY: Movements = {
     ],
   },
   'Glute bridge': {
-    cues: ['Heels close to your hips', 'Lift until your body is straight', 'Keep your ribs down'],
     gear: [mat],
     keys: [
       bridge([-52, 12], -90, ARMS_ON_FLOOR, flat(42)),
@@ -138,13 +121,12 @@ export const LOWER_BODY: Movements = {
     ],
   },
   'Calf raise': {
-    cues: ['Rise onto the balls of your feet', 'Pause at the top', 'Lower slowly'],
     reps: 5,
     gear: [dumbbells],
     keys: [stand(), ...held(pose(7, 103, 0, HANGING, tiptoe(0, 45)), 0.4)],
   },
   'Farmer carry': {
-    cues: ['Walk tall', 'Shoulders level', 'Short, steady steps'],
+    poster: 6,
     reps: 9,
     gear: [kettlebell],
     keys: cycle((sin, cos) =>

@@ -8,17 +8,16 @@ const HALF_KNEELING: Limbs = [at(-68, 7, 165), flat(42)];
 const WALL_STANCE: Limbs = [flat(-46), flat(12)];
 const leaning = (side: number): Pose =>
   pose(-5 * side, 93, 22 * side, side > 0 ? [bend(4), bend(-180, -235)] : [bend(180, 235), bend(-4)], flat(16));
+const ON_RAIL: Limbs = [ON_HIPS, at(32, 110)];
 const SITTING_LEGS = bend(87, 88, -80);
 
 export const MOBILITY: Movements = {
   'Cat-cow': {
-    cues: ['Round your back as you breathe out', 'Arch as you breathe in', 'Move slowly'],
     reps: 3,
     gear: [mat],
     keys: [allFours({ round: -13, nod: -12 }), allFours({ round: 20, nod: 25 })],
   },
   'Child pose': {
-    cues: ['Sit back on your heels', 'Reach your arms long', 'Let your forehead rest'],
     reps: 2,
     gear: [mat],
     keys: [
@@ -27,16 +26,14 @@ export const MOBILITY: Movements = {
     ],
   },
   Cobra: {
-    cues: ['Hips stay on the floor', 'Lift your chest gently', 'Shoulders away from your ears'],
     reps: 2,
     gear: [mat],
     keys: [
-      pose(-40, 12, 84, at(8, 4), PRONE_LEGS),
-      ...held(pose(-40, 12, 42, at(8, 4), PRONE_LEGS, { round: -10 }), 1.5),
+      pose(-40, 12, 84, at(-1, 4), PRONE_LEGS),
+      ...held(pose(-40, 12, 42, at(-1, 4), PRONE_LEGS, { round: -10 }), 1.5),
     ],
   },
   'Downward dog': {
-    cues: ['Send your hips up and back', 'Lengthen your spine', 'Let your heels sink'],
     reps: 2,
     gear: [mat],
     keys: [
@@ -45,12 +42,10 @@ export const MOBILITY: Movements = {
     ],
   },
   'Standing forward fold': {
-    cues: ['Fold from your hips', 'Keep your knees soft', 'Let your head hang'],
     reps: 2,
     keys: [stand(), ...held(pose(-12, 92, 128, bend(-12, -20), flat(0), { round: 10, nod: 12 }), 1.5)],
   },
   'Seated hamstring stretch': {
-    cues: ['Sit tall first', 'Hinge towards your feet', 'Do not bounce'],
     reps: 2,
     gear: [mat],
     keys: [
@@ -59,68 +54,59 @@ export const MOBILITY: Movements = {
     ],
   },
   'Kneeling hip flexor stretch': {
-    cues: ['Tuck your tailbone under', 'Shift gently forward', 'Reach up on the kneeling side'],
     reps: 2,
     gear: [mat],
     keys: [pose(-20, 50, 0, ON_HIPS, HALF_KNEELING), ...held(pose(-4, 45, -4, [bend(182), ON_HIPS], HALF_KNEELING), 2)],
   },
   'Standing quad stretch': {
-    cues: ['Hold your ankle', 'Keep your knees together', 'Press your hip forward'],
     reps: 2,
     gear: [wall(54)],
     keys: [stand([HANGING, at(50, 140)]), ...held(stand([at(-25, 95), at(50, 140)], [at(-24, 90, 175), flat(0)]), 3)],
   },
   'Wall calf stretch': {
-    cues: ['Back leg straight', 'Heel stays down', 'Lean towards the wall'],
     reps: 2,
     gear: [wall(62)],
     keys: [pose(-14, 88, 16, at(58, 138), WALL_STANCE), ...held(pose(2, 80, 27, at(58, 138), WALL_STANCE), 2.5)],
   },
   'Knee to chest': {
-    cues: ['Hug one knee in', 'Keep the other leg long', 'Relax your neck'],
     reps: 2,
     gear: [mat],
     keys: [
       onBack(ARMS_ON_FLOOR, [flat(46), bend(87, 88, -60)]),
-      ...held(onBack(at(-18, 47), [at(14, 44, -70), bend(87, 88, -60)]), 2.5),
+      ...held(onBack(at(-22, 48), [at(10, 40, -70), bend(87, 88, -60)]), 2.5),
     ],
   },
   'Front leg swing': {
-    cues: ['Hold something for balance', 'Swing from the hip', 'Stay tall'],
     reps: 8,
-    gear: [frame([44, 2], [44, 150])],
+    gear: [frame([-100, 2], [-100, 108], [115, 108], [115, 2])],
     keys: [
-      pose(0, 94, 5, [ON_HIPS, at(44, 128)], [bend(-32, -58), flat(0)]),
-      via(stand([ON_HIPS, at(44, 128)], [bend(18, -18, 0), flat(0)])),
-      pose(0, 94, -5, [ON_HIPS, at(44, 128)], [bend(72, 66), flat(0)]),
-      via(stand([ON_HIPS, at(44, 128)], [bend(18, -18, 0), flat(0)])),
+      pose(0, 94, 5, ON_RAIL, [bend(-32, -58), flat(0)]),
+      via(stand(ON_RAIL, [bend(18, -18, 0), flat(0)])),
+      pose(0, 94, -5, ON_RAIL, [bend(72, 66), flat(0)]),
+      via(stand(ON_RAIL, [bend(18, -18, 0), flat(0)])),
     ],
   },
   'Side leg swing': {
-    cues: ['Swing across and out', 'Toes point forward', 'Keep your body still'],
     reps: 8,
     front: true,
     keys: [facing(bend(42, -40), [bend(-22), flat(-8)]), pose(0, 94, -5, bend(42, -40), [bend(52), flat(-8)])],
   },
   'Arm circles': {
-    cues: ['Draw big, slow circles', 'Keep your arms long', 'Ribs stay down'],
+    poster: 1,
     reps: 6,
     keys: [...[0, 90, 180, 270].map((angle) => via(stand(bend(angle)))), via(stand(bend(360)), 1e-9)],
   },
   'Standing side stretch': {
-    cues: ['Reach up and over', 'Both feet stay down', 'Breathe into your side'],
     reps: 2,
     front: true,
     keys: [...held(leaning(1), 0.6), ...held(leaning(-1), 0.6)],
   },
   'Wall slide': {
-    cues: ['Back and arms on the wall', 'Slide up without shrugging', 'Pull your elbows down'],
     front: true,
     gear: [box(-80, 80, 212)],
     keys: [facing(bend(50, 165)), facing(bend(148, 158))],
   },
   'Ankle rock': {
-    cues: ['Front heel stays down', 'Glide your knee over your toes', 'Rock back and repeat'],
     reps: 5,
     gear: [mat],
     keys: [

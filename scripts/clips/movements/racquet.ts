@@ -1,23 +1,28 @@
 import { band, box, frame, medicineBall, paddle, racquet, smallBall, wall, wristWeight } from '../gear';
 import type { Movements } from '../movement';
-import { at, bend, flat, held, type Limbs, type Point, type Pose, pose, tiptoe, via } from '../pose';
+import { at, bend, flared, flat, held, type Limbs, type Point, type Pose, pose, tiptoe, via } from '../pose';
 import { facing } from '../stances';
 
-const READY: Limbs = [bend(18, -100, -55), bend(-18, 95)];
+/** From the front: both hands meet before the body, this far above the hips. */
+const together = (x: number, y: number, height: number, wrist = 0): Limbs => [
+  { ...flared([x + 2, y + height], [x + 25, y + 28]), pitch: wrist },
+  flared([x - 2, y + height + 3], [x - 25, y + 28]),
+];
 const ready = (x: number, y: number, right: number, left: number, lift = 0): Pose =>
-  pose(x, y, 0, READY, [flat(right, lift), flat(left, lift)]);
+  pose(x, y, 0, together(x, y, 8, -92), [flat(right, lift), flat(left, lift)]);
 const gathered = (x: number): Pose => via(ready(x, 92, x + 16, x - 16, 6));
 const skate = (side: number): Pose =>
   pose(
     58 * side,
     76,
-    16 * side,
-    [bend(45 * side, 70 * side), bend(30 * side, 70 * side)],
-    side > 0 ? [flat(68), at(62, 32)] : [at(-62, 32), flat(-68)],
+    10 * side,
+    [bend(40 * side, 55 * side), bend(25 * side, 45 * side)],
+    side > 0
+      ? [flared([62, 7], [65, 43]), flared([106, 22], [74, 44])]
+      : [flared([-106, 22], [-74, 44]), flared([-62, 7], [-65, 43])],
   );
 const leap = via(pose(0, 102, 0, bend(25), at(28, 26)));
-const CLASPED = bend(18, -115);
-const WIDE = flat(50);
+const astride = (x: number, y: number): Pose => pose(x, y, 0, together(x, y, 38), flat(52));
 const waiting = pose(0, 87, 14, [bend(15, 95, 45), bend(25, 100)], flat(0));
 const reaching = via(pose(20, 84, 14, [bend(30, 150, 40), bend(-15, 10)], [at(58, 20, -15), tiptoe(0, 12)]), 0.7);
 const CLOSED: Limbs = [tiptoe(-36, 12), flat(28)];
@@ -31,7 +36,6 @@ const STAGGERED: Limbs = [flat(-20), flat(20)];
 
 export const RACQUET: Movements = {
   'Split step': {
-    cues: ['Hop as your opponent hits', 'Land wide and low', 'Weight on the balls of your feet'],
     reps: 8,
     front: true,
     gear: [racquet],
@@ -43,7 +47,6 @@ export const RACQUET: Movements = {
     ],
   },
   'Lateral shuffle': {
-    cues: ['Stay low', 'Never cross your feet', 'Racquet stays in front'],
     reps: 5,
     front: true,
     gear: [racquet],
@@ -59,24 +62,17 @@ export const RACQUET: Movements = {
     ],
   },
   'Skater hop': {
-    cues: ['Leap from side to side', 'Land on one bent leg', 'Stick each landing'],
     reps: 6,
     front: true,
     keys: [...held(skate(1), 0.4), leap, ...held(skate(-1), 0.4), leap],
   },
   'Side lunge': {
-    cues: ['Sit into one hip', 'Keep the other leg straight', 'Both feet stay flat'],
+    poster: 1,
     reps: 3,
     front: true,
-    keys: [
-      pose(0, 83, 0, CLASPED, WIDE),
-      pose(28, 59, -4, CLASPED, WIDE),
-      pose(0, 83, 0, CLASPED, WIDE),
-      pose(-28, 59, 4, CLASPED, WIDE),
-    ],
+    keys: [astride(0, 83), astride(27, 60), astride(0, 83), astride(-27, 60)],
   },
   'Squash lunge': {
-    cues: ['Land heel first', 'Knee over your foot', 'Push straight back to the T'],
     gear: [racquet],
     keys: [
       waiting,
@@ -86,7 +82,7 @@ export const RACQUET: Movements = {
     ],
   },
   'Shadow forehand': {
-    cues: ['Take the racquet back early', 'Swing from low to high', 'Finish over your shoulder'],
+    poster: 1,
     gear: [racquet],
     keys: [
       pose(-2, 86, 10, [bend(15, 95, 45), bend(25, 100)], CLOSED),
@@ -97,7 +93,7 @@ export const RACQUET: Movements = {
     ],
   },
   'Shadow serve': {
-    cues: ['Tossing arm stays up', 'Bend, then drive upwards', 'Hit at full reach'],
+    poster: 2,
     reps: 3,
     gear: [racquet],
     keys: [
@@ -108,13 +104,15 @@ export const RACQUET: Movements = {
         pose(10, 94, -6, [bend(-175, -65, 55), bend(90, 110)], [tiptoe(-18, 45), tiptoe(14, 35)], { nod: -25 }),
         0.25,
       ),
-      via(pose(16, 106, 8, [bend(-188, -188, 0), bend(15, 110)], [at(-4, 24, 55), at(18, 20, 50)], { nod: -25 }), 0.5),
+      via(
+        pose(16, 106, 8, [bend(-193, -193, -12), bend(15, 110)], [at(-4, 24, 55), at(18, 20, 50)], { nod: -25 }),
+        0.5,
+      ),
       pose(16, 84, 36, [bend(-335, -345, -15), bend(-25, 40)], [at(-44, 40, 80), flat(24)]),
       via(pose(-2, 91, 8, [bend(-340, -295, 15), bend(30, 70)], SERVING), 1e-9),
     ],
   },
   'Shadow volley': {
-    cues: ['Racquet head above your wrist', 'Step and punch', 'Almost no backswing'],
     reps: 6,
     gear: [racquet],
     keys: [
@@ -125,7 +123,6 @@ export const RACQUET: Movements = {
     ],
   },
   'Pickleball dink': {
-    cues: ['Bend your knees, not your back', 'Lift from the shoulder', 'Keep your wrist quiet'],
     reps: 5,
     gear: [paddle, smallBall, frame([150, 2], [150, 86])],
     keys: [
@@ -138,7 +135,6 @@ export const RACQUET: Movements = {
     ],
   },
   'Medicine ball chest pass': {
-    cues: ['Hold the ball at your chest', 'Push through your legs', 'Catch it softly'],
     reps: 6,
     gear: [medicineBall, wall(132)],
     keys: [
@@ -149,20 +145,17 @@ export const RACQUET: Movements = {
     ],
   },
   'Band pull-apart': {
-    cues: ['Arms at shoulder height', 'Squeeze your shoulder blades', 'Return slowly'],
     reps: 5,
     front: true,
     gear: [band],
     keys: [at(20, 138), at(72, 141)].map((hands) => ({ ...facing(hands), foreshortened: true })),
   },
   'Wrist curl': {
-    cues: ['Rest your forearm on your thigh', 'Move only your wrist', 'Use a light weight'],
     reps: 6,
     gear: [box(-26, 18, 41), wristWeight],
     keys: [wrist(-55), wrist(55)],
   },
   'Pogo hop': {
-    cues: ['Bounce from your ankles', 'Keep your knees almost straight', 'Spend no time on the floor'],
     reps: 20,
     keys: [pose(2, 93, 2, bend(-12, 70), tiptoe(0, 10)), pose(5, 112, 0, bend(8, 100), at(4, 26, 25))],
   },
