@@ -17,7 +17,7 @@ test('every screen for progress, videos and coaching meets WCAG 2.2 AA', async (
   ]);
   await expectAccessible(await visit(await signIn('trainer'), '/api/health'), [
     '/clients',
-    `/clients/${member.id}`,
+    ...['chat', 'logs', 'results', 'edit'].map((view) => `/clients/${member.id}?view=${view}`),
     '/teaching',
   ]);
 });

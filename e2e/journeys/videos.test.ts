@@ -22,7 +22,7 @@ test('a video found by equipment resumes, on another device, where it stopped', 
   await screenshot(phone, 'video');
   const laptop = await visit(member, '/videos', { size: 'desktop' });
   await laptop.evaluate(() => document.addEventListener('seeked', ({ target }) => target.pause(), true));
-  await press(laptop, 'Goblet squat · 0:07');
+  await follow(laptop, /Goblet squat.*0:07 of 0:12/);
   await expect
     .poll(() => laptop.locator('video').evaluate((video) => video.paused && Math.floor(video.currentTime)))
     .toBe(7);
@@ -40,4 +40,7 @@ test('a manager uploads a video that plays, and one whose file is gone shows an 
   await office.route('**/file?*', (route) => route.fulfill({ status: 404 }));
   await office.reload();
   await see(office, 'This video could not be played');
+  await office.unrouteAll();
+  await press(office, 'Try again');
+  await expect.poll(() => office.locator('video').evaluate((video) => video.duration)).toBe(12);
 });

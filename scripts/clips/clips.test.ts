@@ -18,7 +18,7 @@ test('over 100 exercises each have a movement of their own, and files that are u
 
 test('every movement has two or three cues, and its figure moves', () => {
   for (const [name, movement] of Object.entries(MOVEMENTS)) {
-    expect([2, 3], name).toContain(CUES[name].filter((cue) => cue.trim()).length);
+    expect([2, 3], name).toContain(CUES[name]?.filter((cue) => cue.trim()).length);
     const shapes = framesOf(movement).map(({ head, arms, legs }) => JSON.stringify([head, arms, legs]));
     expect(new Set(shapes).size, name).toBeGreaterThan(5);
   }

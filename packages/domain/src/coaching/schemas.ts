@@ -1,15 +1,21 @@
 import { z } from 'zod';
+import { byId } from '../common/collections';
 import { id, idParams, instant, pageOf, plainDate, prose, requiredLine, wholeNumber } from '../common/schemas';
 import { personView } from '../members/schemas';
 import { amount, bodyWeight, weightView } from '../tracking/schemas';
 import { UNITS } from '../tracking/units';
+import { sessionsOf } from './rules';
 
 export const LONGEST_MESSAGE = 2000;
+export const MOST_WEEKS = 52;
+export const MOST_SESSIONS = 14;
+export const MOST_EXERCISES = 30;
 
 const plannedExercise = z.object({
   name: requiredLine(100),
   sets: wholeNumber(1, 20),
   reps: wholeNumber(1, 1000).nullish(),
+  seconds: wholeNumber(1, 86_400).nullish(),
   weightKg: amount(2000).nullish(),
   notes: prose(500).default(''),
   videoId: id.nullish(),
@@ -19,16 +25,25 @@ export type PlannedExercise = z.infer<typeof plannedExercise>;
 const plannedSession = z.object({
   id,
   name: requiredLine(100),
-  exercises: z.array(plannedExercise).max(30, 'Use at most 30 exercises'),
+  exercises: z.array(plannedExercise).max(MOST_EXERCISES, `Use at most ${MOST_EXERCISES} exercises`),
 });
 export type PlannedSession = z.infer<typeof plannedSession>;
 
-const plannedWeek = z.object({ sessions: z.array(plannedSession).max(14, 'Use at most 14 sessions') });
+const plannedWeek = z.object({
+  sessions: z.array(plannedSession).max(MOST_SESSIONS, `Use at most ${MOST_SESSIONS} sessions`),
+});
 export type PlannedWeek = z.infer<typeof plannedWeek>;
 
 export const planContent = z.object({
   title: requiredLine(100),
-  weeks: z.array(plannedWeek).min(1).max(52, 'Use at most 52 weeks'),
+  weeks: z
+    .array(plannedWeek)
+    .min(1)
+    .max(MOST_WEEKS, `Use at most ${MOST_WEEKS} weeks`)
+    .refine(
+      (weeks) => byId(sessionsOf({ weeks })).size === sessionsOf({ weeks }).length,
+      'Give each session its own id',
+    ),
 });
 export type PlanContent = z.infer<typeof planContent>;
 
@@ -75,7 +90,13 @@ export const coachingView = z
   .meta({ id: 'Coaching' });
 
 export const clientView = personView
-  .extend({ lastCheckIn: instant.nullable(), unread: z.int(), sessionsLeft: z.int() })
+  .extend({
+    lastCheckIn: instant.nullable(),
+    unread: z.int(),
+    sessionsLeft: z.int(),
+    /** `done` is null unless the client shares their logs. */
+    plan: z.object({ title: z.string(), sessions: z.int(), done: z.int().nullable() }).nullable(),
+  })
   .meta({ id: 'Client' });
 
 export const messageInput = z.object({ id, body: prose(LONGEST_MESSAGE).min(1, 'Write a message') });

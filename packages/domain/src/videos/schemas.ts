@@ -31,6 +31,8 @@ export const videoView = videoDetails
   .extend({
     id,
     source: z.enum(['clip', 'upload', 'link']),
+    /** The name in the catalogue of the exercise that a clip shows, whatever its title is now. */
+    exercise: z.string().nullable(),
     durationSec: z.int(),
     url: z.string(),
     thumbUrl: z.string().nullable(),

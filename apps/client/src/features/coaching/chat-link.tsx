@@ -1,38 +1,32 @@
 import { countOf, fullName } from '@club/domain/format/names';
-import MessageCircleIcon from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { useSignedIn } from '@/core/signed-in';
+import { Avatar } from '@/ui/avatar';
+import { Count } from '@/ui/badge';
 import { Group } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { useCoaching, useUnreadMessages } from './queries';
 
-export function ChatLink({
-  memberId,
-  title,
-  unread,
-}: {
-  memberId: string;
-  title: string;
-  unread: number;
-}): ReactElement {
+/** The way to one's own trainer. */
+export function ChatLink({ always }: { always?: boolean }): ReactElement | null {
+  const { me } = useSignedIn();
+  const trainer = useCoaching(me.id).data?.trainer;
+  const unread = useUnreadMessages().fromTrainer;
+  if (!trainer || !(always || unread > 0)) return null;
   return (
     <Group>
       <ListRow
-        icon={MessageCircleIcon}
-        title={title}
-        detail={unread > 0 ? countOf(unread, 'unread message') : undefined}
-        href={`/chat/${memberId}`}
+        leading={<Avatar person={trainer} />}
+        title={unread > 0 ? fullName(trainer) : `Message ${fullName(trainer)}`}
+        detail={unread > 0 ? countOf(unread, 'unread message') : 'Your trainer'}
+        trailing={unread > 0 && <Count count={unread} />}
+        href={`/chat/${me.id}`}
       />
     </Group>
   );
 }
 
-/** For Home, which also keeps the plan on the device for when there is no signal. */
-export function UnreadMessages(): ReactElement | null {
-  const { me } = useSignedIn();
-  const trainer = useCoaching(me.id).data?.trainer;
-  const { fromTrainer } = useUnreadMessages();
-  return trainer && fromTrainer > 0 ? (
-    <ChatLink memberId={me.id} title={fullName(trainer)} unread={fromTrainer} />
-  ) : null;
+/** For Home, which thereby also keeps the plan on the device for when there is no signal. */
+export function UnreadMessages(): ReactElement {
+  return <ChatLink />;
 }

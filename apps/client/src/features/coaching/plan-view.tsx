@@ -1,95 +1,126 @@
+import { describePlanned, nextSession, sessionsOf } from '@club/domain/coaching/rules';
+import type { PlanContent, PlannedSession } from '@club/domain/coaching/schemas';
 import { countOf } from '@club/domain/format/names';
 import { formatDay } from '@club/domain/format/time';
-import { formatWeight, type Unit } from '@club/domain/tracking/units';
+import type { Unit } from '@club/domain/tracking/units';
+import CircleIcon from 'lucide-react-native/icons/circle';
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
-import DumbbellIcon from 'lucide-react-native/icons/dumbbell';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useToday } from '@/core/clock';
-import { useVideos, VideoRow } from '@/features/videos/public';
-import { Chips } from '@/ui/choices';
-import { Group } from '@/ui/layout';
+import { Thumbnail, useVideos } from '@/features/videos/public';
+import { Button } from '@/ui/button';
+import { Card, Column, Group, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
-import type { Coaching } from './queries';
+import { ProgressBar } from '@/ui/progress-bar';
+import { Text } from '@/ui/text';
+import { WeekPicker } from './week-picker';
 
-export type Session = NonNullable<Coaching['plan']>['weeks'][number]['sessions'][number];
+/** The day on which each session was done, by its id. */
+export type DoneDates = Map<string | null, string>;
 
-export function describePlanned({ sets, reps, weightKg }: Session['exercises'][number], unit: Unit): string {
-  return `${reps ? `${sets} × ${reps}` : countOf(sets, 'set')}${weightKg ? ` at ${formatWeight(weightKg, unit)}` : ''}`;
+export function doneDates(workouts: { planSessionId: string | null; date: string }[]): DoneDates {
+  const oldestFirst = [...workouts].sort((a, b) => a.date.localeCompare(b.date));
+  return new Map(oldestFirst.map(({ planSessionId, date }) => [planSessionId, date]));
 }
 
+/** A session's exercises below a heading, each one tap from its tutorial. */
 export function SessionCard({
   session,
   unit,
-  doneOn,
-  action,
+  heading,
 }: {
-  session: Session;
+  session: PlannedSession;
   unit: Unit;
-  doneOn: string | undefined;
-  action?: ReactNode;
+  heading: ReactElement;
 }): ReactElement {
-  const today = useToday();
   const videos = useVideos().data?.items;
   return (
     <Group>
-      <ListRow
-        title={session.name}
-        detail={doneOn ? `Done · ${formatDay(doneOn, today)}` : countOf(session.exercises.length, 'exercise')}
-        icon={doneOn ? CircleCheckIcon : DumbbellIcon}
-        action={action}
-      />
+      {heading}
       {[...session.exercises.entries()].map(([position, exercise]) => {
         const video = videos?.find(({ id }) => id === exercise.videoId);
-        const detail = [describePlanned(exercise, unit), exercise.notes].filter(Boolean).join(' · ');
-        return video ? (
-          <VideoRow key={position} video={{ ...video, title: exercise.name }} detail={detail} />
-        ) : (
-          <ListRow key={position} title={exercise.name} detail={detail} />
+        return (
+          <Column key={position}>
+            <ListRow
+              title={exercise.name}
+              detail={describePlanned(exercise, unit)}
+              leading={<Thumbnail video={video} width={56} />}
+              href={video && `/videos/${video.id}`}
+            />
+            {exercise.notes ? (
+              <Text kind="detail" style={{ marginTop: -4, marginLeft: 84, marginRight: 16, marginBottom: 12 }}>
+                {exercise.notes}
+              </Text>
+            ) : null}
+          </Column>
         );
       })}
     </Group>
   );
 }
 
-/** The whole plan, a week at a time. It opens at the week of the first session that is not done. */
-export function PlanWeeks({
-  plan,
-  unit,
-  done,
-  actionFor,
-}: {
-  plan: NonNullable<Coaching['plan']>;
+interface Props {
+  plan: PlanContent;
   unit: Unit;
-  done: Map<string | null, string>;
-  actionFor?(session: Session): ReactNode;
-}): ReactElement {
-  const [chosen, setChosen] = useState<number>();
-  const week = Math.min(
-    plan.weeks.length - 1,
-    chosen ??
-      Math.max(
-        0,
-        plan.weeks.findIndex(({ sessions }) => sessions.some(({ id }) => !done.has(id))),
-      ),
-  );
+  /** Undefined for a trainer who is not told. */
+  done: DoneDates | undefined;
+  action?: ReactNode;
+  onStart?(session: PlannedSession): void;
+}
+
+function Overview({ plan, done, action }: Props): ReactElement {
+  const sessions = sessionsOf(plan);
+  const finished = sessions.filter(({ id }) => done?.has(id)).length;
+  const total = countOf(sessions.length, 'session');
   return (
-    <>
-      <Chips
-        label="Week"
-        scroll
-        choices={plan.weeks.map((_, value) => ({ value, label: `Week ${value + 1}` }))}
-        value={week}
-        onChange={setChosen}
+    <Card>
+      <Row>
+        <Column grow>
+          <Text kind="strong" level={2}>
+            {plan.title}
+          </Text>
+          <Text kind="detail" tone="muted">
+            {done ? `${finished} of ${total} done` : total}
+          </Text>
+        </Column>
+        {action}
+      </Row>
+      {done && <ProgressBar label="Sessions done" fraction={finished / (sessions.length || 1)} />}
+    </Card>
+  );
+}
+
+/** The whole plan, a week at a time. It opens at the week of the next session. */
+export function PlanWeeks(props: Props): ReactElement {
+  const { plan, unit, done, onStart } = props;
+  const today = useToday();
+  const [chosen, setChosen] = useState<number>();
+  const week = Math.min(plan.weeks.length - 1, chosen ?? nextSession(plan, done ?? new Set())?.week ?? 0);
+  const sessions = plan.weeks[week]?.sessions ?? [];
+  function headingOf(session: PlannedSession): ReactElement {
+    const doneOn = done?.get(session.id);
+    const verb = doneOn ? 'Repeat' : 'Start';
+    return (
+      <ListRow
+        title={session.name}
+        detail={doneOn ? `Done · ${formatDay(doneOn, today)}` : countOf(session.exercises.length, 'exercise')}
+        icon={doneOn ? CircleCheckIcon : done && CircleIcon}
+        action={
+          onStart && (
+            <Button kind="quiet" label={verb} name={`${verb} ${session.name}`} onPress={() => onStart(session)} />
+          )
+        }
       />
-      {plan.weeks[week]?.sessions.map((session) => (
-        <SessionCard
-          key={session.id}
-          session={session}
-          unit={unit}
-          doneOn={done.get(session.id)}
-          action={actionFor?.(session)}
-        />
+    );
+  }
+  return (
+    <Column gap={8}>
+      <Overview {...props} />
+      <WeekPicker labels={plan.weeks.map((_, index) => `Week ${index + 1}`)} value={week} onChange={setChosen} />
+      {sessions.length === 0 && <Text tone="muted">A week of rest.</Text>}
+      {sessions.map((session) => (
+        <SessionCard key={session.id} session={session} unit={unit} heading={headingOf(session)} />
       ))}
-    </>
+    </Column>
   );
 }

@@ -7,6 +7,7 @@ import { useToday } from '@/core/clock';
 import { withId } from '@/core/url-state';
 import { Button } from '@/ui/button';
 import { Card, Row } from '@/ui/layout';
+import { askFirst } from '@/ui/overlay-store';
 import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
 import { EmptyState } from '@/ui/states';
@@ -16,9 +17,16 @@ import { useAction } from '@/ui/use-action';
 export function ReportedScreen(): ReactElement {
   const today = useToday();
   const query = api.useInfiniteQuery('get', '/api/message-reports', {}, PAGED);
-  const settle = useAction(({ id, removeMessage }: { id: string; removeMessage: boolean }) =>
-    http.PUT('/api/message-reports/{id}', { ...withId(id), body: { removeMessage } }),
-  );
+  const settle = useAction(async ({ id, removeMessage }: { id: string; removeMessage: boolean }) => {
+    const question = {
+      title: 'Remove this message?',
+      message: 'It leaves the chat for good.',
+      confirm: 'Remove',
+      danger: true,
+    };
+    if (removeMessage && !(await askFirst(question))) return;
+    await http.PUT('/api/message-reports/{id}', { ...withId(id), body: { removeMessage } });
+  });
   return (
     <Screen title="Reported messages" back="/manage" inSidebar fill>
       <PagedList

@@ -1,26 +1,29 @@
 import { resultInput } from '@club/domain/coaching/schemas';
-import { formatNumber } from '@club/domain/format/numbers';
-import { formatDate, formatMonthDay } from '@club/domain/format/time';
-import { formatWeight, fromKg } from '@club/domain/tracking/units';
+import { formatDate } from '@club/domain/format/time';
+import { formatWeight } from '@club/domain/tracking/units';
+import ChartLineIcon from 'lucide-react-native/icons/chart-line';
 import { type ReactElement, useState } from 'react';
 import { http, type Schemas } from '@/core/api/client';
 import { useToday } from '@/core/clock';
 import { newId } from '@/core/new-id';
 import { Button } from '@/ui/button';
-import { Chart } from '@/ui/chart/chart';
-import { Segmented } from '@/ui/choices';
 import { Pair } from '@/ui/form/field';
 import { Form } from '@/ui/form/form';
 import { DECIMAL, NumberField, TextField, weightIn } from '@/ui/form/text-fields';
 import { DateField } from '@/ui/form/time-fields';
-import { Card, Group, Section } from '@/ui/layout';
+import { Column, Group } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
+import { askFirst } from '@/ui/overlay-store';
 import { Sheet } from '@/ui/sheet';
+import { EmptyState } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { useAction } from '@/ui/use-action';
 import type { Coaching } from './queries';
+import { ResultsChart } from './results-chart';
 
 type Result = Schemas['Result'];
+
+const SHOWN_AT_FIRST = 5;
 
 function ResultSheet({
   coaching: { member, unit },
@@ -33,7 +36,10 @@ function ResultSheet({
 }): ReactElement {
   const [resultId] = useState(result.id ?? newId);
   const params = { path: { id: member.id, resultId } };
-  const remove = useAction(() => http.DELETE('/api/coaching/{id}/results/{resultId}', { params }).then(onClose));
+  const remove = useAction(async () => {
+    if (await askFirst({ title: 'Delete this result?', confirm: 'Delete', danger: true }))
+      await http.DELETE('/api/coaching/{id}/results/{resultId}', { params }).then(onClose);
+  });
   return (
     <Sheet title={`${member.firstName}’s result`} onClose={onClose}>
       <Form
@@ -58,60 +64,51 @@ export function Results({ coaching, editable }: { coaching: Coaching; editable?:
   const { results, unit } = coaching;
   const today = useToday();
   const [editing, setEditing] = useState<Partial<Result>>();
-  const [measure, setMeasure] = useState<'weightKg' | 'bodyFatPct'>('weightKg');
-  const suffix = measure === 'weightKg' ? ` ${unit}` : '%';
-  const points = [...results]
-    .reverse()
-    .flatMap(({ date, [measure]: value }): [string, number][] =>
-      value ? [[formatMonthDay(date), measure === 'weightKg' ? fromKg(value, unit) : value]] : [],
+  const [shown, setShown] = useState(SHOWN_AT_FIRST);
+  const add = editable && (
+    <Button kind="primary" label="Add a result" onPress={() => setEditing({ date: today, notes: '' })} />
+  );
+  function row(result: Result): ReactElement {
+    const { id, date, weightKg, bodyFatPct, notes } = result;
+    const measured = [weightKg && formatWeight(weightKg, unit), bodyFatPct && `${bodyFatPct}% body fat`];
+    return (
+      <Column key={id}>
+        <ListRow
+          title={measured.filter(Boolean).join(' · ') || 'Note'}
+          detail={formatDate(date)}
+          action={
+            editable && (
+              <Button kind="quiet" label="Edit" name={`Edit ${formatDate(date)}`} onPress={() => setEditing(result)} />
+            )
+          }
+        />
+        {notes ? (
+          <Text kind="detail" style={{ marginTop: -4, marginHorizontal: 16, marginBottom: 12 }}>
+            {notes}
+          </Text>
+        ) : null}
+      </Column>
     );
-  const [first, last] = [points[0], points.at(-1)];
-  const summary =
-    first && last
-      ? `${formatNumber(last[1])}${suffix}${first === last ? '' : `, from ${formatNumber(first[1])}${suffix} on ${first[0]}`}`
-      : 'Not measured yet';
+  }
   return (
-    <Section
-      title="Progress results"
-      action={
-        editable && <Button kind="quiet" label="Add a result" onPress={() => setEditing({ date: today, notes: '' })} />
-      }
-    >
+    <Column gap={12}>
       {results.length === 0 ? (
-        <Text tone="muted">No measurements yet.</Text>
+        <EmptyState
+          icon={ChartLineIcon}
+          title="No results yet"
+          detail="Weight, body fat and the trainer’s notes are charted here over time."
+        >
+          {add}
+        </EmptyState>
       ) : (
         <>
-          <Card>
-            <Segmented<typeof measure>
-              label="Measurement"
-              choices={[
-                { value: 'weightKg', label: 'Weight' },
-                { value: 'bodyFatPct', label: 'Body fat' },
-              ]}
-              value={measure}
-              onChange={setMeasure}
-            />
-            <Chart kind="line" summary={summary} points={points} />
-          </Card>
-          <Group>
-            {results.map((result) => (
-              <ListRow
-                key={result.id}
-                title={formatDate(result.date)}
-                onPress={editable ? () => setEditing(result) : undefined}
-                detail={[
-                  result.weightKg && formatWeight(result.weightKg, unit),
-                  result.bodyFatPct && `${result.bodyFatPct}% body fat`,
-                  result.notes,
-                ]
-                  .filter(Boolean)
-                  .join(' · ')}
-              />
-            ))}
-          </Group>
+          <ResultsChart results={results} unit={unit} />
+          {add}
+          <Group>{results.slice(0, shown).map(row)}</Group>
+          {results.length > shown && <Button kind="quiet" label="Show earlier" onPress={() => setShown(Infinity)} />}
         </>
       )}
       {editing && <ResultSheet coaching={coaching} result={editing} onClose={() => setEditing(undefined)} />}
-    </Section>
+    </Column>
   );
 }

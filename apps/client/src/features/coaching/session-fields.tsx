@@ -1,30 +1,64 @@
-import type { PlannedSession } from '@club/domain/coaching/schemas';
+import { MOST_EXERCISES, type PlannedExercise, type PlannedSession } from '@club/domain/coaching/schemas';
 import type { Unit } from '@club/domain/tracking/units';
-import ArrowDownIcon from 'lucide-react-native/icons/arrow-down';
-import ArrowUpIcon from 'lucide-react-native/icons/arrow-up';
-import TrashIcon from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ExercisePicker } from '@/features/tracking/public';
-import { useVideos } from '@/features/videos/public';
-import { IconButton } from '@/ui/button';
-import { SelectField } from '@/ui/form/choice-fields';
+import { Thumbnail, useVideos, VideoPicker } from '@/features/videos/public';
 import { useFormValue } from '@/ui/form/form';
-import { NumberField, TextField, weightIn } from '@/ui/form/text-fields';
+import { NumberField, TextField, WHOLE, weightIn } from '@/ui/form/text-fields';
 import { Card, Column, Divider, Row } from '@/ui/layout';
+import { Press } from '@/ui/press';
 import { Text } from '@/ui/text';
+import { Arrange } from './arrange';
 
-/** Moves or removes one item of a list in a form. */
-function Arrange({ list, index, label }: { list: string; index: number; label: string }): ReactElement {
-  const [items, setItems] = useFormValue<unknown[]>(list);
-  const others = items.filter((_, at) => at !== index);
-  const moveTo = (to: number): void => setItems([...others.slice(0, to), items[index], ...others.slice(to)]);
+/** The exercise's name, which opens the choice of its tutorial. */
+function Tutorial({ path }: { path: string }): ReactElement {
+  const [exercise, setExercise] = useFormValue<PlannedExercise>(path);
+  const video = useVideos().data?.items.find(({ id }) => id === exercise.videoId);
+  const [picking, setPicking] = useState(false);
   return (
-    <Row gap={0}>
-      {index > 0 && <IconButton label={`Move ${label} up`} icon={ArrowUpIcon} onPress={() => moveTo(index - 1)} />}
-      {index < others.length && (
-        <IconButton label={`Move ${label} down`} icon={ArrowDownIcon} onPress={() => moveTo(index + 1)} />
+    <>
+      <Press onPress={() => setPicking(true)} style={{ flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 }}>
+        <Thumbnail video={video} width={56} />
+        <Column grow>
+          <Text kind="strong">{exercise.name}</Text>
+          <Text kind="caption" tone="brand">
+            {video ? `Tutorial: ${video.title}` : 'Add a tutorial'}
+          </Text>
+        </Column>
+      </Press>
+      {picking && (
+        <VideoPicker
+          title={`Tutorial for ${exercise.name}`}
+          onPick={(videoId) => setExercise({ ...exercise, videoId })}
+          onClose={() => setPicking(false)}
+        />
       )}
-      <IconButton label={`Remove ${label}`} icon={TrashIcon} onPress={() => setItems(others)} />
+    </>
+  );
+}
+
+function Amounts({ path, unit }: { path: string; unit: Unit }): ReactElement {
+  const numbers = [
+    ['sets', 'Sets', WHOLE],
+    ['reps', 'Reps', WHOLE],
+    ['seconds', 'Seconds', WHOLE],
+    ['weightKg', `Load (${unit})`, weightIn(unit)],
+  ] as const;
+  return (
+    <Row top wrap>
+      {numbers.map(([name, label, as]) => (
+        <Column key={name} style={{ flexGrow: 1, flexBasis: 72 }}>
+          <NumberField name={`${path}.${name}`} label={label} as={as} />
+        </Column>
+      ))}
+      <Column style={{ flexGrow: 12, flexBasis: 220 }}>
+        <TextField
+          name={`${path}.notes`}
+          label="Notes"
+          placeholder="Tempo, rest or a cue"
+          onSubmitEditing={undefined}
+        />
+      </Column>
     </Row>
   );
 }
@@ -32,55 +66,35 @@ function Arrange({ list, index, label }: { list: string; index: number; label: s
 export function SessionFields({ list, index, unit }: { list: string; index: number; unit: Unit }): ReactElement {
   const path = `${list}.${index}`;
   const [session, setSession] = useFormValue<PlannedSession>(path);
+  const { exercises } = session;
   const videos = useVideos().data?.items ?? [];
-  const tutorials = [
-    { value: null, label: 'No tutorial' },
-    ...videos.map(({ id, title }) => ({ value: id, label: title })),
-  ];
-  const add = (name: string): void =>
-    setSession({
-      ...session,
-      exercises: [
-        ...session.exercises,
-        { name, sets: 3, reps: 10, notes: '', videoId: videos.find(({ title }) => title === name)?.id ?? null },
-      ],
-    });
+  function add(name: string): void {
+    const videoId = videos.find(({ exercise, title }) => [exercise, title].includes(name))?.id;
+    setSession({ ...session, exercises: [...exercises, { name, sets: 3, notes: '', videoId }] });
+  }
+  // A key that follows an exercise as it is moved keeps the keyboard's focus on it.
+  const keyOf = (name: string, at: number): string =>
+    `${name} ${exercises.slice(0, at).filter((other) => other.name === name).length}`;
   return (
     <Card>
-      <Row style={{ alignItems: 'flex-end' }}>
+      <Row style={{ alignItems: 'flex-end', marginRight: -8 }}>
         <Column grow>
-          <TextField name={`${path}.name`} label="Session" />
+          <TextField name={`${path}.name`} label="Session" onSubmitEditing={undefined} />
         </Column>
-        <Arrange list={list} index={index} label={session.name} />
+        <Arrange list={list} index={index} label={session.name} precious={exercises.length > 0} />
       </Row>
-      {[...session.exercises.entries()].map(([at, { name }]) => {
-        const field = (part: string): string => `${path}.exercises.${at}.${part}`;
-        return (
-          <Column key={`${at} ${name}`} gap={8}>
-            <Divider />
-            <Row>
-              <Text kind="strong" style={{ flex: 1 }}>
-                {name}
-              </Text>
-              <Arrange list={`${path}.exercises`} index={at} label={name} />
-            </Row>
-            <Row top>
-              <Column grow>
-                <NumberField name={field('sets')} label="Sets" />
-              </Column>
-              <Column grow>
-                <NumberField name={field('reps')} label="Reps" />
-              </Column>
-              <Column grow>
-                <NumberField name={field('weightKg')} label={`Load (${unit})`} as={weightIn(unit)} />
-              </Column>
-            </Row>
-            <TextField name={field('notes')} label="Notes" />
-            <SelectField name={field('videoId')} label="Tutorial" choices={tutorials} />
-          </Column>
-        );
-      })}
-      <ExercisePicker onPick={add} />
+      {exercises.map(({ name }, at) => (
+        <Column key={keyOf(name, at)} gap={8} role="group" aria-label={name}>
+          <Divider />
+          <Row gap={0} style={{ marginRight: -8 }}>
+            <Tutorial path={`${path}.exercises.${at}`} />
+            <Arrange list={`${path}.exercises`} index={at} label={name} />
+          </Row>
+          <Amounts path={`${path}.exercises.${at}`} unit={unit} />
+        </Column>
+      ))}
+      {exercises.length > 0 && <Divider />}
+      {exercises.length < MOST_EXERCISES && <ExercisePicker onPick={add} />}
     </Card>
   );
 }

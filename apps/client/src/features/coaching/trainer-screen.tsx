@@ -1,4 +1,7 @@
-import { fullName, type Named } from '@club/domain/format/names';
+import { nextSession, workoutOf } from '@club/domain/coaching/rules';
+import type { PlanContent, PlannedSession } from '@club/domain/coaching/schemas';
+import { countOf, type Named } from '@club/domain/format/names';
+import type { Unit } from '@club/domain/tracking/units';
 import { router } from 'expo-router';
 import DumbbellIcon from 'lucide-react-native/icons/dumbbell';
 import PlayIcon from 'lucide-react-native/icons/play';
@@ -8,82 +11,80 @@ import { useToday } from '@/core/clock';
 import { useSignedIn } from '@/core/signed-in';
 import { switchTo } from '@/core/switch-to';
 import { useLogs, type WorkoutDraft, WorkoutSheet } from '@/features/tracking/public';
+import { useVideos } from '@/features/videos/public';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Card, Column, Section, Split } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { EmptyState, QueryView } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { fixed } from '@/ui/theme';
 import { Toggle } from '@/ui/toggle';
 import { useAction } from '@/ui/use-action';
 import { ChatLink } from './chat-link';
-import { PlanWeeks, type Session, SessionCard } from './plan-view';
-import { type Coaching, useCoaching, useUnreadMessages } from './queries';
+import { type DoneDates, doneDates, PlanWeeks, SessionCard } from './plan-view';
+import { type Coaching, useCoaching } from './queries';
 import { Results } from './results';
 
-function workoutFrom({ id, name, exercises }: Session): WorkoutDraft {
-  return {
-    title: name,
-    planSessionId: id,
-    exercises: exercises.map(({ sets, reps, weightKg, ...exercise }) => ({
-      name: exercise.name,
-      note: exercise.notes,
-      sets: Array.from({ length: sets }, () => ({ reps, weightKg })),
-    })),
-  };
+interface NextProps {
+  plan: PlanContent;
+  unit: Unit;
+  done: DoneDates;
+  onStart(session: PlannedSession): void;
 }
 
-function Coached({ coaching, trainer }: { coaching: Coaching; trainer: Named }): ReactElement {
-  const { member, plan, unit, performed, sharesLogs } = coaching;
+function NextSession({ plan, unit, done, onStart }: NextProps): ReactElement {
   const today = useToday();
+  const next = nextSession(plan, done);
+  if (!next)
+    return <Banner tone="brand" text="You have reached the end of this plan. Ask your trainer what comes next." />;
+  const { session, week } = next;
+  const trainedToday = [...done].some(([id, date]) => id && date === today);
+  const heading = (
+    <Column gap={4} style={{ padding: 16, backgroundColor: fixed.green }}>
+      <Text kind="caption" level={2} style={{ color: fixed.accent }}>
+        {trainedToday ? 'Next session' : 'Today’s session'}
+      </Text>
+      <Text kind="heading" style={{ color: fixed.onGreen }}>
+        {session.name}
+      </Text>
+      <Text kind="detail" style={{ color: fixed.onGreen }}>
+        Week {week + 1} of {plan.weeks.length} · {countOf(session.exercises.length, 'exercise')}
+      </Text>
+    </Column>
+  );
+  return (
+    <Column gap={8}>
+      {trainedToday && <Banner tone="brand" text="You have trained today. Well done." />}
+      <SessionCard session={session} unit={unit} heading={heading} />
+      <Button kind="primary" label="Start session" onPress={() => onStart(session)} />
+    </Column>
+  );
+}
+
+function Coached({ coaching, trainer, done }: { coaching: Coaching; trainer: Named; done: DoneDates }): ReactElement {
+  const { plan, unit, sharesLogs } = coaching;
   const [workout, setWorkout] = useState<WorkoutDraft>();
   const share = useAction((shareWithTrainer: boolean) =>
     http.PATCH('/api/me/progress/profile', { body: { shareWithTrainer } }),
   );
-  const done = new Map(
-    [...performed, ...useLogs('workout').items].map(({ planSessionId, date }) => [planSessionId, date]),
-  );
-  const next = plan?.weeks.flatMap(({ sessions }) => sessions).find(({ id }) => !done.has(id));
-  const start = (session: Session): void => setWorkout(workoutFrom(session));
+  const planned = plan && { plan, unit, done, onStart: (session: PlannedSession) => setWorkout(workoutOf(session)) };
   return (
     <>
       <Split>
         <Column gap={24}>
-          {next && (
-            <Section title={[...done].some(([id, date]) => id && date === today) ? 'Next session' : 'Today’s session'}>
-              <SessionCard session={next} unit={unit} doneOn={undefined} />
-              <Button kind="primary" label="Start session" onPress={() => start(next)} />
-            </Section>
+          {planned ? (
+            <NextSession {...planned} />
+          ) : (
+            <Banner text={`${trainer.firstName} has not written your plan yet. Say hello meanwhile.`} />
           )}
-          {!next && (
-            <Banner
-              tone={plan ? 'brand' : 'muted'}
-              text={
-                plan
-                  ? 'You have done every session of this plan.'
-                  : `${trainer.firstName} has not written your plan yet. Say hello meanwhile.`
-              }
-            />
-          )}
-          <ChatLink
-            memberId={member.id}
-            title={`Message ${fullName(trainer)}`}
-            unread={useUnreadMessages().fromTrainer}
-          />
-          {plan && (
-            <Section title={plan.title}>
-              <PlanWeeks
-                plan={plan}
-                unit={unit}
-                done={done}
-                actionFor={(session) => (
-                  <Button kind="quiet" label="Start" name={`Start ${session.name}`} onPress={() => start(session)} />
-                )}
-              />
-            </Section>
-          )}
+          <ChatLink always />
+          {planned && <PlanWeeks {...planned} />}
         </Column>
         <Column gap={24}>
-          <Results coaching={coaching} />
+          <Section title="Progress results">
+            <Results coaching={coaching} />
+          </Section>
           <Card>
             <Toggle
               label={`Share my logs with ${trainer.firstName}`}
@@ -101,6 +102,10 @@ function Coached({ coaching, trainer }: { coaching: Coaching; trainer: Named }):
 
 export function TrainerScreen(): ReactElement {
   const query = useCoaching(useSignedIn().me.id);
+  // These include the workouts that are still queued on this device.
+  const logs = useLogs('workout').items;
+  // The tutorials are asked for beside the plan, not after it.
+  useVideos();
   return (
     <Screen
       title="Trainer"
@@ -110,7 +115,11 @@ export function TrainerScreen(): ReactElement {
       <QueryView query={query}>
         {(coaching) =>
           coaching.trainer ? (
-            <Coached coaching={coaching} trainer={coaching.trainer} />
+            <Coached
+              coaching={coaching}
+              trainer={coaching.trainer}
+              done={doneDates([...coaching.performed, ...logs])}
+            />
           ) : (
             <EmptyState
               icon={DumbbellIcon}

@@ -1,1 +1,3 @@
-export { useVideos, VideoRow } from './video-row';
+export { useVideos } from './queries';
+export { Thumbnail } from './thumbnail';
+export { VideoPicker } from './video-picker';

@@ -1,64 +1,74 @@
 import { capitalise } from '@club/domain/format/names';
 import { formatClock } from '@club/domain/format/time';
-import { MINUTE_MS } from '@club/domain/time/plain-date';
-import PlayIcon from 'lucide-react-native/icons/play';
+import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
-import { api, type Schemas } from '@/core/api/client';
-import { clubUrl } from '@/platform/host';
+import { View } from 'react-native';
+import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
-import type { QueryState } from '@/ui/states';
+import { Press } from '@/ui/press';
+import { ProgressBar } from '@/ui/progress-bar';
+import { Text } from '@/ui/text';
 import { radius, useColors } from '@/ui/theme';
+import type { Video } from './queries';
+import { Thumbnail } from './thumbnail';
 
-export type Video = Schemas['Video'];
+const gearOf = ({ equipment }: Video): string =>
+  capitalise(equipment.filter((item) => item !== 'none').join(', ') || 'no equipment');
 
-export function useVideos(): QueryState<{ items: Video[] }> {
-  return api.useQuery('get', '/api/videos', {}, { staleTime: MINUTE_MS });
+export function describeVideo(video: Video): string {
+  return [capitalise(video.category), gearOf(video), formatClock(video.durationSec)].join(' · ');
 }
 
-export const addressOf = (url: string): string => (url.startsWith('/') ? clubUrl + url : url);
-
-export function describeVideo({ category, equipment, durationSec }: Video): string {
-  return [
-    capitalise(category),
-    equipment.filter((item) => item !== 'none').join(', ') || 'no equipment',
-    formatClock(durationSec),
-  ].join(' · ');
-}
-
-function Thumbnail({ url }: { url: string | null }): ReactElement {
-  const colors = useColors();
-  return (
-    <View aria-hidden style={[styles.thumbnail, { backgroundColor: colors.brandSoft }]}>
-      {url ? (
-        <Image source={{ uri: addressOf(url) }} alt="" style={styles.thumbnail} />
-      ) : (
-        <PlayIcon size={24} color={colors.brand} />
-      )}
-    </View>
-  );
-}
-
+/** It opens the video, unless `onPress` says otherwise. */
 export function VideoRow({
   video,
-  detail = describeVideo(video),
   action,
+  onPress,
 }: {
   video: Video;
-  detail?: string;
   action?: ReactNode;
+  onPress?(): void;
 }): ReactElement {
   return (
     <ListRow
       title={video.title}
-      detail={detail}
-      leading={<Thumbnail url={video.thumbUrl} />}
-      href={`/videos/${video.id}`}
+      detail={describeVideo(video)}
+      leading={<Thumbnail video={video} width={72} />}
+      href={onPress ? undefined : `/videos/${video.id}`}
+      onPress={onPress}
       action={action}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  thumbnail: { width: 76, height: 66, borderRadius: radius.control, alignItems: 'center', justifyContent: 'center' },
-});
+export function VideoCard({ video, resuming }: { video: Video; resuming?: boolean }): ReactElement {
+  const { id, title, positionSec, durationSec } = video;
+  return (
+    <Press
+      role="link"
+      onPress={() => router.push(`/videos/${id}`)}
+      style={{
+        flexGrow: 1,
+        gap: 8,
+        padding: 8,
+        borderRadius: radius.card,
+        outlineOffset: -2,
+        backgroundColor: useColors().surface,
+      }}
+    >
+      <Thumbnail video={video} width="100%" />
+      {resuming && (
+        <View aria-hidden>
+          <ProgressBar label="Watched" fraction={Math.min(1, positionSec / durationSec)} />
+        </View>
+      )}
+      <Column style={{ paddingHorizontal: 4, paddingBottom: 4 }}>
+        <Text kind="label">{title}</Text>
+        <Text kind="caption" tone="muted">
+          {resuming ? `${formatClock(positionSec)} of ` : `${gearOf(video)} · `}
+          {formatClock(durationSec)}
+        </Text>
+      </Column>
+    </Press>
+  );
+}

@@ -1,3 +1,4 @@
+import { readDecimal, rounded } from '@club/domain/format/numbers';
 import { EQUIPMENT, VIDEO_CATEGORIES } from '@club/domain/videos/exercises';
 import {
   LARGEST_VIDEO_MB,
@@ -17,15 +18,20 @@ import { Button } from '@/ui/button';
 import { choicesOf, Segmented } from '@/ui/choices';
 import { MultiSelectField, SelectField } from '@/ui/form/choice-fields';
 import { Field } from '@/ui/form/field';
-import { Form } from '@/ui/form/form';
-import { NumberField, TextField } from '@/ui/form/text-fields';
+import { Form, useFormValue } from '@/ui/form/form';
+import { NumberField, type Numeric, TextField } from '@/ui/form/text-fields';
 import { askFirst, toast } from '@/ui/overlay-store';
 import { ProgressBar } from '@/ui/progress-bar';
 import { Sheet } from '@/ui/sheet';
 import { useAction } from '@/ui/use-action';
-import type { Video } from './video-row';
+import type { Video } from './queries';
 
 const BLANK = { title: '', category: 'strength' as const, equipment: [] };
+const MINUTES: Numeric = {
+  inputMode: 'decimal',
+  read: (text) => Math.round((readDecimal(text) ?? 0) * 60) || undefined,
+  show: (seconds) => String(rounded(seconds / 60, 2)),
+};
 
 function DetailFields({ linked }: { linked: boolean }): ReactElement {
   return (
@@ -40,10 +46,30 @@ function DetailFields({ linked }: { linked: boolean }): ReactElement {
           autoCapitalize="none"
         />
       )}
-      {linked && <NumberField name="durationSec" label="Length in seconds" />}
+      {linked && <NumberField name="durationSec" label="Length in minutes" as={MINUTES} />}
       <SelectField name="category" label="Category" choices={choicesOf(VIDEO_CATEGORIES)} />
       <MultiSelectField name="equipment" label="Equipment" choices={choicesOf(EQUIPMENT)} />
     </>
+  );
+}
+
+function FileField({ file, onPick }: { file: PickedFile | undefined; onPick(file: PickedFile): void }): ReactElement {
+  const [title, setTitle] = useFormValue<string>('title');
+  async function choose(): Promise<void> {
+    const picked = await pickVideo();
+    if (!picked) return;
+    if (picked.size > LARGEST_VIDEO_MB * 1024 * 1024) return toast(`This file is larger than ${LARGEST_VIDEO_MB} MB.`);
+    onPick(picked);
+    if (!title) setTitle(picked.name.replace(/\.\w+$/, ''));
+  }
+  return (
+    <Field
+      name="file"
+      label="File"
+      hint={`MP4 in H.264, up to ${LARGEST_VIDEO_MB} MB. Only signed-in members can watch it.`}
+    >
+      <Button label={file?.name ?? 'Choose a file'} icon={UploadIcon} onPress={choose} />
+    </Field>
   );
 }
 
@@ -52,7 +78,6 @@ function UploadForm({ onSaved }: { onSaved(): void }): ReactElement {
   const [progress, setProgress] = useState<number>();
   async function send({ equipment, ...details }: VideoDetails): Promise<void> {
     if (!file) throw new Error('Choose a file first.');
-    if (file.size > LARGEST_VIDEO_MB * 1024 * 1024) throw new Error(`This file is larger than ${LARGEST_VIDEO_MB} MB.`);
     await uploadFile(
       `/api/video-uploads?${new URLSearchParams({ ...details, equipment: equipment.join() })}`,
       file,
@@ -62,17 +87,7 @@ function UploadForm({ onSaved }: { onSaved(): void }): ReactElement {
   }
   return (
     <Form schema={videoDetails} initial={BLANK} submit="Upload video" onSubmit={send}>
-      <Field
-        name="file"
-        label="File"
-        hint={`MP4 in H.264, up to ${LARGEST_VIDEO_MB} MB. Only signed-in members can watch it.`}
-      >
-        <Button
-          label={file?.name ?? 'Choose a file'}
-          icon={UploadIcon}
-          onPress={() => pickVideo().then((picked) => picked && setFile(picked))}
-        />
-      </Field>
+      <FileField file={file} onPick={setFile} />
       <DetailFields linked={false} />
       {progress !== undefined && <ProgressBar label="Upload" fraction={progress} />}
     </Form>
@@ -115,6 +130,10 @@ function EditForm({ video, onSaved }: { video: Video; onSaved(): void }): ReactE
 
 export function VideoSheet({ video, onClose }: { video: Video | undefined; onClose(): void }): ReactElement {
   const [how, setHow] = useState<'upload' | 'address'>('upload');
+  function added(): void {
+    toast('Video added');
+    onClose();
+  }
   if (video)
     return (
       <Sheet title="Edit video" onClose={onClose}>
@@ -130,13 +149,13 @@ export function VideoSheet({ video, onClose }: { video: Video | undefined; onClo
         onChange={setHow}
       />
       {how === 'upload' ? (
-        <UploadForm onSaved={onClose} />
+        <UploadForm onSaved={added} />
       ) : (
         <Form
           schema={linkedVideo}
           initial={{ ...BLANK, url: '' }}
           submit="Add video"
-          onSubmit={(body) => http.POST('/api/videos', { body }).then(onClose)}
+          onSubmit={(body) => http.POST('/api/videos', { body }).then(added)}
         >
           <DetailFields linked />
         </Form>

@@ -1,4 +1,5 @@
 import { ID_REUSED } from '@club/domain/bookings/rules';
+import { chatLink } from '@club/domain/coaching/rules';
 import type { chatView, messageInput, unreadMessages } from '@club/domain/coaching/schemas';
 import { plusMinutes } from '@club/domain/time/span';
 import { sql } from 'kysely';
@@ -9,7 +10,7 @@ import { PAGE_SIZE, readCursor, toPage } from '../../core/database/page';
 import { transaction } from '../../core/database/transaction';
 import { conflict, Refusal, refusalOf } from '../../core/errors';
 import { publish } from '../../core/live/publish';
-import { notify } from '../notifications/public';
+import { markNoticesRead, notify } from '../notifications/public';
 import { loadPair } from './pair';
 
 const MOST_A_MINUTE = 30;
@@ -96,7 +97,7 @@ export function sendMessage(call: Call, memberId: string, { id, body }: z.infer<
         id,
         title: me.id === memberId ? 'New message from a client' : 'New message from your trainer',
         body: 'Open the app to read it.',
-        link: `/chat/${memberId}`,
+        link: chatLink(memberId, other.id),
       },
     ]);
   });
@@ -113,7 +114,9 @@ export function markMessagesRead(call: Call, memberId: string, through: number):
       .where('seq', '<=', through)
       .returning('id')
       .execute();
-    if (read.length > 0) await announce(tx, chat);
+    if (read.length === 0) return;
+    await markNoticesRead(tx, tx.actor.id, 'message', chatLink(memberId, tx.actor.id));
+    await announce(tx, chat);
   });
 }
 

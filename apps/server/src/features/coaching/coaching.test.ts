@@ -3,19 +3,29 @@ import { fullName } from '@club/domain/format/names';
 import { formatWeight, toKg } from '@club/domain/tracking/units';
 import { expect, test } from 'vitest';
 import { errorOf, must, openClub } from '../../../test/club';
-import { noticesOf, noticeTypes } from '../../../test/steps';
+import { noticesOf, noticeTypes, TOMORROW } from '../../../test/steps';
 import { coachedMember, itemsAt, log, PLAN, say } from '../../../test/training';
 
 const chatOf = (who, member, cursor = '') => must(who.get(`/api/chats/${member.id}/messages?cursor=${cursor}`));
 const coachingOf = (who, member) => must(who.get(`/api/coaching/${member.id}`));
 
-test('a stale save is refused and changes nothing', async () => {
+test('a stale save is refused and changes nothing, and a repeated one is not stale', async () => {
   const { member, trainer } = await coachedMember(await openClub());
   const save = (changes) => trainer.put(`/api/coaching/${member.id}/plan`, { ...PLAN, ...changes });
   await must(save({}));
   await must(save({ version: 1, title: 'Laptop' }));
+  await must(save({ version: 1, title: 'Laptop' }));
   expect(await errorOf(save({ version: 1, title: 'Phone' }))).toBe('stale_plan');
   expect((await coachingOf(member, member)).plan).toMatchObject({ title: 'Laptop', version: 2 });
+});
+
+test('two sessions with one id, and a result for a day to come, are refused', async () => {
+  const { member, trainer } = await coachedMember(await openClub());
+  const put = (part, body) => errorOf(trainer.put(`/api/coaching/${member.id}/${part}`, body));
+  expect([
+    await put('plan', { ...PLAN, weeks: [...PLAN.weeks, ...PLAN.weeks] }),
+    await put(`results/${randomUUID()}`, { date: TOMORROW, weightKg: 70 }),
+  ]).toEqual(['invalid_input', 'invalid_input']);
 });
 
 test('the trainer sees workouts and 135 lb only while the member shares them', async () => {
@@ -28,13 +38,14 @@ test('the trainer sees workouts and 135 lb only while the member shares them', a
     const { performed, latestWeight, unit } = await coachingOf(trainer, member);
     return [
       performed.length,
+      (await itemsAt(trainer, '/api/clients'))[0].plan,
       (await itemsAt(trainer, `/api/coaching/${member.id}/workouts`)).length,
       latestWeight && formatWeight(latestWeight.weightKg, unit),
     ];
   }
   expect([await seen(false), await seen(true)]).toEqual([
-    [0, 0, null],
-    [1, 1, '135 lb'],
+    [0, { title: 'Base', sessions: 1, done: null }, 0, null],
+    [1, { title: 'Base', sessions: 1, done: 1 }, 1, '135 lb'],
   ]);
 });
 
@@ -52,6 +63,18 @@ test('messages are counted until read, a retry is one message, and no notice or 
   expect(
     await errorOf(member.post(`/api/chats/${member.id}/messages`, { id: randomUUID(), body: 'x'.repeat(2001) })),
   ).toBe('invalid_input');
+});
+
+test('a message’s notice opens the reader’s own side of the chat, and is read when the chat is', async () => {
+  const { member, trainer } = await coachedMember(await openClub());
+  await say(member, member, 'Hello');
+  await say(trainer, member, 'Hello to you');
+  await must(member.put(`/api/chats/${member.id}/read`, { through: (await chatOf(member, member)).items[0].seq }));
+  const inboxOf = async (who) => [(await noticesOf(who))[0].link, await must(who.get('/api/me/notifications/unread'))];
+  expect([await inboxOf(member), await inboxOf(trainer)]).toMatchObject([
+    [`/chat/${member.id}`, { unread: 0 }],
+    [`/clients/${member.id}?view=chat`, { unread: 1 }],
+  ]);
 });
 
 test('history is paged, and a flood is slowed', async () => {

@@ -22,7 +22,7 @@ import type { Feature } from '../../core/feature';
 import type { Api } from '../../core/http/api';
 import { countUnreadMessages, listMessages, markMessagesRead, sendMessage, setBlocked } from './chat';
 import { listClients, listClientWorkouts, removeResult, saveResult, viewCoaching } from './clients';
-import { addDemoCoaching } from './demo';
+import { addDemoClients, refreshDemoCoaching } from './demo';
 import { listReports, reportMessage, settleReport } from './message-reports';
 import { listTemplates, removeTemplate, saveTemplate, saveTrainingPlan } from './plans';
 
@@ -144,5 +144,6 @@ export const coachingFeature: Feature = {
     planRoutes(api);
     chatRoutes(api);
   },
-  fillDemo: addDemoCoaching,
+  fillDemo: addDemoClients,
+  refreshDemo: refreshDemoCoaching,
 };

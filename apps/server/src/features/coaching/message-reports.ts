@@ -72,7 +72,7 @@ export function settleReport(call: Call, messageId: string, removeMessage: boole
       : undefined;
     if (removed)
       await audit(tx, [{ area: 'accounts', summary: 'Removed a reported message', memberId: removed.senderId }]);
-    await publish(tx, ['/api/chats'], [reporterId, ...(removed ? [removed.senderId] : [])]);
+    await publish(tx, ['/api/chats', '/api/clients'], [reporterId, ...(removed ? [removed.senderId] : [])]);
     await notify(tx, [
       {
         memberId: reporterId,

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import type { PlanContent, TrainingPlan, templateView } from '@club/domain/coaching/schemas';
 import type { z } from 'zod';
 import type { Call } from '../../core/context';
@@ -11,14 +12,15 @@ import { asTrainerOf } from './pair';
 
 const MOST_TEMPLATES = 100;
 
-/** Refused if the plan has been saved since `version` was read. */
+/** Refused if the plan has been saved since `version` was read, unless by this same request. */
 export function saveTrainingPlan(call: Call, memberId: string, { title, weeks, version }: TrainingPlan): Promise<void> {
   return asTrainerOf(call, memberId, async (tx) => {
     const stored = await tx.db
       .selectFrom('trainingPlans')
-      .select('version')
+      .select(['title', 'weeks', 'version'])
       .where('memberId', '=', memberId)
       .executeTakeFirst();
+    if (isDeepStrictEqual(stored, { title, weeks, version: version + 1 })) return;
     if ((stored?.version ?? 0) !== version)
       throw conflict(
         'stale_plan',

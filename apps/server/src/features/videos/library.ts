@@ -12,6 +12,8 @@ import type { VideoRow } from './tables';
 
 type VideoView = z.infer<typeof videoView>;
 
+const NAMES = new Map<string | null, string>(EXERCISES.map(({ slug, name }) => [slug, name]));
+
 /** Adds whichever of the clips that ship with the server this club lacks. One that staff removed stays removed. */
 export async function installClips(db: Db): Promise<void> {
   const rows = EXERCISES.map(({ name, ...exercise }) => ({ ...exercise, title: name, durationSec: CLIP_SECONDS }));
@@ -44,7 +46,12 @@ export async function listVideos(call: Call, videoId?: string): Promise<VideoVie
     .where('removed', '=', false)
     .orderBy(sql`lower(title)`);
   const rows = await (videoId ? all.where('videos.id', '=', videoId) : all).execute();
-  return rows.map((row) => ({ ...row, ...locate(call, row), positionSec: row.seconds ?? 0 }));
+  return rows.map((row) => ({
+    ...row,
+    ...locate(call, row),
+    exercise: NAMES.get(row.slug) ?? null,
+    positionSec: row.seconds ?? 0,
+  }));
 }
 
 export async function viewVideo(call: Call, videoId: string): Promise<VideoView> {
@@ -64,6 +71,7 @@ export async function savePosition(call: Call, videoId: string, seconds: number)
 }
 
 export async function addDemoWatching(_ctx: Ctx, { as }: Demo): Promise<void> {
+  const stops: Record<string, number> = { Deadlift: 4, 'Split step': 8, 'Shadow serve': 6 };
   for (const { id, title } of await listVideos(as('member')))
-    if (['Deadlift', 'Split step'].includes(title)) await savePosition(as('member'), id, 5);
+    if (stops[title]) await savePosition(as('member'), id, stops[title]);
 }

@@ -2,16 +2,32 @@ import { randomInt, randomUUID } from 'node:crypto';
 import type { linkedVideo, VideoDetails, videoChanges, videoView } from '@club/domain/videos/schemas';
 import type { z } from 'zod';
 import type { Call } from '../../core/context';
-import { invalid } from '../../core/errors';
+import { conflict, invalid } from '../../core/errors';
 import { imageType } from '../../core/files/image-type';
 import { keepUpload, removeUpload } from '../../core/files/uploads';
 import { viewVideo } from './library';
 import { playableSeconds } from './mp4';
 
+// The app fetches the library whole, so that searching it takes no request.
+const MOST_VIDEOS = 1000;
+
+async function checkRoom({ db }: Call): Promise<void> {
+  if (
+    await db
+      .selectFrom('videos')
+      .select('id')
+      .where('removed', '=', false)
+      .offset(MOST_VIDEOS - 1)
+      .executeTakeFirst()
+  )
+    throw conflict('library_full', `The library holds at most ${MOST_VIDEOS} videos. Remove one first.`);
+}
+
 export async function addLinkedVideo(
   call: Call,
   { url, ...details }: z.infer<typeof linkedVideo>,
 ): Promise<z.infer<typeof videoView>> {
+  await checkRoom(call);
   const { id } = await call.db
     .insertInto('videos')
     .values({ ...details, address: url })
@@ -25,6 +41,7 @@ export async function addUploadedVideo(
   details: VideoDetails,
   content: AsyncIterable<Buffer>,
 ): Promise<z.infer<typeof videoView>> {
+  await checkRoom(call);
   const id = randomUUID();
   const durationSec = await keepUpload(call.app.config, `${id}.mp4`, content, playableSeconds);
   await call.db
