@@ -4,11 +4,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { ApiError } from '@/core/api/api-error';
 import { http } from '@/core/api/client';
-import { queryClient, refetchPaths } from '@/core/api/query-client';
+import { queryClient } from '@/core/api/query-client';
 import { inOneTab } from '@/platform/tabs';
 import { accountKey, keysUnder } from './account-storage';
 import { useSession } from './session';
-import { withId } from './url-state';
 
 /** A log, or with a null body its deletion, that the club has not accepted yet. */
 export interface QueuedLog {
@@ -46,31 +45,52 @@ export async function queueLog(accountId: string, entry: Omit<QueuedLog, 'queued
   void sendQueue(accountId);
 }
 
-/** Resolves to the club's reason if it refuses the entry for good, and rejects if the entry should be sent again later. */
-async function deliver({ kind, id, body }: QueuedLog): Promise<string | undefined> {
+const REFUSALS = [400, 403, 404, 409, 413];
+const SERVER_FAULT = 500;
+
+/** Resolves to an error that concerns this entry alone, and rejects with one that the next entry would meet too. */
+async function deliver(owner: string, { kind, id, body }: QueuedLog): Promise<ApiError | undefined> {
+  const params = { path: { id }, query: { owner } };
   const path = `/api/me/${kind}-logs/{id}` as '/api/me/weight-logs/{id}';
   try {
-    await (body ? http.PUT(path, { ...withId(id), body: body as WeightInput }) : http.DELETE(path, withId(id)));
+    await (body ? http.PUT(path, { params, body: body as WeightInput }) : http.DELETE(path, { params }));
     return undefined;
   } catch (error) {
-    if (error instanceof ApiError && [400, 403, 404, 409, 413].includes(error.status)) return error.message;
+    if (
+      error instanceof ApiError &&
+      error.code !== 'other_account' &&
+      [...REFUSALS, SERVER_FAULT].includes(error.status)
+    )
+      return error;
     throw error;
   }
+}
+
+// An entry leaves the queue only after this, so that lists and charts are never without it.
+async function refetchAfter(kind: LogKind): Promise<void> {
+  await Promise.all([
+    ...[`${kind}-logs`, ...(kind === 'workout' ? ['progress/records'] : [])].map((path) =>
+      queryClient.invalidateQueries({ queryKey: ['get', `/api/me/${path}`, {}], exact: true, refetchType: 'all' }),
+    ),
+    ...['days', 'goals'].map((path) =>
+      queryClient.invalidateQueries({ queryKey: ['get', `/api/me/progress/${path}`] }),
+    ),
+  ]);
 }
 
 async function sendAll(accountId: string, sessionId: string | undefined): Promise<void> {
   for (const entry of (await loadQueue(accountId)).filter(({ refusal }) => !refusal)) {
     // Someone else may have signed in since this began.
     if (useSession.getState().session?.id !== sessionId) return;
-    const refusal = await deliver(entry);
-    if (!refusal)
-      await queryClient.invalidateQueries({ queryKey: ['get', `/api/me/${entry.kind}-logs`], refetchType: 'all' });
+    const error = await deliver(accountId, entry);
+    if (error?.status === SERVER_FAULT) continue;
+    const refusal = error?.message;
+    if (!refusal) await refetchAfter(entry.kind);
     const key = keyOf(accountId, entry.id);
     // If it was edited while it was on its way, the edit is still to be sent.
     if ((await AsyncStorage.getItem(key)) !== JSON.stringify(entry)) continue;
     await (refusal ? AsyncStorage.setItem(key, JSON.stringify({ ...entry, refusal })) : AsyncStorage.removeItem(key));
     await loadQueue(accountId);
-    refetchPaths(['/api/me/progress']);
   }
 }
 

@@ -11,6 +11,8 @@ export interface WorkoutChanges extends Pick<SyncInput, 'workouts' | 'deletedIds
 /** Apple Health or Health Connect. */
 export interface HealthStore {
   name: string;
+  /** The trackers and apps that write to it. */
+  sources: string;
   connect(): Promise<Outcome>;
   readWorkouts(since: Date, cursor: string | undefined): Promise<WorkoutChanges>;
   /** The store's own total for each of the phone's days, in which phone and watch are not counted twice. */

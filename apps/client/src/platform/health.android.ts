@@ -16,10 +16,17 @@ const SDK_READY = 3;
 
 // ExerciseType, which has no pickleball.
 const TYPES: Record<number, Activity> = {
+  2: 'Badminton',
   8: 'Cycle',
   9: 'Cycle',
+  25: 'Elliptical',
   35: 'Handball',
+  36: 'HIIT',
+  37: 'Hike',
+  48: 'Pilates',
   50: 'Racquetball',
+  53: 'Row',
+  54: 'Row',
   56: 'Run',
   57: 'Run',
   66: 'Squash',
@@ -51,6 +58,7 @@ async function deletionsSince(cursor: string | undefined): Promise<Omit<WorkoutC
 
 export const healthStore: HealthStore | undefined = {
   name: 'Health Connect',
+  sources: 'Fitbit, Samsung Health, Strava, Oura, WHOOP and, on Android 14 or later, Garmin',
   async connect() {
     if ((await getSdkStatus()) !== SDK_READY || !(await initialize())) return 'unsupported';
     const granted = await requestPermission([

@@ -12,10 +12,14 @@ const PAGE = 100;
 
 // HKWorkoutActivityType
 const TYPES: Record<number, Activity> = {
+  4: 'Badminton',
   13: 'Cycle',
+  16: 'Elliptical',
   20: 'Strength',
   23: 'Handball',
+  24: 'Hike',
   34: 'Racquetball',
+  35: 'Row',
   37: 'Run',
   43: 'Squash',
   46: 'Swim',
@@ -23,11 +27,14 @@ const TYPES: Record<number, Activity> = {
   50: 'Strength',
   52: 'Walk',
   57: 'Yoga',
+  63: 'HIIT',
+  66: 'Pilates',
   79: 'Pickleball',
 };
 
 export const healthStore: HealthStore | undefined = {
   name: 'Apple Health',
+  sources: 'Apple Watch, Garmin, Strava, Oura and WHOOP, and steps from Fitbit',
   // iOS hides a denial: reads simply come back empty.
   async connect() {
     if (!isHealthDataAvailable()) return 'unsupported';

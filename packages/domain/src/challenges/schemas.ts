@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { id, instant, pageQuery, prose, requiredLine, wholeNumber } from '../common/schemas';
-import { CHALLENGE_METRICS } from './kinds';
+import { CHALLENGE_METRICS, CHALLENGE_STATES } from './kinds';
 
 export const challengeInput = z.object({
   month: z.string('Choose a month').regex(/^2[01]\d\d-(0[1-9]|1[0-2])$/, 'Choose a month'),
@@ -19,8 +19,7 @@ export const challengeView = challengeInput
   .extend({
     id,
     entrants: z.int(),
-    /** `judging` is after the month and its grace, until a manager confirms. */
-    state: z.enum(['upcoming', 'open', 'running', 'grace', 'judging', 'final']),
+    state: z.enum(CHALLENGE_STATES),
     joinBy: z.string(),
     lastDay: z.string(),
     mine: result.extend({ anonymous: z.boolean(), disqualifiedFor: z.string().nullable() }).nullable(),

@@ -93,7 +93,7 @@ export function readHistory({ headers, rows }: Sheet, unit: Unit | undefined, th
           start,
           title,
           date: dateOf(start),
-          durationMin: believableMinutes(Math.max(0, minutes)),
+          durationMin: believableMinutes(minutes),
           notes: cell('notes'),
           exercises: [],
           planSessionId: null,

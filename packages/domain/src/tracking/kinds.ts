@@ -34,5 +34,9 @@ export const ACTIVITIES = [
 ] as const;
 export type Activity = (typeof ACTIVITIES)[number];
 
+export const MOST_EXERCISES = 60;
+export const MOST_SETS = 60;
+export const NOTE_LENGTH = 500;
+
 export const SYNC_DAYS = 7;
 export const WORKOUTS_PER_SYNC = 200;

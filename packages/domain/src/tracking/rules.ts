@@ -11,8 +11,8 @@ const LONGEST_WORKOUT_MINUTES = 12 * 60;
 export const exerciseKey = (name: string): string => name.trim().toLowerCase();
 
 /** An imported length beyond belief means that a timer was left running. */
-export function believableMinutes(minutes: number | undefined): number | null {
-  return minutes && minutes <= LONGEST_WORKOUT_MINUTES ? Math.max(1, Math.round(minutes)) : null;
+export function believableMinutes(minutes: number): number | null {
+  return minutes > 0 && minutes <= LONGEST_WORKOUT_MINUTES ? Math.max(1, Math.round(minutes)) : null;
 }
 
 interface Started {
@@ -46,14 +46,19 @@ export function beats(set: WorkoutSet, best: WorkoutSet | null): boolean {
   return (gaps.find((gap) => gap !== 0) ?? 0) > 0;
 }
 
-/** Each exercise's last sets and best set, by its key. `workouts` are oldest first. */
-export function recordsOf(workouts: Pick<WorkoutInput, 'date' | 'exercises'>[]): Map<string, ExerciseRecord> {
-  const records = new Map<string, ExerciseRecord>();
+/** Each exercise's last sets and best set, by its key. `workouts` are oldest first, and are added to what is `known`. */
+export function recordsOf(
+  workouts: Pick<WorkoutInput, 'date' | 'exercises'>[],
+  known: ExerciseRecord[] = [],
+): Map<string, ExerciseRecord> {
+  const records = new Map(known.map((record) => [exerciseKey(record.name), record]));
   for (const { date, exercises } of workouts) {
     for (const { name, sets } of exercises) {
-      let best = records.get(exerciseKey(name))?.best ?? null;
+      const before = records.get(exerciseKey(name));
+      let best = before?.best ?? null;
       for (const set of sets) if (beats(set, best)) best = { ...set, date };
-      records.set(exerciseKey(name), { name, lastDate: date, lastSets: sets, best });
+      const last = before && before.lastDate > date ? before : { name, lastDate: date, lastSets: sets };
+      records.set(exerciseKey(name), { ...last, best });
     }
   }
   return records;
@@ -71,7 +76,7 @@ export function volumeOf(exercises: LoggedExercise[]): number {
 }
 
 /** "45 s", "2:30" */
-export const formatSeconds = (seconds: number): string => (seconds < 100 ? `${seconds} s` : formatClock(seconds));
+const formatSeconds = (seconds: number): string => (seconds < 100 ? `${seconds} s` : formatClock(seconds));
 
 /** "135 lb × 5", "12 reps", "3.1 mi in 25:00" */
 export function describeSet({ weightKg, reps, seconds, distanceKm }: WorkoutSet, unit: Unit): string {

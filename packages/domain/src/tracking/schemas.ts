@@ -11,7 +11,7 @@ import {
   requiredLine,
   wholeNumber,
 } from '../common/schemas';
-import { ACTIVITIES, GOAL_METRICS, MEALS, WORKOUTS_PER_SYNC } from './kinds';
+import { ACTIVITIES, GOAL_METRICS, MEALS, MOST_EXERCISES, MOST_SETS, NOTE_LENGTH, WORKOUTS_PER_SYNC } from './kinds';
 import { UNITS } from './units';
 
 export function amount(max: number): z.ZodNumber {
@@ -32,8 +32,8 @@ export type WorkoutSet = z.infer<typeof workoutSet>;
 
 const loggedExercise = z.object({
   name: requiredLine(100),
-  note: prose(500).optional(),
-  sets: z.array(workoutSet).max(60, 'Log at most 60 sets'),
+  note: prose(NOTE_LENGTH).optional(),
+  sets: z.array(workoutSet).max(MOST_SETS, `Log at most ${MOST_SETS} sets`),
 });
 export type LoggedExercise = z.infer<typeof loggedExercise>;
 
@@ -42,7 +42,7 @@ export const workoutInput = z.object({
   title: requiredLine(100),
   durationMin: wholeNumber(1, 1440).nullable().default(null),
   notes: prose(2000).default(''),
-  exercises: z.array(loggedExercise).max(60, 'Log at most 60 exercises').default([]),
+  exercises: z.array(loggedExercise).max(MOST_EXERCISES, `Log at most ${MOST_EXERCISES} exercises`).default([]),
   planSessionId: id.nullable().default(null),
 });
 export type WorkoutInput = z.infer<typeof workoutInput>;
@@ -50,6 +50,14 @@ export const workoutView = workoutInput
   .required()
   .extend({ id, source: z.enum(['manual', 'device', 'file']) })
   .meta({ id: 'Workout' });
+
+/** The form for a match or a run. A distance is kept as the one set of an exercise, so that it can be a record. */
+export const quickWorkout = workoutInput
+  .extend({ distanceKm: workoutSet.shape.distanceKm })
+  .transform(({ distanceKm, ...workout }): WorkoutInput => {
+    const set = { distanceKm, seconds: workout.durationMin && workout.durationMin * 60 };
+    return distanceKm ? { ...workout, exercises: [{ name: workout.title, sets: [set] }] } : workout;
+  });
 
 const grams = amount(5000).nullable().default(null);
 export const mealInput = z.object({

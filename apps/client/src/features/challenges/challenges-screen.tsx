@@ -9,11 +9,18 @@ import { Segmented } from '@/ui/choices';
 import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
 import { EmptyState } from '@/ui/states';
-import { ChallengeRow, useChallenges } from './challenge-row';
+import { type ChallengeList, ChallengeRow, useChallenges } from './challenge-row';
 import { ChallengeSheet } from './challenge-sheet';
 
+const LISTS = [
+  { value: 'current', label: 'This month', empty: 'No challenge this month' },
+  { value: 'past', label: 'Past results', empty: 'No past challenges' },
+  { value: 'won', label: 'My prizes', empty: 'No prizes yet' },
+] as const;
+
 export function ChallengesScreen(): ReactElement {
-  const [when = 'current', setWhen] = useUrlState<'current' | 'past'>('when');
+  const [asked, setWhen] = useUrlState<ChallengeList>('when');
+  const { value: when, empty } = LISTS.find(({ value }) => value === asked) ?? LISTS[0];
   const [adding, setAdding] = useState(false);
   const managing = usePathname().startsWith('/manage');
   return (
@@ -30,10 +37,7 @@ export function ChallengesScreen(): ReactElement {
     >
       <Segmented
         label="Which challenges"
-        choices={[
-          { value: 'current', label: 'This month' },
-          { value: 'past', label: 'Past results' },
-        ]}
+        choices={LISTS.filter(({ value }) => !managing || value !== 'won')}
         value={when}
         onChange={setWhen}
       />
@@ -45,9 +49,11 @@ export function ChallengesScreen(): ReactElement {
         empty={
           <EmptyState
             icon={MedalIcon}
-            title={when === 'past' ? 'No past challenges' : 'No challenge this month'}
+            title={empty}
             detail="The club’s monthly challenges and their prizes appear here."
-          />
+          >
+            {when !== 'current' && <Button label="See this month’s" onPress={() => setWhen('current')} />}
+          </EmptyState>
         }
       />
       {adding && <ChallengeSheet onClose={() => setAdding(false)} />}

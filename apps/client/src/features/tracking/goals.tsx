@@ -2,11 +2,11 @@ import { formatNumber } from '@club/domain/format/numbers';
 import { formatDate } from '@club/domain/format/time';
 import { addDays } from '@club/domain/time/plain-date';
 import { GOAL_METRICS, type GoalMetric } from '@club/domain/tracking/kinds';
-import { goalInput } from '@club/domain/tracking/schemas';
+import { GOAL_TARGETS, goalInput } from '@club/domain/tracking/schemas';
 import { formatWeight, type Unit } from '@club/domain/tracking/units';
 import TargetIcon from 'lucide-react-native/icons/target';
 import { type ReactElement, useState } from 'react';
-import { api, http, KEPT_OFFLINE, type Schemas } from '@/core/api/client';
+import { http, type Schemas } from '@/core/api/client';
 import { useToday } from '@/core/clock';
 import { Button } from '@/ui/button';
 import { Chips } from '@/ui/choices';
@@ -17,8 +17,9 @@ import { Group, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Meter } from '@/ui/progress-bar';
 import { Sheet } from '@/ui/sheet';
-import { type QueryState, QueryView } from '@/ui/states';
+import { QueryView } from '@/ui/states';
 import { useAction } from '@/ui/use-action';
+import { useGoals } from './progress-queries';
 import { useUnit } from './queries';
 
 type Goal = Schemas['Goal'];
@@ -30,10 +31,6 @@ const NAMES: Record<GoalMetric, string> = {
   steps_per_day: 'Steps a day',
 };
 
-export function useGoals(): QueryState<{ items: Goal[] }> {
-  return api.useQuery('get', '/api/me/progress/goals', {}, KEPT_OFFLINE);
-}
-
 function describeGoal({ metric, current, target, start }: Goal, unit: Unit): string {
   if (metric === 'weight_kg')
     return `${formatWeight(current, unit)}, from ${formatWeight(start, unit)} to ${formatWeight(target, unit)}`;
@@ -43,6 +40,12 @@ function describeGoal({ metric, current, target, start }: Goal, unit: Unit): str
     steps_per_day: 'steps today',
   }[metric];
   return `${formatNumber(current)} of ${formatNumber(target)} ${what}`;
+}
+
+function describeTerm({ metric, fraction, deadline }: Goal, today: string): string {
+  // Passing a day's calories is not something to cheer.
+  const reached = fraction >= 1 && metric !== 'calories_per_day';
+  return `${NAMES[metric]} · ${reached ? 'reached · ' : ''}${deadline < today ? 'ended' : 'until'} ${formatDate(deadline)}`;
 }
 
 function GoalSheet({
@@ -71,7 +74,7 @@ function GoalSheet({
       )}
       <Form
         key={metric}
-        schema={goalInput}
+        schema={goalInput.extend({ target: GOAL_TARGETS[metric] })}
         initial={goal ?? { deadline: addDays(today, 90) }}
         submit="Save goal"
         onSubmit={(body) => http.PUT('/api/me/progress/goals/{metric}', { params, body }).then(onClose)}
@@ -94,14 +97,14 @@ function GoalSheet({
 export function Goals(): ReactElement {
   const [unit, today, query] = [useUnit(), useToday(), useGoals()];
   const [editing, setEditing] = useState<{ goal?: Goal }>();
-  const unset = GOAL_METRICS.filter((metric) => !query.data?.items.some((goal) => goal.metric === metric));
+  const unset = GOAL_METRICS.filter((metric) => !query.data?.some((goal) => goal.metric === metric));
   return (
     <Section
       title="Goals"
       action={unset.length > 0 && <Button kind="quiet" label="Add a goal" onPress={() => setEditing({})} />}
     >
       <QueryView query={query}>
-        {({ items }) => (
+        {(items) => (
           <Group>
             {items.length === 0 && (
               <ListRow icon={TargetIcon} title="No goals yet — set one" onPress={() => setEditing({})} />
@@ -112,7 +115,7 @@ export function Goals(): ReactElement {
                 title={describeGoal(goal, unit)}
                 fraction={goal.fraction}
                 onPress={() => setEditing({ goal })}
-                detail={`${NAMES[goal.metric]} · ${goal.deadline < today ? 'ended' : 'until'} ${formatDate(goal.deadline)}`}
+                detail={describeTerm(goal, today)}
               />
             ))}
           </Group>

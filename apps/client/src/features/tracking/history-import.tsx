@@ -5,13 +5,13 @@ import type { Unit } from '@club/domain/tracking/units';
 import { useMutation } from '@tanstack/react-query';
 import UploadIcon from 'lucide-react-native/icons/upload';
 import type { ReactElement } from 'react';
-import { type Schemas, upload } from '@/core/api/client';
+import { http, type Schemas, upload } from '@/core/api/client';
 import { pickFile } from '@/platform/pick-file';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Group } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
-import { toast } from '@/ui/overlay-store';
+import { askFirst, toast } from '@/ui/overlay-store';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { useAction } from '@/ui/use-action';
@@ -25,13 +25,19 @@ interface Choice {
 const send = ({ bytes, unit }: Choice, preview: boolean): Promise<Schemas['HistoryReport']> =>
   upload('POST', `/api/me/workout-imports?preview=${preview}${unit ? `&unit=${unit}` : ''}`, bytes);
 
-export function HistoryImport(): ReactElement {
+export function HistoryImport({ hasImports }: { hasImports: boolean }): ReactElement {
   const shownUnit = useUnit();
   const preview = useMutation({ mutationFn: (choice: Choice) => send(choice, true) });
   const { data: report, variables: choice } = preview;
   const run = useAction(async (chosen: Choice) => {
     toast(`Imported ${countOf((await send(chosen, false)).added, 'workout')}`);
     preview.reset();
+  });
+  const remove = useAction(async () => {
+    const message = 'Workouts that you logged here, or that came from a tracker, stay. You can import the file again.';
+    if (!(await askFirst({ title: 'Remove imported workouts?', message, confirm: 'Remove', danger: true }))) return;
+    await http.DELETE('/api/me/workout-imports');
+    toast('Imported workouts removed');
   });
   return (
     <>
@@ -42,8 +48,23 @@ export function HistoryImport(): ReactElement {
         onPress={() => pickFile().then((file) => file && preview.mutate(file))}
       />
       {preview.error && <Banner tone="danger" text={preview.error.message} />}
+      {hasImports && <Button kind="quiet" label="Remove imported workouts" busy={remove.busy} onPress={remove.run} />}
       {report && choice && (
-        <Sheet title="Import history" onClose={preview.reset}>
+        <Sheet
+          title="Import history"
+          onClose={preview.reset}
+          footer={
+            !report.needsUnit && (
+              <Button
+                kind="primary"
+                label={report.added > 0 ? `Import ${countOf(report.added, 'workout')}` : 'Nothing new to import'}
+                disabled={report.added === 0}
+                busy={run.busy}
+                onPress={() => run.run(choice)}
+              />
+            )
+          }
+        >
           {report.needsUnit ? (
             <>
               <Text>This file does not say what its weights are in. Which did you use?</Text>
@@ -72,18 +93,12 @@ export function HistoryImport(): ReactElement {
               {report.rejected.length > 0 && (
                 <Banner
                   tone="warning"
-                  text={['Left out:', ...report.rejected.map(({ line, reason }) => `Line ${line}: ${reason}`)].join(
-                    '\n',
-                  )}
+                  text={[
+                    `${countOf(report.rejectedCount, 'row')} will be left out:`,
+                    ...report.rejected.map(({ line, reason }) => `Line ${line}: ${reason}`),
+                  ].join('\n')}
                 />
               )}
-              <Button
-                kind="primary"
-                label={report.added > 0 ? `Import ${countOf(report.added, 'workout')}` : 'Nothing new to import'}
-                disabled={report.added === 0}
-                busy={run.busy}
-                onPress={() => run.run(choice)}
-              />
             </>
           )}
         </Sheet>

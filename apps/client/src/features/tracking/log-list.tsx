@@ -62,7 +62,7 @@ export function LogRow({
         <Banner tone="danger" text={refusal}>
           <Row>
             <Button label="Edit" onPress={onEdit} />
-            <Button kind="danger" label="Discard" onPress={() => unqueueLog(me.id, log.id)} />
+            <Button kind="quiet" label="Discard" onPress={() => unqueueLog(me.id, log.id)} />
           </Row>
         </Banner>
       )}

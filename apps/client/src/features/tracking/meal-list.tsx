@@ -4,6 +4,7 @@ import { formatNumber } from '@club/domain/format/numbers';
 import { formatDay } from '@club/domain/format/time';
 import { daysBetween } from '@club/domain/time/plain-date';
 import { MEALS } from '@club/domain/tracking/kinds';
+import { sumOf } from '@club/domain/tracking/progress';
 import { mealInput } from '@club/domain/tracking/schemas';
 import { useFormikContext } from 'formik';
 import PlusIcon from 'lucide-react-native/icons/plus';
@@ -38,8 +39,7 @@ const MACROS = [
 ] as const;
 
 function describeMeals(meals: Meal[]): string {
-  const total = (part: 'calories' | (typeof MACROS)[number][0]): number =>
-    meals.reduce((sum, meal) => sum + (meal[part] ?? 0), 0);
+  const total = (part: 'calories' | (typeof MACROS)[number][0]): number => sumOf(meals.map((meal) => meal[part]));
   const macros = MACROS.filter(([part]) => total(part) > 0).map(
     ([part, label]) => `${formatNumber(total(part))} g ${label.toLowerCase()}`,
   );

@@ -2,18 +2,21 @@ import { formatDate } from '@club/domain/format/time';
 import { describeSet } from '@club/domain/tracking/rules';
 import { router } from 'expo-router';
 import TrophyIcon from 'lucide-react-native/icons/trophy';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { ListRow } from '@/ui/list-row';
 import { onePage, PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
 import { EmptyState } from '@/ui/states';
-import { useRecords, useUnit } from './queries';
+import { type BestSet, ExerciseHistory } from './exercise-history';
+import { useRecords } from './progress-queries';
+import { useUnit } from './queries';
 
 export function RecordsScreen(): ReactElement {
   const [unit, query] = [useUnit(), useRecords()];
-  const records = query.data?.items.flatMap(({ name, best }) => (best ? { name, best } : []));
+  const records = query.data && [...query.data.values()].flatMap(({ name, best }) => (best ? { name, best } : []));
+  const [opened, setOpened] = useState<BestSet>();
   return (
     <Screen title="Personal records" back="/progress" fill>
       <PagedList
@@ -23,6 +26,7 @@ export function RecordsScreen(): ReactElement {
           <ListRow
             title={name}
             detail={formatDate(best.date)}
+            onPress={() => setOpened({ name, best })}
             trailing={<Badge label={describeSet(best, unit)} tone="brand" />}
           />
         )}
@@ -32,6 +36,7 @@ export function RecordsScreen(): ReactElement {
           </EmptyState>
         }
       />
+      {opened && <ExerciseHistory {...opened} onClose={() => setOpened(undefined)} />}
     </Screen>
   );
 }

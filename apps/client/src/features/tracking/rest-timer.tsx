@@ -1,34 +1,49 @@
 import { formatClock } from '@club/domain/format/time';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { Vibration } from 'react-native';
 import { useNow } from '@/core/clock';
+import { setRestAlarm } from '@/platform/rest-alarm';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { ProgressBar } from '@/ui/progress-bar';
 import { Text } from '@/ui/text';
 
-const REST_SECONDS = 90;
-const STEP_SECONDS = 30;
+const STEP_SECONDS = 15;
+const OVER_SHOWN_MS = 10_000;
 
-/** It counts towards a time, so it is right again after the phone was locked. */
-export function RestTimer({ since, onEnd }: { since: number; onEnd(): void }): ReactElement {
-  const [seconds, setSeconds] = useState(REST_SECONDS);
+/** By this device's clock, so that the timer is right again after the phone was locked or the app closed. */
+export interface Rest {
+  startsAt: number;
+  endsAt: number;
+}
+
+export function RestTimer({ rest, onChange }: { rest: Rest; onChange(rest: Rest | null): void }): ReactElement | null {
+  const { startsAt, endsAt } = rest;
   useNow(500);
-  const left = Math.max(0, Math.ceil(seconds - (Date.now() - since) / 1000));
-  const over = left === 0;
   useEffect(() => {
-    if (over) Vibration.vibrate();
-  }, [over]);
+    if (endsAt <= Date.now()) return;
+    const buzz = setTimeout(() => Vibration.vibrate(), endsAt - Date.now());
+    // Without the alarm, the timer on screen still works.
+    const alarm = setRestAlarm(endsAt).catch(() => undefined);
+    return () => {
+      clearTimeout(buzz);
+      void alarm.then((callOff) => callOff?.());
+    };
+  }, [endsAt]);
+  const leftMs = endsAt - Date.now();
+  if (leftMs < -OVER_SHOWN_MS) return null;
+  const move = (seconds: number): void => onChange({ startsAt, endsAt: Math.max(endsAt, Date.now()) + seconds * 1000 });
   return (
-    <Column gap={4}>
-      <Row>
-        <Text kind="strong" tone="brand" digits role="timer" style={{ flex: 1 }}>
-          {over ? 'Rest is over' : `Rest ${formatClock(left)}`}
+    <Column>
+      <ProgressBar label="Rest left" fraction={leftMs > 0 ? leftMs / (endsAt - startsAt) : 0} />
+      <Row gap={0} wrap>
+        <Text kind="heading" tone="brand" digits role="timer" style={{ flexGrow: 1 }}>
+          {leftMs > 0 ? `Rest ${formatClock(Math.ceil(leftMs / 1000))}` : 'Rest is over'}
         </Text>
-        <Button kind="quiet" label={`+${STEP_SECONDS} s`} onPress={() => setSeconds(seconds + STEP_SECONDS)} />
-        <Button kind="quiet" label={over ? 'Close' : 'Skip'} onPress={onEnd} />
+        <Button kind="quiet" label={`−${STEP_SECONDS} s`} onPress={() => move(-STEP_SECONDS)} />
+        <Button kind="quiet" label={`+${STEP_SECONDS} s`} onPress={() => move(STEP_SECONDS)} />
+        <Button kind="quiet" label="Skip" onPress={() => onChange(null)} />
       </Row>
-      <ProgressBar label="Rest left" fraction={left / seconds} />
     </Column>
   );
 }

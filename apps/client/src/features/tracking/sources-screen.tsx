@@ -2,6 +2,7 @@ import { formatWhen } from '@club/domain/format/time';
 import { SYNC_DAYS } from '@club/domain/tracking/kinds';
 import type { Unit } from '@club/domain/tracking/units';
 import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import DownloadIcon from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
 import { http, type Schemas } from '@/core/api/client';
@@ -23,6 +24,8 @@ import { useAction } from '@/ui/use-action';
 import { HistoryImport } from './history-import';
 import { useProfile } from './queries';
 import { isLinkedHere, linkHealth, syncHealth, unlinkHealth } from './sync-health';
+
+const EVERY_SOURCE = 'Apple Watch, Garmin, Fitbit, Strava, Oura, WHOOP and Samsung Health';
 
 const LINKS: Record<Schemas['TrackingProfile']['link'], BadgeProps> = {
   not_linked: { label: 'Not linked' },
@@ -51,10 +54,12 @@ function HealthLink({ profile: { link, lastSyncAt } }: { profile: Schemas['Track
         <Text kind="strong">{healthStore?.name ?? 'Apple Health and Health Connect'}</Text>
         <Badge {...LINKS[link]} />
       </Row>
+      <Text kind="detail">
+        This brings in workouts from {healthStore?.sources ?? EVERY_SOURCE}. Turn sharing on in their own app first.
+      </Text>
       <Text kind="detail" tone="muted">
-        Workouts from Apple Watch, Garmin, Fitbit, Strava, Oura, WHOOP and Samsung Health arrive this way, once you turn
-        sharing on in their own app. The last {SYNC_DAYS} days are read. Steps are read only while you have a steps goal
-        or challenge. This app is not a medical device.
+        The last {SYNC_DAYS} days are read whenever you open the app. Steps are read only while you have a steps goal or
+        challenge. This app is not a medical device.
       </Text>
       {lastSyncAt && <Text kind="detail">Last sync: {formatWhen(lastSyncAt, today)}</Text>}
       {link === 'no_data' && (
@@ -70,6 +75,7 @@ function HealthLink({ profile: { link, lastSyncAt } }: { profile: Schemas['Track
       {link !== 'not_linked' && (
         <Button kind="danger" label="Disconnect" busy={disconnect.busy} onPress={disconnect.run} />
       )}
+      <Button kind="quiet" label="Privacy policy" onPress={() => router.push('/legal/privacy')} />
     </Card>
   );
 }
@@ -82,24 +88,24 @@ export function SourcesScreen(): ReactElement {
         {(profile) => (
           <>
             <HealthLink profile={profile} />
-            <Section title="Weights">
+            <Section title="Units">
               <Segmented<Unit>
                 label="Unit"
                 choices={[
-                  { value: 'lb', label: 'Pounds' },
-                  { value: 'kg', label: 'Kilograms' },
+                  { value: 'lb', label: 'Pounds, miles' },
+                  { value: 'kg', label: 'Kilograms, km' },
                 ]}
                 value={profile.unit}
                 onChange={setUnit.run}
               />
             </Section>
             <Section title="Your history">
-              <HistoryImport />
               <Button
                 label="Export all logs as CSV"
                 icon={DownloadIcon}
                 onPress={() => openPage(clubUrl + profile.exportUrl)}
               />
+              <HistoryImport hasImports={profile.hasImports} />
             </Section>
           </>
         )}

@@ -26,6 +26,7 @@ export async function syncHealth(accountId: string): Promise<void> {
   let steps = stepsFrom ? await healthStore.readSteps(stepsFrom) : [];
   do {
     await http.POST('/api/me/health-link/syncs', {
+      params: { query: { owner: accountId } },
       body: {
         workouts: workouts.splice(0, WORKOUTS_PER_SYNC),
         deletedIds: deletedIds.splice(0, WORKOUTS_PER_SYNC),

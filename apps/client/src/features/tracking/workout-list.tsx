@@ -1,43 +1,62 @@
 import { formatDay, formatDuration } from '@club/domain/format/time';
-import type { WorkoutInput } from '@club/domain/tracking/schemas';
+import { sumOf } from '@club/domain/tracking/progress';
+import { workoutInput } from '@club/domain/tracking/schemas';
+import { afresh, finishWorkout } from '@club/domain/tracking/session';
+import { formatDistance, type Unit } from '@club/domain/tracking/units';
 import { router } from 'expo-router';
 import DumbbellIcon from 'lucide-react-native/icons/dumbbell';
 import RepeatIcon from 'lucide-react-native/icons/repeat';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useToday } from '@/core/clock';
-import { useSignedIn } from '@/core/signed-in';
 import { Button, IconButton } from '@/ui/button';
 import { Pair } from '@/ui/form/field';
 import { PagedList } from '@/ui/paged-list';
 import { EmptyState } from '@/ui/states';
-import { LogRow } from './log-list';
-import { type Log, useLogs } from './queries';
-import { unfinishedWorkout, type WorkoutDraft, WorkoutSheet } from './workout-sheet';
+import { ExerciseFields, openExercise } from './exercise-fields';
+import { LogRow, LogSheet } from './log-list';
+import { type Log, useLogs, useUnit } from './queries';
+import { QuickSheet } from './quick-sheet';
+import { useUnfinished } from './session-sheet';
+import { WorkoutDetails } from './workout-details';
+import { type WorkoutDraft, WorkoutSheet } from './workout-sheet';
+
+type Workout = Log<'workout'>;
 
 const SOURCES: Record<string, string> = { device: 'From your tracker', file: 'Imported' };
+const editedWorkout = workoutInput.transform((workout) => finishWorkout(workout, 0));
 
-export function describeWorkout({ durationMin, exercises }: Pick<WorkoutInput, 'durationMin' | 'exercises'>): string {
-  return [durationMin && formatDuration(durationMin), exercises.map(({ name }) => name).join(', ')]
-    .filter(Boolean)
-    .join(' · ');
+function describeWorkout({ title, date, durationMin, exercises, source }: Workout, today: string, unit: Unit): string {
+  const distance = sumOf(exercises.flatMap(({ sets }) => sets.map(({ distanceKm }) => distanceKm)));
+  const facts = [
+    formatDay(date, today),
+    durationMin && formatDuration(durationMin),
+    distance && formatDistance(distance, unit),
+    SOURCES[source ?? ''],
+  ];
+  const names = exercises.map(({ name }) => name).filter((name) => name !== title);
+  return [facts.filter(Boolean).join(' · '), names.join(', ')].filter(Boolean).join('\n');
+}
+
+function again({ title, exercises }: Workout): WorkoutDraft {
+  return { title, exercises: exercises.map((exercise) => ({ ...exercise, sets: exercise.sets.map(afresh) })) };
 }
 
 export function WorkoutList(): ReactElement {
-  const [{ me }, today, logs] = [useSignedIn(), useToday(), useLogs('workout')];
-  const [editing, setEditing] = useState<WorkoutDraft>();
-  useEffect(() => void unfinishedWorkout(me.id).then((draft) => draft && setEditing(draft)), [me.id]);
-  const row = (log: Log<'workout'>): ReactElement => (
+  const [today, unit, logs, [unfinished]] = [useToday(), useUnit(), useLogs('workout'), useUnfinished()];
+  const [open, setOpen] = useState<{ start?: WorkoutDraft; edit?: Workout; quick?: true }>({});
+  const close = (): void => setOpen({});
+  const row = (log: Workout): ReactElement => (
     <LogRow
       log={log}
       title={log.title}
-      detail={[formatDay(log.date, today), describeWorkout(log), SOURCES[log.source ?? '']].filter(Boolean).join(' · ')}
-      onEdit={() => setEditing(log)}
+      detail={describeWorkout(log, today, unit)}
+      onEdit={() => setOpen({ edit: { ...log, exercises: log.exercises.map(openExercise) } })}
       action={
-        log.exercises.length > 0 && (
+        log.exercises.some(({ name }) => name !== log.title) && (
           <IconButton
             label={`Repeat ${log.title} today`}
             icon={RepeatIcon}
-            onPress={() => setEditing({ title: log.title, exercises: log.exercises })}
+            onPress={() => setOpen({ start: again(log) })}
           />
         )
       }
@@ -46,8 +65,12 @@ export function WorkoutList(): ReactElement {
   return (
     <>
       <Pair>
-        <Button kind="primary" label="Start a workout" onPress={() => setEditing({})} />
-        <Button label="Match or run" onPress={() => setEditing({ quick: true, title: 'Tennis', durationMin: 60 })} />
+        <Button
+          kind="primary"
+          label={unfinished ? 'Resume workout' : 'Start a workout'}
+          onPress={() => setOpen({ start: {} })}
+        />
+        <Button label="Match or run" onPress={() => setOpen({ quick: true })} />
       </Pair>
       <PagedList
         query={logs}
@@ -63,7 +86,14 @@ export function WorkoutList(): ReactElement {
           </EmptyState>
         }
       />
-      {editing && <WorkoutSheet workout={editing} onClose={() => setEditing(undefined)} />}
+      {open.start && <WorkoutSheet workout={open.start} onClose={close} />}
+      {open.quick && <QuickSheet logs={logs.items} onClose={close} />}
+      {open.edit && (
+        <LogSheet kind="workout" noun="workout" schema={editedWorkout} log={open.edit} onClose={close}>
+          <ExerciseFields />
+          <WorkoutDetails />
+        </LogSheet>
+      )}
     </>
   );
 }

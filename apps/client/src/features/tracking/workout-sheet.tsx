@@ -1,64 +1,51 @@
-import { QUICK_ACTIVITIES } from '@club/domain/tracking/kinds';
-import { workoutInput } from '@club/domain/tracking/schemas';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useFormikContext } from 'formik';
-import { type ReactElement, useEffect } from 'react';
-import { accountKey } from '@/core/account-storage';
+import type { WorkoutInput } from '@club/domain/tracking/schemas';
+import { type ReactElement, useState } from 'react';
 import { useToday } from '@/core/clock';
-import { useSignedIn } from '@/core/signed-in';
-import { Chips, choicesOf } from '@/ui/choices';
-import { Pair } from '@/ui/form/field';
-import { useFormValue } from '@/ui/form/form';
-import { NumberField, TextField } from '@/ui/form/text-fields';
-import { DateField } from '@/ui/form/time-fields';
-import { ExerciseFields } from './exercise-fields';
-import { LogSheet } from './log-list';
-import type { Log } from './queries';
+import { newId } from '@/core/new-id';
+import { Button } from '@/ui/button';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { openExercise } from './exercise-fields';
+import { type Session, SessionSheet, useUnfinished } from './session-sheet';
 
-export type WorkoutDraft = Partial<Log<'workout'>> & { quick?: boolean };
+export type WorkoutDraft = Partial<WorkoutInput>;
 
-const draftKey = (accountId: string): string => accountKey(accountId, 'workout-draft');
-
-/** A workout that was open when the app was last closed. */
-export async function unfinishedWorkout(accountId: string): Promise<WorkoutDraft | undefined> {
-  return JSON.parse((await AsyncStorage.getItem(draftKey(accountId))) ?? 'null') ?? undefined;
+interface Props {
+  workout: WorkoutDraft;
+  onClose(): void;
 }
 
-// A workout stays open for an hour, in which the system may close the app.
-function KeepDraft(): null {
-  const { me } = useSignedIn();
-  const { values, dirty } = useFormikContext();
-  useEffect(() => {
-    if (dirty) void AsyncStorage.setItem(draftKey(me.id), JSON.stringify(values));
-  }, [me.id, values, dirty]);
-  return null;
-}
-
-function Activities(): ReactElement {
-  const [title, setTitle] = useFormValue<string>('title');
+function StartOrResume({ workout, unfinished, onClose }: Props & { unfinished: Session | null }): ReactElement {
+  const [today, [, keep]] = [useToday(), useUnfinished()];
+  const start = (): Session => ({
+    date: today,
+    title: 'Workout',
+    ...workout,
+    logId: newId(),
+    startedAt: Date.now(),
+    exercises: (workout.exercises ?? []).map(openExercise),
+  });
+  const [session, setSession] = useState(() => {
+    if (!unfinished) return start();
+    const same = !workout.exercises || (workout.planSessionId && workout.planSessionId === unfinished.planSessionId);
+    return same ? unfinished : null;
+  });
+  if (session) return <SessionSheet initial={session} onClose={onClose} />;
   return (
-    <Chips label="Activity" scroll choices={choicesOf<string>(QUICK_ACTIVITIES)} value={title} onChange={setTitle} />
+    <Sheet title="A workout is under way" onClose={onClose}>
+      <Text>“{unfinished?.title}” has not been saved.</Text>
+      <Button kind="primary" label="Resume it" onPress={() => setSession(unfinished)} />
+      <Button
+        kind="danger"
+        label="Discard it and start this one"
+        onPress={() => keep(null).then(() => setSession(start()))}
+      />
+    </Sheet>
   );
 }
 
-export function WorkoutSheet({ workout, onClose }: { workout: WorkoutDraft; onClose(): void }): ReactElement {
-  const [{ me }, today] = [useSignedIn(), useToday()];
-  return (
-    <LogSheet
-      kind="workout"
-      noun="workout"
-      schema={workoutInput}
-      log={{ date: today, title: 'Workout', notes: '', exercises: [], ...workout }}
-      onClose={() => AsyncStorage.removeItem(draftKey(me.id)).then(onClose)}
-    >
-      <KeepDraft />
-      {workout.quick ? <Activities /> : <ExerciseFields />}
-      <Pair>
-        <TextField name="title" label="Name" />
-        <NumberField name="durationMin" label="Minutes" />
-      </Pair>
-      <DateField name="date" label="Day" />
-      <TextField name="notes" label="Notes" />
-    </LogSheet>
-  );
+/** Starts this workout, or returns to the one that was left unfinished. */
+export function WorkoutSheet(props: Props): ReactElement | null {
+  const [unfinished] = useUnfinished();
+  return unfinished === undefined ? null : <StartOrResume {...props} unfinished={unfinished} />;
 }

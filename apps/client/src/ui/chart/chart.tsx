@@ -1,13 +1,17 @@
-import { formatNumber } from '@club/domain/format/numbers';
-import { lazy, type ReactElement, Suspense, useState } from 'react';
+import { formatNumber, rounded } from '@club/domain/format/numbers';
+import { lazy, type ReactElement, type ReactNode, Suspense, useState } from 'react';
 import { View } from 'react-native';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { typeScale, useColors } from '@/ui/theme';
 
-// echarts is larger than the rest of the app, so it is fetched only when a chart is shown.
-const Plot = lazy(() => import('./plot'));
+// echarts is larger than the rest of the app, so it is fetched only when a chart is shown. Without it, the summary stands alone.
+const Plot = lazy(() => import('./plot').catch(() => ({ default: () => <View /> })));
 const HEIGHT = 200;
+const LABEL_WIDTH = 38;
+
+const shortly = (value: number): string =>
+  Math.abs(value) < 1000 ? formatNumber(rounded(value, 1)) : `${rounded(value / 1000, 1)}k`;
 
 interface Props {
   /** What the chart shows, in a sentence. */
@@ -15,16 +19,18 @@ interface Props {
   kind: 'bar' | 'line';
   points: [label: string, value: number | null][];
   goal?: number | undefined;
+  /** Shown when there is nothing to draw. */
+  children?: ReactNode;
 }
 
-export function Chart({ summary, kind, points, goal }: Props): ReactElement {
+export function Chart({ summary, kind, points, goal, children }: Props): ReactElement {
   const colors = useColors();
   const [width, setWidth] = useState(0);
   const axisLabel = { color: colors.muted, fontFamily: typeScale.detail.fontFamily, fontSize: 13, hideOverlap: true };
-  const values = [...points.flatMap(([, value]) => value ?? []), ...(goal === undefined ? [] : [goal])];
+  const roomy = (points.length + 0.5) * LABEL_WIDTH <= width;
   const option = {
     animation: false,
-    grid: { left: 0, right: 8, top: 12, bottom: 0 },
+    grid: { left: 0, right: goal === undefined ? 8 : 36, top: 24, bottom: 0 },
     xAxis: {
       type: 'category',
       data: points.map(([label]) => label),
@@ -51,7 +57,9 @@ export function Chart({ summary, kind, points, goal }: Props): ReactElement {
         symbolSize: 7,
         barMaxWidth: 28,
         itemStyle: { borderRadius: [4, 4, 0, 0] },
-        data: points.map(([, value]) => value),
+        label: { ...axisLabel, show: roomy, position: 'top', color: colors.text, backgroundColor: colors.surface },
+        z: 6,
+        data: points.map(([, value]) => ({ value, label: { formatter: value ? shortly(value) : '' } })),
         markLine:
           goal === undefined
             ? undefined
@@ -59,7 +67,7 @@ export function Chart({ summary, kind, points, goal }: Props): ReactElement {
                 symbol: 'none',
                 data: [{ yAxis: goal }],
                 lineStyle: { color: colors.warning },
-                label: { ...axisLabel, color: colors.warning, formatter: 'Goal', position: 'insideEndTop' },
+                label: { ...axisLabel, color: colors.warning, formatter: 'Goal', position: 'end' },
               },
       },
       // Unseen, it stretches the axis to take in the goal.
@@ -72,7 +80,7 @@ export function Chart({ summary, kind, points, goal }: Props): ReactElement {
   return (
     <Column gap={12}>
       <Text kind="strong">{summary}</Text>
-      {values.some(Boolean) && (
+      {points.some(([, value]) => value) ? (
         <View
           role="img"
           aria-label={`Chart. ${listed}`}
@@ -81,6 +89,8 @@ export function Chart({ summary, kind, points, goal }: Props): ReactElement {
         >
           <Suspense>{width > 0 && <Plot option={option} width={width} height={HEIGHT} />}</Suspense>
         </View>
+      ) : (
+        children
       )}
     </Column>
   );

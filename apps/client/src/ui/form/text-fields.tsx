@@ -108,8 +108,14 @@ type NumericProps = FieldProps & Pick<TextInputProps, 'style' | 'placeholder' | 
 export function NumericInput({
   name,
   as: { read, show, inputMode },
+  onChange,
   ...props
-}: Omit<NumericProps, 'hint'> & { as: Numeric }): ReactElement {
+}: Omit<NumericProps, 'hint'> & {
+  as: Numeric;
+  onFocus?(): void;
+  /** For a caller that sets the form's value itself. */
+  onChange?(value: number | string | null | undefined): void;
+}): ReactElement {
   const [value, setValue] = useFormValue<number | string | null | undefined>(name);
   return (
     <TypedInput
@@ -117,7 +123,7 @@ export function NumericInput({
       invalid={useFieldError(name) !== undefined}
       inputMode={inputMode}
       value={value}
-      onChange={setValue}
+      onChange={onChange ?? setValue}
       read={(text) => read(text) ?? (text || null)}
       show={(shown) => (typeof shown === 'number' ? show(shown) : (shown ?? ''))}
     />

@@ -1,3 +1,4 @@
+import { isJoinable } from '@club/domain/challenges/kinds';
 import type { Call, Tx } from '../../core/context';
 import { transaction } from '../../core/database/transaction';
 import { conflict } from '../../core/errors';
@@ -27,8 +28,7 @@ export function joinChallenge(call: Call, challengeId: string, anonymous: boolea
     if (joined) return;
     if (tx.actor.status !== 'active')
       throw conflict('membership_inactive', `This membership is ${tx.actor.status}, so it cannot join.`);
-    if (!['upcoming', 'open'].includes(stateOf(tx, challenge)))
-      throw conflict('joining_closed', 'Joining has closed for this challenge.');
+    if (!isJoinable(stateOf(tx, challenge))) throw conflict('joining_closed', 'Joining has closed for this challenge.');
     await tx.db.insertInto('challengeEntries').values({ challengeId, memberId, anonymous }).execute();
     await countEntrant(tx, challenge, 1);
     await recomputeProgress(tx, challenge, [memberId]);
