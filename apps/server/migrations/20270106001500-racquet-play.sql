@@ -88,4 +88,4 @@ create table matches (
   winner text
 );
 create index matches_by_league on matches (league_id, starts_at);
-create index matches_to_play on matches (ends_at) where state = 'scheduled';
+create index matches_by_end on matches (ends_at);

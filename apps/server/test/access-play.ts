@@ -87,7 +87,7 @@ export const PLAY_ROWS = {
   'GET /api/matches/{id}': [SIGNED_IN, playedMatch],
   'PUT /api/matches/{id}/time': [
     STAFF,
-    playedMatch,
+    async (cast) => (await league(cast)).matches[0],
     async ({ club }) => ({ body: { courtId: (await addCourt(club)).id, startsAt: '2027-03-10T10:00' } }),
   ],
   'PUT /api/matches/{id}/score': [['owner', 'guardian'], playedMatch, { score: WIN }],

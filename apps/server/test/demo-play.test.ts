@@ -5,7 +5,7 @@ import { expectInvariants } from './invariants';
 import { bookingsOf } from './steps';
 import { itemsAt } from './training';
 
-test('on whatever day the demo is opened, it has games to join and a league in mid-season', async () => {
+test('on whatever day the demo is opened, it has games to join, a recent draw and a league in mid-season', async () => {
   const club = await openClub({ setUp: false, now: '2027-03-06T23:30' });
   // A day later, either side of a season's last weeks, and long after it has ended.
   for (const days of [0, 1, 13, 1, 6, 60]) {
@@ -21,10 +21,11 @@ test('on whatever day the demo is opened, it has games to join and a league in m
         finished: league.finished,
         hasResults: table.some(({ played }) => played >= 2),
         hasMatch: (await bookingsOf(member)).some(({ kind }) => kind === 'match'),
+        hasDraw: (await club.rows('select from draws where date > $1', [club.clock.now()])).length > 0,
         hasGames: (await itemsAt(member, '/api/open-games')).filter(({ me }) => !me).length >= 3,
       },
       club.clock.now().toISOString(),
-    ).toEqual({ finished: false, hasResults: true, hasMatch: true, hasGames: true });
+    ).toEqual({ finished: false, hasResults: true, hasMatch: true, hasDraw: true, hasGames: true });
     await expectInvariants(club);
   }
 });

@@ -13,24 +13,12 @@ export function PlayView(): ReactElement {
   return (
     <ScrollView tabIndex={0} contentContainerStyle={{ gap: 24, paddingTop: 8, paddingBottom: 32 }}>
       <Group>
-        <ListRow
-          icon={SearchIcon}
-          title="Find a court"
-          detail="The next one free, or be told when one frees up"
-          href="/find-court"
-        />
-        <ListRow icon={UsersIcon} title="Find a partner" detail="Your level, and players to invite" href="/partners" />
-        {useSignedIn().club.settings.drawOn && (
-          <ListRow
-            icon={DicesIcon}
-            title="Prime-time draw"
-            detail="Wish for a court before its day opens"
-            href="/draw"
-          />
-        )}
+        <ListRow icon={SearchIcon} title="Find a court" href="/find-court" />
+        <ListRow icon={UsersIcon} title="Find a partner" href="/partners" />
+        {useSignedIn().club.settings.drawOn && <ListRow icon={DicesIcon} title="Prime-time draw" href="/draw" />}
       </Group>
-      <OpenGames />
       <LeagueList />
+      <OpenGames />
     </ScrollView>
   );
 }

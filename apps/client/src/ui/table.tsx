@@ -14,10 +14,12 @@ interface Props {
   label: string;
   columns: { title: string; numeric: boolean; width: number }[];
   rows: TableCell[][];
+  /** The position of a row that stands out, such as the reader's own. */
+  marked?: number;
 }
 
 /** Scrolls sideways when it does not fit. */
-export function Table({ label, columns, rows }: Props): ReactElement {
+export function Table({ label, columns, rows, marked }: Props): ReactElement {
   const colors = useColors();
   const cell = ({ text, shade }: TableCell, index: number, role: 'cell' | 'columnheader'): ReactElement => {
     const { numeric = false, width = 0 } = columns[index] ?? {};
@@ -59,7 +61,10 @@ export function Table({ label, columns, rows }: Props): ReactElement {
               key={position}
               gap={0}
               role="row"
-              style={{ alignItems: 'stretch', borderTopWidth: 1, borderColor: colors.divider }}
+              style={[
+                { alignItems: 'stretch', borderTopWidth: 1, borderColor: colors.divider },
+                position === marked && { backgroundColor: colors.brandSoft },
+              ]}
             >
               {cells.map((value, index) => cell(value, index, 'cell'))}
             </Row>

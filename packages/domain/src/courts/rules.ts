@@ -14,6 +14,8 @@ export interface Occupied extends Span {
   courtIds: string[] | null;
   reservationId: string | null;
   reason: string;
+  /** For a lesson, a program or a league match. */
+  held?: boolean;
 }
 
 type Floor = Pick<Court, 'id' | 'linedOnId'>;

@@ -38,6 +38,9 @@ export const sportParams = z.object({ sport: z.enum(SPORTS) });
 export const levelInput = z.object({ level: level.nullable(), listed: z.boolean() });
 export const levelView = sportParams.extend({ level, listed: z.boolean() });
 
-export const playersQuery = pageQuery.extend(sportParams.shape);
+export const playersQuery = pageQuery.extend({
+  ...sportParams.shape,
+  level: z.coerce.number<number | string>().pipe(level).optional(),
+});
 export const listedPlayer = z.object({ id, name: z.string(), level });
 export const invitationInput = z.object({ memberId: id });

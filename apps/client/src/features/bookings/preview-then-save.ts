@@ -1,20 +1,28 @@
+import { BOOKING_KINDS, type BookingKind } from '@club/domain/bookings/kinds';
 import { countOf } from '@club/domain/format/names';
 import { formatWhen } from '@club/domain/format/time';
 import { dataOf, type Schemas } from '@/core/api/client';
 import { askFirst } from '@/ui/overlay-store';
 
 const MOST_LISTED = 30;
+const NOUNS: Record<BookingKind, [one: string, many?: string]> = {
+  class: ['class', 'classes'],
+  court: ['reservation'],
+  program: ['program'],
+  lesson: ['lesson'],
+  match: ['league match', 'league matches'],
+};
 
 /** "This cancels 6 reservations and notifies 9 members." */
 export function describeImpact({ cancelled, notified }: Schemas['Impact']): string {
-  const classes = cancelled.filter(({ kind }) => kind === 'class').length;
-  const courts = cancelled.length - classes;
-  const things = [
-    classes > 0 && countOf(classes, 'class', 'classes'),
-    courts > 0 && countOf(courts, 'reservation'),
-  ].filter(Boolean);
+  const counted = (kind: BookingKind): string[] => {
+    const count = cancelled.filter((booking) => booking.kind === kind).length;
+    return count > 0 ? [countOf(count, ...NOUNS[kind])] : [];
+  };
+  const things = BOOKING_KINDS.filter((kind) => kind !== 'match').flatMap(counted);
   const effects = [
     things.length > 0 && `cancels ${things.join(' and ')}`,
+    ...counted('match').map((matches) => `postpones ${matches}`),
     notified.length > 0 && `notifies ${countOf(notified.length, 'member')}`,
   ].filter(Boolean);
   return effects.length > 0 ? `This ${effects.join(' and ')}.` : 'No bookings are affected.';

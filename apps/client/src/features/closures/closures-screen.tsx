@@ -1,5 +1,4 @@
 import { type ClosureInput, closureInput } from '@club/domain/closures/schemas';
-import { formatDate, formatTimeRange, formatWhen, WEEKDAYS } from '@club/domain/format/time';
 import CalendarOffIcon from 'lucide-react-native/icons/calendar-off';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
@@ -7,7 +6,9 @@ import { api, http, type Schemas } from '@/core/api/client';
 import { useToday } from '@/core/clock';
 import { withId } from '@/core/url-state';
 import { previewThenSave } from '@/features/bookings/public';
+import { describeBlock, useCourtChoices } from '@/features/courts/public';
 import { Button } from '@/ui/button';
+import type { Choice } from '@/ui/choices';
 import { MultiSelectField } from '@/ui/form/choice-fields';
 import { Form, useFormValue } from '@/ui/form/form';
 import { TextField } from '@/ui/form/text-fields';
@@ -24,7 +25,7 @@ import { useAction } from '@/ui/use-action';
 
 type Closure = Schemas['Closure'];
 
-function Extent({ courts }: { courts: Schemas['Court'][] }): ReactElement {
+function Extent({ courts }: { courts: Choice<string>[] }): ReactElement {
   const [courtIds, setCourtIds] = useFormValue<string[] | null>('courtIds');
   return (
     <>
@@ -34,13 +35,7 @@ function Extent({ courts }: { courts: Schemas['Court'][] }): ReactElement {
         value={courtIds === null}
         onChange={(whole) => setCourtIds(whole ? null : [])}
       />
-      {courtIds && (
-        <MultiSelectField
-          name="courtIds"
-          label="Courts"
-          choices={courts.map(({ id, name }) => ({ value: id, label: name }))}
-        />
-      )}
+      {courtIds && <MultiSelectField name="courtIds" label="Courts" choices={courts} />}
     </>
   );
 }
@@ -51,11 +46,11 @@ function ClosureSheet({
   onClose,
 }: {
   closure: Closure | undefined;
-  courts: Schemas['Court'][];
+  courts: Choice<string>[];
   onClose(): void;
 }): ReactElement {
   const today = useToday();
-  const standing = (courtId: string): boolean => courts.some(({ id }) => id === courtId);
+  const standing = (courtId: string): boolean => courts.some(({ value }) => value === courtId);
   const initial = closure
     ? { ...closure, courtIds: closure.courtIds?.filter(standing) ?? null }
     : { courtIds: [], startsAt: `${today}T17:00`, endsAt: `${today}T22:00`, repeat: null, reason: '' };
@@ -95,18 +90,8 @@ function ClosureSheet({
 export function ClosuresScreen(): ReactElement {
   const today = useToday();
   const query = api.useQuery('get', '/api/closures');
-  const courts = api.useQuery('get', '/api/courts').data?.items ?? [];
+  const courts = useCourtChoices();
   const [editing, setEditing] = useState<{ closure?: Closure }>();
-  function describe({ courtIds, startsAt, endsAt, repeat }: Closure): string {
-    const what = courtIds
-      ? courts
-          .filter(({ id }) => courtIds.includes(id))
-          .map(({ name }) => name)
-          .join(', ')
-      : 'Whole club';
-    const days = repeat?.weekdays.map((weekday) => WEEKDAYS[weekday - 1]?.slice(0, 3)).join(', ');
-    return `${what} · ${repeat ? `${days}, ${formatTimeRange(startsAt, endsAt)}, until ${formatDate(repeat.until)}` : `${formatWhen(startsAt, today)} to ${formatWhen(endsAt, today)}`}`;
-  }
   return (
     <Screen
       title="Closures"
@@ -128,7 +113,7 @@ export function ClosuresScreen(): ReactElement {
                 <ListRow
                   key={closure.id}
                   title={closure.reason}
-                  detail={describe(closure)}
+                  detail={describeBlock(closure, courts, today)}
                   onPress={() => setEditing({ closure })}
                 />
               ))}

@@ -18,10 +18,19 @@ import { Button } from '@/ui/button';
 import { Chips, choicesOf, DayStrip, Stepper } from '@/ui/choices';
 import { Screen } from '@/ui/screen';
 import { EmptyState, QueryView } from '@/ui/states';
-import { CourtGrid, type Grid, type Slot } from './court-grid';
+import type { Slot } from './court-column';
+import { CourtGrid, type Grid } from './court-grid';
 import { ReserveSheet } from './reserve-sheet';
 
-function BookableGrid({ grid, onBehalf }: { grid: Grid; onBehalf?: boolean }): ReactElement {
+function BookableGrid({
+  grid,
+  onBehalf,
+  onWatch,
+}: {
+  grid: Grid;
+  onBehalf?: boolean;
+  onWatch?(startsAt: string): void;
+}): ReactElement {
   const [picked, setPicked] = useState<Slot>();
   if (grid.courts.length === 0)
     return (
@@ -37,7 +46,7 @@ function BookableGrid({ grid, onBehalf }: { grid: Grid; onBehalf?: boolean }): R
     return <EmptyState icon={CalendarOffIcon} title="These courts are closed on this day" detail="Try another day." />;
   return (
     <>
-      <CourtGrid key={`${grid.date} ${grid.sport}`} grid={grid} onPick={setPicked} />
+      <CourtGrid key={`${grid.date} ${grid.sport}`} grid={grid} onPick={setPicked} onWatch={onWatch} />
       {picked && <ReserveSheet grid={grid} picked={picked} onBehalf={onBehalf} onClose={() => setPicked(undefined)} />}
     </>
   );
@@ -45,7 +54,8 @@ function BookableGrid({ grid, onBehalf }: { grid: Grid; onBehalf?: boolean }): R
 
 const REFRESH = { placeholderData: keepPreviousData, refetchInterval: 60_000 };
 
-export function CourtBooking(): ReactElement {
+/** `onWatch` is called for a tap on a time that someone else has. */
+export function CourtBooking({ onWatch }: { onWatch(sport: Sport, startsAt: string): void }): ReactElement {
   const { club } = useSignedIn();
   const { status } = useSubject().subject;
   const today = useToday();
@@ -87,7 +97,7 @@ export function CourtBooking(): ReactElement {
               )}
             </EmptyState>
           ) : (
-            <BookableGrid grid={grid} />
+            <BookableGrid grid={grid} onWatch={(startsAt) => grid.sport && onWatch(grid.sport, startsAt)} />
           )}
         </>
       )}

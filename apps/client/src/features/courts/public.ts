@@ -1,1 +1,2 @@
-export { useSports } from './use-sports';
+export { lengthChoices, useCourtChoices, useSports } from './choices';
+export { describeBlock } from './describe-block';

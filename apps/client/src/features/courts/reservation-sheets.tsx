@@ -3,7 +3,7 @@ import { fullName } from '@club/domain/format/names';
 import { MINUTE_MS } from '@club/domain/time/plain-date';
 import { type ReactElement, useState } from 'react';
 import type { z } from 'zod';
-import { api, http, type Schemas } from '@/core/api/client';
+import { http, type Schemas } from '@/core/api/client';
 import { useSignedIn } from '@/core/signed-in';
 import { withId } from '@/core/url-state';
 import { withOverride } from '@/features/bookings/public';
@@ -13,6 +13,7 @@ import { Form } from '@/ui/form/form';
 import { DateTimeField } from '@/ui/form/time-fields';
 import { Sheet } from '@/ui/sheet';
 import { useAction } from '@/ui/use-action';
+import { lengthChoices, useCourtChoices } from './choices';
 import { type Guest, GuestPicker, guestNumbers } from './guest-picker';
 
 interface Props {
@@ -43,9 +44,7 @@ export function GuestsSheet({ reservation, onClose }: Props): ReactElement {
 
 export function MoveSheet({ reservation, onClose }: Props): ReactElement {
   const { courtLengths } = useSignedIn().club.settings;
-  const courts = (api.useQuery('get', '/api/courts').data?.items ?? []).filter(({ sports }) =>
-    sports.includes(reservation.sport),
-  );
+  const courts = useCourtChoices(reservation.sport);
   const durationMin = (Date.parse(reservation.endsAt) - Date.parse(reservation.startsAt)) / MINUTE_MS;
   async function move(body: z.infer<typeof slotInput>): Promise<void> {
     if (
@@ -63,17 +62,9 @@ export function MoveSheet({ reservation, onClose }: Props): ReactElement {
         submit="Move and tell the players"
         onSubmit={move}
       >
-        <SelectField
-          name="courtId"
-          label="Court"
-          choices={courts.map(({ id, name }) => ({ value: id, label: name }))}
-        />
+        <SelectField name="courtId" label="Court" choices={courts} />
         <DateTimeField name="startsAt" label="Starts" />
-        <SelectField
-          name="durationMin"
-          label="Length"
-          choices={courtLengths.map((value) => ({ value, label: `${value} min` }))}
-        />
+        <SelectField name="durationMin" label="Length" choices={lengthChoices(courtLengths)} />
       </Form>
     </Sheet>
   );

@@ -20,7 +20,9 @@ import { Fact, ListRow } from '@/ui/list-row';
 import { toast } from '@/ui/overlay-store';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import type { Grid, Slot } from './court-grid';
+import { lengthChoices } from './choices';
+import type { Slot } from './court-column';
+import type { Grid } from './court-grid';
 import { type Guest, GuestPicker, guestNumbers } from './guest-picker';
 
 const SUGGESTIONS = 4;
@@ -101,12 +103,7 @@ export function ReserveSheet({
         ) : (
           <MemberPicker label="Host’s name or number" onPick={setHost} />
         ))}
-      <Chips
-        label="Length"
-        choices={lastFree.map((value) => ({ value, label: `${value} min` }))}
-        value={durationMin}
-        onChange={setWanted}
-      />
+      <Chips label="Length" choices={lengthChoices(lastFree)} value={durationMin} onChange={setWanted} />
       {host && <GuestPicker hostId={host.id} guests={guests} onChange={setGuests} draft={draft} onDraft={setDraft} />}
       {reserve.error && (
         <Banner tone="danger" text={reserve.error.message}>

@@ -8,7 +8,7 @@ import { api, http, type Schemas } from '@/core/api/client';
 import { useMay } from '@/core/signed-in';
 import { withId } from '@/core/url-state';
 import { previewThenSave } from '@/features/bookings/public';
-import { useSports } from '@/features/courts/public';
+import { useCourtChoices, useSports } from '@/features/courts/public';
 import { Button } from '@/ui/button';
 import { Chip, choicesOf } from '@/ui/choices';
 import { MultiSelectField, OptionalPart, SelectField } from '@/ui/form/choice-fields';
@@ -23,12 +23,12 @@ import { Sheet } from '@/ui/sheet';
 
 function CourtsField(): ReactElement {
   const [sport] = useFormValue<Sport>('sport');
-  const courts = api.useQuery('get', '/api/courts').data?.items.filter(({ sports }) => sports.includes(sport)) ?? [];
   return (
     <MultiSelectField
       name="courtIds"
       label="Courts"
-      choices={courts.map(({ id, name }) => ({ value: id, label: name }))}
+      hint="With fewer courts than matches, they follow each other."
+      choices={useCourtChoices(sport)}
     />
   );
 }
@@ -66,15 +66,14 @@ function PairsField({ programId }: { programId: string }): ReactElement {
 /** On a league program: its fixtures, or for a manager the way to draw them up. */
 export function FixturesSection({ program }: { program: Schemas['Program'] }): ReactElement | null {
   const [manager, sports] = [useMay('manager'), useSports()];
-  const leagues = api.useQuery('get', '/api/leagues').data?.items;
   const [open, setOpen] = useState(false);
-  if (leagues?.some(({ id }) => id === program.id))
+  if (program.hasFixtures)
     return (
       <Group>
         <ListRow icon={TrophyIcon} title="Standings and fixtures" href={`/leagues/${program.id}`} />
       </Group>
     );
-  if (!manager || !leagues) return null;
+  if (!manager) return null;
   async function save(body: LeagueInput): Promise<void> {
     if (
       await previewThenSave('Publish the fixtures', (query) =>
@@ -91,12 +90,12 @@ export function FixturesSection({ program }: { program: Schemas['Program'] }): R
           <Form
             schema={leagueInput}
             initial={{
-              sport: sports[0],
+              sport: sports.find((sport) => program.title.toLowerCase().includes(sport)) ?? sports[0],
               bestOf: 3,
-              courtIds: [],
+              courtIds: program.hold?.courtIds ?? [],
               startsAt: program.startsAt,
               matchMinutes: 60,
-              skipDates: [],
+              skipDates: program.hold?.repeat?.skipDates ?? [],
             }}
             submit="Preview the fixtures"
             onSubmit={save}

@@ -1,123 +1,71 @@
-import { groupBy } from '@club/domain/common/collections';
-import { describeFormat } from '@club/domain/leagues/scoring';
-import { TIE_BREAKS } from '@club/domain/leagues/standings';
+import { capitalise } from '@club/domain/format/names';
+import { describeFormat, type MatchFormat } from '@club/domain/leagues/scoring';
 import { type ReactElement, useState } from 'react';
-import { api, http } from '@/core/api/client';
+import { api } from '@/core/api/client';
 import { useNow } from '@/core/clock';
 import { useMay } from '@/core/signed-in';
 import { useRouteId, withId } from '@/core/url-state';
-import { Button } from '@/ui/button';
-import { Chips } from '@/ui/choices';
-import { Group, Section, Split } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
-import { askFirst } from '@/ui/overlay-store';
+import { Banner } from '@/ui/banner';
+import { Stepper } from '@/ui/choices';
+import { Column, Section, Split } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
-import { Sheet } from '@/ui/sheet';
 import { QueryView } from '@/ui/states';
-import { Table } from '@/ui/table';
 import { Text } from '@/ui/text';
-import { useAction } from '@/ui/use-action';
-import { MatchRow } from './match-row';
+import { holdUpOf, type Match, MatchRows } from './match-rows';
+import { Standings } from './standings';
 
-const FIGURES = { P: 'played', W: 'won', L: 'lost', '+/−': 'setDifference' } as const;
-
-function Standings({ leagueId, finished }: { leagueId: string; finished: boolean | undefined }): ReactElement {
-  const query = api.useQuery('get', '/api/leagues/{id}/standings', withId(leagueId));
-  const [withdrawing, setWithdrawing] = useState(false);
-  const withdraw = useAction(async ({ id, name }: { id: string; name: string }) => {
-    if (
-      !(await askFirst({
-        title: `Withdraw ${name}?`,
-        message: 'Their results stay, and their unplayed matches become walkovers. Nothing is refunded.',
-        confirm: 'Withdraw',
-        danger: true,
-      }))
-    )
-      return;
-    await http.DELETE('/api/league-teams/{id}', withId(id));
-    setWithdrawing(false);
-  });
+/** Opens at the round that is played next. */
+function Fixtures({ league }: { league: MatchFormat & { matches: Match[] } }): ReactElement {
+  const [{ matches }, now] = [league, useNow()];
+  const rounds = matches.at(-1)?.round ?? 1;
+  const [round, setRound] = useState(matches.find(({ endsAt }) => Date.parse(endsAt) > now)?.round ?? rounds);
   return (
-    <Section
-      title={finished ? 'Final table' : 'Standings'}
-      action={
-        useMay('staff') &&
-        !finished && <Button kind="quiet" label="Withdraw someone" onPress={() => setWithdrawing(true)} />
-      }
-    >
-      <QueryView query={query}>
-        {({ items }) => (
-          <Table
-            label="Standings"
-            columns={[
-              { title: 'Player', numeric: false, width: 170 },
-              ...Object.keys(FIGURES).map((title) => ({ title, numeric: true, width: 38 })),
-            ]}
-            rows={items.map((team, index) => [
-              { text: `${index + 1}. ${team.name}${team.withdrawn ? ' (withdrew)' : ''}` },
-              ...Object.values(FIGURES).map((figure) => ({ text: String(team[figure]) })),
-            ])}
-          />
-        )}
-      </QueryView>
+    <Section title="Fixtures">
+      <Column style={{ alignItems: 'center' }}>
+        <Stepper
+          label={`Round ${round} of ${rounds}`}
+          unit="round"
+          onStep={(direction) => setRound(((round - 1 + direction + rounds) % rounds) + 1)}
+        />
+      </Column>
+      <MatchRows matches={matches.filter((match) => match.round === round)} />
       <Text kind="detail" tone="muted">
-        {TIE_BREAKS}
+        {describeFormat(league)}
       </Text>
-      {withdrawing && (
-        <Sheet title="Withdraw someone" onClose={() => setWithdrawing(false)}>
-          <Group>
-            {query.data?.items
-              .filter(({ withdrawn }) => !withdrawn)
-              .map((team) => (
-                <ListRow key={team.id} title={team.name} onPress={() => withdraw.run(team)} />
-              ))}
-          </Group>
-        </Sheet>
-      )}
+    </Section>
+  );
+}
+
+/** A player's next match and those of theirs that wait for something. For staff, all that wait. */
+function ToDo({ matches }: { matches: Match[] }): ReactElement | null {
+  const [now, staff] = [useNow(), useMay('staff')];
+  const next = matches.find((match) => match.mySide && match.state === 'scheduled' && !holdUpOf(match, now));
+  const shown = matches.filter((match) => match === next || (holdUpOf(match, now) && (staff || match.mySide)));
+  return shown.length === 0 ? null : (
+    <Section title={shown.every(({ mySide }) => mySide) ? 'Your matches' : 'Waiting for a result'}>
+      <MatchRows matches={shown} />
     </Section>
   );
 }
 
 export function LeagueScreen(): ReactElement {
-  const [leagueId, now] = [useRouteId(), useNow()];
+  const [leagueId, staff] = [useRouteId(), useMay('staff')];
   const query = api.useQuery('get', '/api/leagues/{id}', withId(leagueId));
-  const [chosen, setChosen] = useState<number>();
+  const league = query.data;
+  const underWay = league !== undefined && !league.cancelled && !league.finished;
   return (
-    <Screen title={query.data?.title ?? 'League'} back="/book?what=play" wide>
+    <Screen title={league?.title ?? 'League'} eyebrow={league && capitalise(league.sport)} back="/book?what=play" wide>
+      {league?.cancelled && <Banner tone="warning" text="This league was cancelled." />}
       <Split>
-        <Standings leagueId={leagueId} finished={query.data?.finished} />
-        <QueryView query={query}>
-          {({ matches, ...format }) => {
-            const rounds = groupBy(matches, (match) => match.round);
-            const waiting = matches.find(
-              ({ state, startsAt }) =>
-                state === 'disputed' ||
-                state === 'reported' ||
-                state === 'scheduled' ||
-                (state === 'bye' && Date.parse(startsAt) > now),
-            );
-            const round = chosen ?? waiting?.round ?? rounds.size;
-            return (
-              <Section title="Fixtures">
-                <Chips
-                  label="Round"
-                  scroll
-                  choices={[...rounds.keys()].map((value) => ({ value, label: `Round ${value}` }))}
-                  value={round}
-                  onChange={setChosen}
-                />
-                <Group>
-                  {rounds.get(round)?.map((match) => (
-                    <MatchRow key={match.id} match={match} />
-                  ))}
-                </Group>
-                <Text kind="detail" tone="muted">
-                  {describeFormat(format)}
-                </Text>
-              </Section>
-            );
-          }}
-        </QueryView>
+        <Column gap={24}>
+          {underWay && <ToDo matches={league.matches} />}
+          <Standings
+            leagueId={leagueId}
+            final={Boolean(league?.finished && !league.cancelled)}
+            mayWithdraw={staff && underWay}
+          />
+        </Column>
+        <QueryView query={query}>{(shown) => !shown.cancelled && <Fixtures league={shown} />}</QueryView>
       </Split>
     </Screen>
   );

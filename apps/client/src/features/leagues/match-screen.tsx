@@ -1,155 +1,122 @@
-import { formatWhen } from '@club/domain/format/time';
-import { type Score, SIDES, type Side, score } from '@club/domain/leagues/schemas';
-import { describeFormat, type MatchFormat, partName } from '@club/domain/leagues/scoring';
-import { router } from 'expo-router';
+import { formatDay, formatTimeRange } from '@club/domain/format/time';
+import { mayEnterScore } from '@club/domain/leagues/match-state';
+import { describeFormat, otherSide } from '@club/domain/leagues/scoring';
 import ClockIcon from 'lucide-react-native/icons/clock';
+import InfoIcon from 'lucide-react-native/icons/info';
+import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import TrophyIcon from 'lucide-react-native/icons/trophy';
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { z } from 'zod';
+import { type ReactElement, useState } from 'react';
 import { api, http } from '@/core/api/client';
 import { useNow, useToday } from '@/core/clock';
 import { useMay } from '@/core/signed-in';
 import { useRouteId, withId } from '@/core/url-state';
+import { AddToCalendar } from '@/features/bookings/public';
+import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
-import { Pair } from '@/ui/form/field';
-import { Form } from '@/ui/form/form';
-import { NumberField } from '@/ui/form/text-fields';
-import { Card, Column, Row } from '@/ui/layout';
-import { Fact } from '@/ui/list-row';
+import { Card, Column, Group } from '@/ui/layout';
+import { Fact, ListRow } from '@/ui/list-row';
+import { askFirst } from '@/ui/overlay-store';
 import { Screen } from '@/ui/screen';
-import { Sheet } from '@/ui/sheet';
 import { QueryView } from '@/ui/states';
-import { Text } from '@/ui/text';
 import { useAction } from '@/ui/use-action';
-import { describeResult, type Match, matchTitle } from './match-row';
+import { MatchAdmin } from './match-admin';
+import { awaitsMyAnswer, describeOutcome, type Match } from './match-rows';
+import { ScoreSheet } from './score-sheet';
+import { Scoreboard } from './scoreboard';
 
-// Rows that are left empty were not played.
-const typedScore = z.object({
-  score: z
-    .array(z.object({ home: z.unknown(), away: z.unknown() }))
-    .transform((rows): unknown[] => rows.filter(({ home, away }) => (home ?? away ?? null) !== null))
-    .pipe(score),
-});
+function Status({ match }: { match: Match & { cancelled: boolean } }): ReactElement | null {
+  const { state, reporter, cancelled } = match;
+  if (cancelled) return <Banner tone="warning" text="This league was cancelled." />;
+  if (state === 'postponed')
+    return <Banner tone="warning" text="Postponed. Staff can set a new time, or the players can agree on their own." />;
+  if (state === 'disputed') return <Banner tone="warning" text="This score is disputed. Staff will settle it." />;
+  if (state === 'reported' && reporter) {
+    const next = awaitsMyAnswer(match) ? 'Is it right?' : `It counts once confirmed by ${match[otherSide(reporter)]}.`;
+    return <Banner text={`${match[reporter]} entered this score. ${next}`} />;
+  }
+  return describeOutcome(match) ? <Banner tone="brand" text={describeOutcome(match)} /> : null;
+}
 
-function ScoreSheet({
-  match,
-  save,
-  onClose,
-  children,
-}: {
-  match: Match & MatchFormat;
-  save(body: { score: Score }): Promise<unknown>;
-  onClose(): void;
-  children?: ReactNode;
-}): ReactElement {
-  const parts = [...Array(match.bestOf).keys()];
-  const rows = parts.map((index) => match.score[index] ?? { home: null, away: null });
+function Answers({ match: { id, score } }: { match: Match }): ReactElement {
+  const answer = (agree: boolean): Promise<unknown> =>
+    http.PUT('/api/matches/{id}/answer', { ...withId(id), body: { agree, score } });
+  const confirm = useAction(() => answer(true));
+  const dispute = useAction(async () => {
+    const message =
+      'Staff are told, and they set the result. If it is only a slip, your opponent can still correct it.';
+    if (await askFirst({ title: 'Dispute this score?', message, confirm: 'Dispute', danger: true }))
+      await answer(false);
+  });
   return (
-    <Sheet title="Score" onClose={onClose}>
-      <Text kind="detail" tone="muted">
-        {describeFormat(match)}
-      </Text>
-      <Form
-        schema={typedScore}
-        initial={{ score: rows }}
-        submit="Save score"
-        onSubmit={(body) => save(body).then(onClose)}
-      >
-        {parts.map((index) => (
-          <Row key={index} gap={12} style={{ alignItems: 'flex-end' }}>
-            {SIDES.map((side) => (
-              <Column key={side} grow>
-                <NumberField
-                  name={`score.${index}.${side}`}
-                  label={`${partName(match.sport)} ${index + 1}: ${match[side]}`}
-                />
-              </Column>
-            ))}
-          </Row>
-        ))}
-      </Form>
-      {children}
-    </Sheet>
+    <>
+      <Button kind="primary" label="Confirm the score" busy={confirm.busy} onPress={confirm.run} />
+      <Button kind="danger" label="Dispute it" busy={dispute.busy} onPress={dispute.run} />
+    </>
   );
 }
 
 export function MatchScreen(): ReactElement {
   const [path, today, now, staff] = [withId(useRouteId()), useToday(), useNow(), useMay('staff')];
   const query = api.useQuery('get', '/api/matches/{id}', path);
-  const [sheet, setSheet] = useState<'score' | 'ruling'>();
-  const close = (): void => setSheet(undefined);
-  const answer = useAction((body: { agree: boolean; score: Score }) =>
-    http.PUT('/api/matches/{id}/answer', { ...path, body }),
-  );
-  const walkover = useAction((to: Side | 'neither') =>
-    http.PUT('/api/matches/{id}/result', { ...path, body: { walkover: to } }).then(close),
-  );
+  const [scoring, setScoring] = useState(false);
+  const isToCome = ({ courtId, startsAt }: Match): boolean => courtId !== null && now < Date.parse(startsAt);
+  function action(match: Match): ReactElement | null {
+    if (awaitsMyAnswer(match)) return <Answers match={match} />;
+    if (!match.mySide || !mayEnterScore(match, match.mySide)) return null;
+    return (
+      <Button
+        kind="primary"
+        label={
+          isToCome(match) ? 'Enter the score after the match' : `${match.reporter ? 'Correct' : 'Enter'} the score`
+        }
+        disabled={isToCome(match)}
+        onPress={() => setScoring(true)}
+      />
+    );
+  }
   return (
-    <Screen title={query.data ? `Round ${query.data.round}` : 'Match'} eyebrow={query.data?.title} back="/bookings">
+    <Screen
+      title={query.data ? `Round ${query.data.round}` : 'Match'}
+      eyebrow={query.data?.title}
+      back="/bookings"
+      footer={query.data && !query.data.cancelled && action(query.data)}
+    >
       <QueryView query={query}>
-        {(match) => {
-          const { state, mySide, reporter, startsAt } = match;
-          const begun = now >= Date.parse(startsAt);
-          return (
-            <>
-              <Card gap={16}>
-                <Text kind="heading">{matchTitle(match)}</Text>
-                <Fact icon={ClockIcon} text={`${formatWhen(startsAt, today)} · ${match.place}`} />
-                {state !== 'scheduled' && <Fact icon={TrophyIcon} text={describeResult(match)} />}
-              </Card>
-              <Column gap={8}>
-                {mySide && (state === 'scheduled' || (state === 'reported' && reporter === mySide)) && (
-                  <Button
-                    kind="primary"
-                    label={begun ? `${reporter ? 'Correct' : 'Enter'} the score` : 'Enter the score after the match'}
-                    disabled={!begun}
-                    onPress={() => setSheet('score')}
+        {(match) => (
+          <>
+            <Column gap={8}>
+              <Scoreboard match={match} />
+              <Status match={match} />
+              {match.mySide && isToCome(match) && (
+                <AddToCalendar booking={{ ...match, title: `${match.title}, round ${match.round}`, state: 'booked' }} />
+              )}
+            </Column>
+            <Card gap={16}>
+              {match.courtId && (
+                <>
+                  <Fact
+                    icon={ClockIcon}
+                    text={`${formatDay(match.startsAt, today)}, ${formatTimeRange(match.startsAt, match.endsAt)}`}
                   />
-                )}
-                {mySide && state === 'reported' && reporter !== mySide && (
-                  <Pair>
-                    <Button
-                      kind="primary"
-                      label="Confirm the score"
-                      busy={answer.busy}
-                      onPress={() => answer.run({ agree: true, score: match.score })}
-                    />
-                    <Button
-                      kind="danger"
-                      label="Dispute it"
-                      onPress={() => answer.run({ agree: false, score: match.score })}
-                    />
-                  </Pair>
-                )}
-                {staff && <Button label="Settle this match" onPress={() => setSheet('ruling')} />}
-                <Button
-                  kind="quiet"
-                  label="Standings and fixtures"
-                  onPress={() => router.push(`/leagues/${match.leagueId}`)}
-                />
-              </Column>
-              {sheet === 'score' && (
-                <ScoreSheet
-                  match={match}
-                  save={(body) => http.PUT('/api/matches/{id}/score', { ...path, body })}
-                  onClose={close}
-                />
+                  <Fact icon={MapPinIcon} text={match.place} />
+                </>
               )}
-              {sheet === 'ruling' && (
-                <ScoreSheet
-                  match={match}
-                  save={(body) => http.PUT('/api/matches/{id}/result', { ...path, body })}
-                  onClose={close}
-                >
-                  {SIDES.map((side) => (
-                    <Button key={side} label={`Walkover to ${match[side]}`} onPress={() => walkover.run(side)} />
-                  ))}
-                  <Button label="Neither came" onPress={() => walkover.run('neither')} />
-                </ScoreSheet>
-              )}
-            </>
-          );
-        }}
+              <Fact icon={InfoIcon} text={describeFormat(match)} />
+            </Card>
+            <Group>
+              <ListRow icon={TrophyIcon} title="Standings and fixtures" href={`/leagues/${match.leagueId}`} />
+            </Group>
+            {staff && !match.cancelled && <MatchAdmin match={match} />}
+            {scoring && (
+              <ScoreSheet
+                title="Score"
+                match={match}
+                save={(body) => http.PUT('/api/matches/{id}/score', { ...path, body })}
+                onClose={() => setScoring(false)}
+              />
+            )}
+          </>
+        )}
       </QueryView>
     </Screen>
   );

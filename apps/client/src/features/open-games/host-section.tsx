@@ -5,6 +5,7 @@ import SendIcon from 'lucide-react-native/icons/send';
 import UsersIcon from 'lucide-react-native/icons/users';
 import { type ReactElement, useState } from 'react';
 import { http, type Schemas } from '@/core/api/client';
+import { useNow } from '@/core/clock';
 import { withId } from '@/core/url-state';
 import { Button } from '@/ui/button';
 import { choicesOf } from '@/ui/choices';
@@ -18,16 +19,17 @@ import { useAction } from '@/ui/use-action';
 import { LEVEL_CHOICES } from './level-sheet';
 import { useOpenGames } from './open-games';
 
-/** For the host, on their reservation. */
+/** For the host, on their reservation until it begins. */
 export function HostSection({
-  reservation: { id, sport, guests },
+  reservation: { id, sport, guests, startsAt },
 }: {
   reservation: Schemas['Reservation'];
-}): ReactElement {
+}): ReactElement | null {
   const game = useOpenGames().data?.items.find((open) => open.id === id);
   const [editing, setEditing] = useState(false);
   const close = (): void => setEditing(false);
   const shut = useAction(() => http.DELETE('/api/open-games/{id}', withId(id)).then(close));
+  if (useNow() >= Date.parse(startsAt)) return null;
   return (
     <>
       <Group>
@@ -47,7 +49,7 @@ export function HostSection({
           />
         )}
         {game && game.placesLeft > 0 && (
-          <ListRow icon={SendIcon} title="Invite from the directory" href={`/partners?sport=${sport}`} />
+          <ListRow icon={SendIcon} title="Invite from the directory" href={`/partners?sport=${sport}&game=${id}`} />
         )}
       </Group>
       {editing && (
@@ -62,7 +64,7 @@ export function HostSection({
                 note: '',
               }
             }
-            submit="Open the game"
+            submit={game ? 'Save changes' : 'Open the game'}
             onSubmit={(body) => http.PUT('/api/open-games/{id}', { ...withId(id), body }).then(close)}
           >
             <SelectField name="format" label="Format" choices={choicesOf(GAME_FORMATS)} />

@@ -6,13 +6,33 @@ import type { z } from 'zod';
 import { api, http } from '@/core/api/client';
 import type { Choice } from '@/ui/choices';
 import { SelectField, ToggleField } from '@/ui/form/choice-fields';
-import { Form } from '@/ui/form/form';
+import { Form, useFormValue } from '@/ui/form/form';
 import { Sheet } from '@/ui/sheet';
 
 export const LEVEL_CHOICES: Choice<number>[] = LEVEL_NAMES.map((label, index) => ({ value: index + 1, label }));
 
 export function useLevels(): Map<Sport, { level: number; listed: boolean }> {
   return new Map(api.useQuery('get', '/api/me/levels').data?.items.map((own) => [own.sport, own]));
+}
+
+const LEVEL_HINTS = [
+  'New to the game, and learning the strokes and the rules.',
+  'You can serve, score and keep a gentle rally going.',
+  'You rally steadily, place the ball and play matches.',
+  'You choose spin and pace, and do well in club leagues.',
+  'You play tournaments, or for the club’s first team.',
+];
+
+function LevelField(): ReactElement {
+  const [level] = useFormValue<number | null>('level');
+  return (
+    <SelectField<number | null>
+      name="level"
+      label="Level"
+      hint={level ? LEVEL_HINTS[level - 1] : 'Your level is removed, and you are not listed.'}
+      choices={[...LEVEL_CHOICES, { value: null, label: 'I do not play' }]}
+    />
+  );
 }
 
 export function LevelSheet({
@@ -33,11 +53,7 @@ export function LevelSheet({
   return (
     <Sheet title={`My ${sport} level`} onClose={onClose}>
       <Form schema={levelInput} initial={own ?? { level: 3, listed: false }} submit="Save level" onSubmit={save}>
-        <SelectField<number | null>
-          name="level"
-          label="Level"
-          choices={[...LEVEL_CHOICES, { value: null, label: 'I do not play' }]}
-        />
+        <LevelField />
         <ToggleField
           name="listed"
           label="List me in the partner directory"

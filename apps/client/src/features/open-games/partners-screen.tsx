@@ -1,82 +1,109 @@
 import type { Sport } from '@club/domain/courts/sports';
 import { formatWhen } from '@club/domain/format/time';
-import { levelName } from '@club/domain/open-games/levels';
-import UsersIcon from 'lucide-react-native/icons/users';
+import { levelName, suitsLevel } from '@club/domain/open-games/levels';
 import { type ReactElement, useState } from 'react';
 import { api, http, PAGED } from '@/core/api/client';
 import { useToday } from '@/core/clock';
 import { useUrlState, withId } from '@/core/url-state';
 import { useSports } from '@/features/courts/public';
+import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Chips, choicesOf } from '@/ui/choices';
-import { Group } from '@/ui/layout';
+import { Column, Group, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
-import { toast } from '@/ui/overlay-store';
-import { PagedList } from '@/ui/paged-list';
+import { PagedGroup } from '@/ui/paged-group';
 import { Screen } from '@/ui/screen';
-import { EmptyState } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { useAction } from '@/ui/use-action';
-import { LevelSheet, useLevels } from './level-sheet';
+import type { Game } from './game-card';
+import { LEVEL_CHOICES, LevelSheet, useLevels } from './level-sheet';
 import { useOpenGames } from './open-games';
+import { PlayerAvatar } from './player-avatar';
 
+function PlayerRow({
+  player: { id, name, level },
+  game,
+}: {
+  player: { id: string; name: string; level: number };
+  game: Game | undefined;
+}): ReactElement {
+  const invite = useAction((gameId: string) =>
+    http.POST('/api/open-games/{id}/invitations', { ...withId(gameId), body: { memberId: id } }),
+  );
+  const invited = game?.invitedIds.includes(id);
+  return (
+    <ListRow
+      title={name}
+      detail={levelName(level)}
+      leading={<PlayerAvatar name={name} />}
+      trailing={invited && <Badge label="Invited" tone="brand" />}
+      action={
+        game &&
+        !invited &&
+        suitsLevel(game, level) && (
+          <Button
+            kind="quiet"
+            label="Invite"
+            name={`Invite ${name}`}
+            busy={invite.busy}
+            onPress={() => invite.run(game.id)}
+          />
+        )
+      }
+    />
+  );
+}
+
+/** Invitations are to the game named by `?game=`, or else to the host's next one in this sport. */
 export function PartnersScreen(): ReactElement {
-  const [sports, today] = [useSports(), useToday()];
+  const [sports, today, [gameId]] = [useSports(), useToday(), useUrlState('game')];
   const [sport = sports[0] ?? 'tennis', setSport] = useUrlState<Sport>('sport');
   const [editing, setEditing] = useState(false);
+  const [level, setLevel] = useState<number>();
   const own = useLevels().get(sport);
-  const game = useOpenGames().data?.items.find(
+  const hosted = useOpenGames().data?.items.filter(
     (open) => open.me === 'host' && open.sport === sport && open.placesLeft > 0,
   );
-  const invite = useAction(({ id, memberId }: { id: string; memberId: string }) =>
-    http
-      .POST('/api/open-games/{id}/invitations', { ...withId(id), body: { memberId } })
-      .then(() => toast('Invitation sent')),
-  );
+  const game = hosted?.find(({ id }) => id === gameId) ?? hosted?.[0];
   return (
-    <Screen title="Find a partner" back="/book?what=play" fill>
-      <Chips label="Sport" scroll choices={choicesOf(sports)} value={sport} onChange={setSport} />
-      <Group>
-        <ListRow
-          title={own ? `You: ${levelName(own.level)}` : 'Set your level'}
-          detail={own?.listed ? 'Listed here' : 'Not listed here'}
-          action={<Button kind="quiet" label="Change" name="Change my level" onPress={() => setEditing(true)} />}
-        />
-      </Group>
-      <Text kind="detail" tone="muted" style={{ flexShrink: 0 }}>
-        {game
-          ? `Invite players to your game: ${formatWhen(game.startsAt, today)}.`
-          : 'To invite someone, book a court and open its free places.'}
-      </Text>
-      <PagedList
-        query={api.useInfiniteQuery('get', '/api/players', { params: { query: { sport } } }, PAGED)}
-        keyOf={({ id }) => id}
-        row={({ id, name, level }) => (
+    <Screen title="Find a partner" back="/book?what=play">
+      <Column gap={8}>
+        <Chips label="Sport" choices={choicesOf(sports)} value={sport} onChange={setSport} />
+        <Group>
           <ListRow
-            title={name}
-            detail={levelName(level)}
+            title={own ? `Your level: ${levelName(own.level)}` : 'You have no level yet'}
+            detail={own?.listed ? 'Others can find and invite you' : 'You are not listed here'}
             action={
-              game &&
-              level >= game.minLevel &&
-              level <= game.maxLevel && (
-                <Button
-                  kind="quiet"
-                  label="Invite"
-                  name={`Invite ${name}`}
-                  onPress={() => invite.run({ id: game.id, memberId: id })}
-                />
-              )
+              <Button
+                kind="quiet"
+                label={own ? 'Change' : 'Set'}
+                name={`${own ? 'Change' : 'Set'} my level`}
+                onPress={() => setEditing(true)}
+              />
             }
           />
-        )}
-        empty={
-          <EmptyState
-            icon={UsersIcon}
-            title="Nobody else is listed yet"
-            detail="List yourself, and others can invite you."
-          />
-        }
-      />
+        </Group>
+      </Column>
+      <Section title="Players">
+        <Text kind="detail" tone="muted">
+          {game
+            ? `Invite them to your game: ${formatWhen(game.startsAt, today)}.`
+            : 'To invite someone, book a court and open its free places.'}
+        </Text>
+        <Chips
+          label="Players’ level"
+          scroll
+          choices={[{ value: undefined, label: 'Any level' }, ...LEVEL_CHOICES]}
+          value={level}
+          onChange={setLevel}
+        />
+        <PagedGroup
+          query={api.useInfiniteQuery('get', '/api/players', { params: { query: { sport, level } } }, PAGED)}
+          row={(player) => <PlayerRow key={player.id} player={player} game={game} />}
+          empty="Nobody else is listed yet. List yourself, and others can invite you."
+          more="Show more"
+        />
+      </Section>
       {editing && <LevelSheet sport={sport} onClose={() => setEditing(false)} />}
     </Screen>
   );

@@ -12,6 +12,7 @@ import { newId } from '@/core/new-id';
 import { useSignedIn } from '@/core/signed-in';
 import { useSubject } from '@/core/subject';
 import { withId } from '@/core/url-state';
+import { useCourtChoices } from '@/features/courts/public';
 import { Button } from '@/ui/button';
 import { SelectField } from '@/ui/form/choice-fields';
 import { Form } from '@/ui/form/form';
@@ -29,7 +30,7 @@ type Pack = Schemas['Pack'];
 
 function LessonSheet({ pack, onClose }: { pack: Pack; onClose(): void }): ReactElement {
   const [id] = useState(newId);
-  const courts = api.useQuery('get', '/api/courts').data?.items ?? [];
+  const courts = useCourtChoices();
   const initial = { id, startsAt: `${addDays(useToday(), 1)}T10:00`, durationMin: 60, courtId: null };
   return (
     <Sheet title={`Lesson for ${pack.member.firstName}`} onClose={onClose}>
@@ -41,14 +42,7 @@ function LessonSheet({ pack, onClose }: { pack: Pack; onClose(): void }): ReactE
       >
         <DateTimeField name="startsAt" label="Starts" />
         <NumberField name="durationMin" label="Minutes" />
-        <SelectField
-          name="courtId"
-          label="Court"
-          choices={[
-            { value: null, label: 'No court' },
-            ...courts.map((court) => ({ value: court.id, label: court.name })),
-          ]}
-        />
+        <SelectField name="courtId" label="Court" choices={[{ value: null, label: 'No court' }, ...courts]} />
       </Form>
     </Sheet>
   );
@@ -61,25 +55,32 @@ function PackCard({ pack }: { pack: Pack }): ReactElement {
   const own = pack.member.id === useSubject().subject.id;
   const cancel = useAction(async ({ id, freeCancelUntil: deadline }: Pack['lessons'][number]) => {
     const returned = (me.role === 'trainer' && !own) || now <= Date.parse(deadline);
+    const mayReturn = !returned && me.role === 'staff';
     const message = returned
       ? 'The session goes back into the pack.'
-      : `The deadline was ${formatWhen(deadline)}, so the session is used.`;
+      : `The deadline was ${formatWhen(deadline)}, so the session is used${mayReturn ? ' unless you give it back' : ''}.`;
     if (
-      await askFirst({
+      !(await askFirst({
         title: 'Cancel this lesson?',
         message,
         confirm: 'Cancel lesson',
         dismiss: 'Keep it',
         danger: true,
-      })
+      }))
     )
-      await http.DELETE('/api/lessons/{id}', withId(id));
+      return;
+    const giveBack =
+      mayReturn &&
+      (await askFirst({ title: 'Give the session back?', confirm: 'Give it back', dismiss: 'Count it as used' }));
+    await http.DELETE('/api/lessons/{id}', { params: { path: { id }, query: { returnSession: String(giveBack) } } });
   });
   return (
     <Group>
       <ListRow
         title={own ? pack.title : `${fullName(pack.member)} · ${pack.title}`}
-        detail={`${pack.left} of ${countOf(pack.sessions, 'session')} left`}
+        detail={[`${pack.left} of ${countOf(pack.sessions, 'session')} left`, pack.trainerName]
+          .filter(Boolean)
+          .join(' · ')}
         action={
           (me.role === 'staff' || !own) &&
           pack.left > 0 && <Button kind="quiet" label="Schedule" onPress={() => setScheduling(true)} />
@@ -91,7 +92,14 @@ function PackCard({ pack }: { pack: Pack }): ReactElement {
           icon={ClockIcon}
           title={formatWhen(lesson.startsAt, today)}
           detail={lesson.place}
-          action={<Button kind="quiet" label="Cancel" onPress={() => cancel.run(lesson)} />}
+          action={
+            <Button
+              kind="quiet"
+              label="Cancel"
+              name={`Cancel the lesson of ${formatWhen(lesson.startsAt)}`}
+              onPress={() => cancel.run(lesson)}
+            />
+          }
         />
       ))}
       {scheduling && <LessonSheet pack={pack} onClose={() => setScheduling(false)} />}

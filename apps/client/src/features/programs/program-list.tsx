@@ -22,16 +22,18 @@ export function describeDates({ startsAt, endsAt, pack }: Schemas['Program']): s
     : `${formatWhen(startsAt)} to ${formatMonthDay(endsAt)}`;
 }
 
-export function ProgramList(): ReactElement {
+function badgeOf({ mine, pack, hasFixtures, registeredCount, capacity, priceCents }: Schemas['Program']): BadgeProps {
+  if (mine && !pack) return { label: mine.status === 'held' ? 'Paying' : 'Registered', tone: 'brand' };
+  if (hasFixtures) return { label: 'Closed' };
+  return !mine && registeredCount >= capacity ? { label: 'Full', tone: 'warning' } : { label: priceText(priceCents) };
+}
+
+export function ProgramList({ ended = false }: { ended?: boolean }): ReactElement {
   const [kind, setKind] = useUrlState<Schemas['Program']['kind']>('kind');
-  const query = api.useQuery('get', '/api/programs', { params: { query: { memberId: useSubject().memberId } } });
+  const query = api.useQuery('get', '/api/programs', {
+    params: { query: { memberId: useSubject().memberId, ended: ended ? 'true' : undefined } },
+  });
   const programs = query.data?.items.filter((program) => program.kind === (kind ?? program.kind));
-  const badgeOf = ({ mine, pack, registeredCount, capacity, priceCents }: Schemas['Program']): BadgeProps =>
-    mine && !pack
-      ? { label: mine.status === 'held' ? 'Paying' : 'Registered', tone: 'brand' }
-      : !mine && registeredCount >= capacity
-        ? { label: 'Full', tone: 'warning' }
-        : { label: priceText(priceCents) };
   return (
     <>
       <Chips
@@ -48,14 +50,14 @@ export function ProgramList(): ReactElement {
           <ListRow
             title={program.title}
             detail={`${capitalise(program.kind)} · ${describeDates(program)}`}
-            trailing={<Badge {...badgeOf(program)} />}
+            trailing={!ended && <Badge {...badgeOf(program)} />}
             href={`/programs/${program.id}`}
           />
         )}
         empty={
           <EmptyState
             icon={TrophyIcon}
-            title="No programs right now"
+            title={ended ? 'No program has ended lately' : 'No programs right now'}
             detail="Lessons, training, events and leagues appear here."
           />
         }

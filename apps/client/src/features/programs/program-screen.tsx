@@ -4,16 +4,18 @@ import { capitalise } from '@club/domain/format/names';
 import { formatWhen } from '@club/domain/format/time';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import InfoIcon from 'lucide-react-native/icons/info';
+import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import UserRoundIcon from 'lucide-react-native/icons/user-round';
 import UsersIcon from 'lucide-react-native/icons/users';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { api, dataOf, http, type Schemas } from '@/core/api/client';
-import { useNow } from '@/core/clock';
+import { useNow, useToday } from '@/core/clock';
 import { newId } from '@/core/new-id';
 import { useSignedIn } from '@/core/signed-in';
 import { useSubject, withIdFor } from '@/core/subject';
 import { useRouteId, withId } from '@/core/url-state';
 import { PaySheet } from '@/features/billing/public';
+import { describeBlock, useCourtChoices } from '@/features/courts/public';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/layout';
@@ -25,22 +27,26 @@ import { Text } from '@/ui/text';
 import { useAction } from '@/ui/use-action';
 import { ProgramAdmin } from './program-admin';
 import { describeDates, priceText } from './program-list';
+import { ProgramRoster } from './program-roster';
 
 export function useCancelProgramPlace(): { run(programId: string): void; busy: boolean } {
   const { memberId } = useSubject();
   return useAction(async (programId: string) => {
-    const { title, mine, priceCents } = dataOf(await http.GET('/api/programs/{id}', withIdFor(programId, memberId)));
+    const { title, mine, priceCents, hasFixtures } = dataOf(
+      await http.GET('/api/programs/{id}', withIdFor(programId, memberId)),
+    );
     if (!mine) return;
-    const message =
+    const refund =
       mine.refundCents > 0
         ? `You will be refunded ${formatMoney(mine.refundCents)}.`
         : priceCents > 0
           ? 'Nothing is refunded.'
           : undefined;
+    const message = [refund, hasFixtures && 'Your unplayed matches become walkovers.'].filter(Boolean).join(' ');
     if (
       await askFirst({
         title: `Cancel ${title}?`,
-        message,
+        message: message || undefined,
         confirm: 'Cancel registration',
         dismiss: 'Keep my place',
         danger: true,
@@ -53,7 +59,7 @@ export function useCancelProgramPlace(): { run(programId: string): void; busy: b
 export function ProgramScreen({ forLeague }: { forLeague(program: Schemas['Program']): ReactNode }): ReactElement {
   const { me } = useSignedIn();
   const path = withId(useRouteId());
-  const now = useNow();
+  const [now, today, courts] = [useNow(), useToday(), useCourtChoices()];
   const { subject } = useSubject();
   const query = api.useQuery('get', '/api/programs/{id}', withIdFor(path.params.path.id, subject.id));
   const program = query.data;
@@ -76,14 +82,17 @@ export function ProgramScreen({ forLeague }: { forLeague(program: Schemas['Progr
     pack,
     cancelled,
     endsAt,
+    hasFixtures,
     registeredCount,
     capacity,
     priceCents,
   }: Schemas['Program']): ReactElement {
+    const over = now >= Date.parse(endsAt);
     const whyNot = [
       cancelled && 'This was cancelled',
       mine?.status === 'held' && 'Checking your payment',
-      now >= Date.parse(endsAt) && 'This has ended',
+      over && 'This has ended',
+      hasFixtures && 'Closed: the fixtures are out',
       subject.status !== 'active' && `Your membership is ${subject.status}`,
       !mine && registeredCount >= capacity && 'Full',
     ].find(Boolean);
@@ -98,7 +107,7 @@ export function ProgramScreen({ forLeague }: { forLeague(program: Schemas['Progr
             onPress={() => start.run(undefined)}
           />
         )}
-        {mine?.status === 'booked' && (
+        {mine?.status === 'booked' && (pack || !over) && (
           <Button kind="danger" label="Cancel registration" busy={cancel.busy} onPress={() => cancel.run(id)} />
         )}
       </>
@@ -126,6 +135,7 @@ export function ProgramScreen({ forLeague }: { forLeague(program: Schemas['Progr
             )}
             <Card gap={16}>
               <Fact icon={ClockIcon} text={describeDates(shown)} />
+              {shown.hold && <Fact icon={MapPinIcon} text={describeBlock(shown.hold, courts, today)} />}
               {shown.trainerName && <Fact icon={UserRoundIcon} text={shown.trainerName} />}
               <Fact icon={UsersIcon} text={`${shown.registeredCount} of ${shown.capacity} places taken`} />
               {shown.priceCents > 0 && (
@@ -150,6 +160,7 @@ export function ProgramScreen({ forLeague }: { forLeague(program: Schemas['Progr
           </>
         )}
       </QueryView>
+      {me.role === 'staff' && <ProgramRoster programId={path.params.path.id} program={program} />}
     </Screen>
   );
 }

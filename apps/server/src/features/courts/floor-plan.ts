@@ -52,7 +52,7 @@ export async function loadFloorPlan(ctx: Ctx, { startsAt, endsAt }: Span): Promi
   const closed = await ctx.db
     .selectFrom('closurePeriods as period')
     .innerJoin('closures', 'closures.id', 'closureId')
-    .select(['period.startsAt', 'period.endsAt', 'courtIds', 'reason', sql<null>`null`.as('reservationId')])
+    .select(['period.startsAt', 'period.endsAt', 'courtIds', 'reason', 'held', sql<null>`null`.as('reservationId')])
     .where('period.endsAt', '>', startsAt)
     .where('period.startsAt', '<', endsAt)
     .execute();

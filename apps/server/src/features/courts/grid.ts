@@ -40,10 +40,10 @@ export async function loadGrid(
   const sport = sports.find((offered) => offered === asked) ?? (view === 'sheet' ? null : (sports[0] ?? null));
   const shown = plan.courts.filter((court) => !sport || court.sports.includes(sport));
 
-  function toBlock(court: Court, { startsAt, endsAt, reservationId, reason }: Occupied): GridBlock {
+  function toBlock(court: Court, { startsAt, endsAt, reservationId, reason, held }: Occupied): GridBlock {
     const reservation = reservations.get(reservationId ?? '');
     const block = { startsAt, endsAt, kind: 'taken', label: 'Taken', reservationId: null } as const;
-    if (!reservation) return { ...block, kind: 'closed', label: reason };
+    if (!reservation) return { ...block, kind: held ? 'taken' : 'closed', label: reason };
     if (reservation.courtId !== court.id) return { ...block, label: 'Floor in use' };
     const host = hosts?.get(reservation.memberId);
     if (host)

@@ -12,8 +12,6 @@ import type { MatchRow } from './tables';
 export const teamOn = ({ teams }: League, match: MatchRow, side: Side): Team | undefined =>
   teams.get(match[`${side}Id`] ?? '');
 
-export const isUnplayed = ({ state }: MatchRow): boolean => state === 'scheduled' || state === 'postponed';
-
 /** The side that the caller plays on, or else that one of their dependants does. */
 export function sideOf({ actor }: Call, league: League, match: MatchRow): Side | null {
   const sidesOf = (memberId: string): Side[] =>

@@ -1,10 +1,10 @@
 import { clashOf, combineImpacts } from '@club/domain/bookings/rules';
 import type { Impact } from '@club/domain/bookings/schemas';
 import { countOf, fullName } from '@club/domain/format/names';
+import { isUnplayed } from '@club/domain/leagues/match-state';
 import { type matchTimeInput, SIDES } from '@club/domain/leagues/schemas';
 import { minutesIn, spanFrom } from '@club/domain/time/span';
 import { toInstant } from '@club/domain/time/zone';
-import { sql } from 'kysely';
 import type { z } from 'zod';
 import { audit } from '../../core/audit';
 import { whenText } from '../../core/club/current-club';
@@ -23,7 +23,7 @@ import {
 } from '../courts/public';
 import { notifyManagers } from '../notifications/public';
 import { type League, lockLeague } from './league-store';
-import { isUnplayed, lockMatch, matchEntries, saveMatch, teamOn, tellPlayers } from './match-store';
+import { lockMatch, matchEntries, saveMatch, teamOn, tellPlayers } from './match-store';
 import type { MatchRow } from './tables';
 
 type Players = Awaited<ReturnType<typeof loadPlayers>>;
@@ -71,7 +71,7 @@ export async function postponeMatchesWhere(
     .innerJoin('leagues', 'leagues.id', 'leagueId')
     .selectAll('matches')
     .select('sport')
-    .where(sql<boolean>`state = 'scheduled'`)
+    .where('state', '=', 'scheduled')
     .where('endsAt', '>', tx.now)
     .orderBy('leagueId')
     .execute();

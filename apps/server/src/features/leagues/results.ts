@@ -1,3 +1,4 @@
+import { mayEnterScore } from '@club/domain/leagues/match-state';
 import type { answerInput, rulingInput, Score, Side } from '@club/domain/leagues/schemas';
 import { describeScore, judgeScore } from '@club/domain/leagues/scoring';
 import type { z } from 'zod';
@@ -7,7 +8,7 @@ import { transaction } from '../../core/database/transaction';
 import { conflict, forbidden, Refusal } from '../../core/errors';
 import { notifyManagers } from '../notifications/public';
 import type { League } from './league-store';
-import { isUnplayed, lockMatch, saveMatch, sideOf, tellPlayers } from './match-store';
+import { lockMatch, saveMatch, sideOf, tellPlayers } from './match-store';
 import type { MatchRow } from './tables';
 
 function winnerOf(league: League, score: Score): Side {
@@ -28,8 +29,7 @@ export function reportScore(call: Call, matchId: string, score: Score): Promise<
     const { league, match } = await lockMatch(tx, matchId);
     const reporter = ownSide(tx, league, match);
     if (match.courtId && match.startsAt > tx.now) throw conflict('not_played', 'This match has not begun.');
-    if (!isUnplayed(match) && !(match.state === 'reported' && match.reporter === reporter))
-      throw conflict('has_result', 'A result has been entered for this match.');
+    if (!mayEnterScore(match, reporter)) throw conflict('has_result', 'A result has been entered for this match.');
     winnerOf(league, score);
     await saveMatch(tx, league, match, { state: 'reported', score, reporter });
     await tellPlayers(tx, league, match, 'Your match’s score is waiting to be confirmed');

@@ -37,7 +37,10 @@ async function summariesWhere({ db, actor }: Call, condition: RawBuilder<unknown
 /** Those under way, and those that ended lately. */
 export function listLeagues(call: Call): Promise<LeagueView[]> {
   const since = new Date(call.now.getTime() - DAYS_LISTED_AFTER_END * DAY_MS);
-  return summariesWhere(call, sql`not cancelled and last > ${since}`);
+  return summariesWhere(
+    call,
+    sql`not cancelled and id = any(array(select league_id from matches where ends_at > ${since}))`,
+  );
 }
 
 export async function viewLeague(call: Call, leagueId: string): Promise<z.infer<typeof leagueDetail>> {

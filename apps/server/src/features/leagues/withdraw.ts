@@ -1,10 +1,11 @@
+import { isUnplayed } from '@club/domain/leagues/match-state';
 import { SIDES } from '@club/domain/leagues/schemas';
 import { sql } from 'kysely';
 import { audit } from '../../core/audit';
 import type { Ctx } from '../../core/context';
 import { transaction } from '../../core/database/transaction';
 import { leagueIdOf, lockLeague, type Team } from './league-store';
-import { isUnplayed, saveMatch, teamOn, tellPlayers } from './match-store';
+import { saveMatch, teamOn, tellPlayers } from './match-store';
 
 /** Results that stand stay, and a score that was entered is left for the opponent or staff. Every unplayed match is a walkover. */
 export function withdrawTeam(ctx: Ctx, teamId: string): Promise<void> {

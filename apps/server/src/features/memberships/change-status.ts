@@ -11,7 +11,9 @@ import { publish } from '../../core/live/publish';
 import { releaseClassesOf } from '../classes/public';
 import { releaseCourtsOf } from '../courts/public';
 import { billDues } from '../dues/public';
+import { releaseMatchesOf } from '../leagues/public';
 import { lockMember, type MemberRow, setMemberColumns } from '../members/public';
+import { releaseLessonsOf } from '../programs/public';
 
 /** Sets the status and releases the bookings that it covers. The caller holds the member's lock. */
 export async function changeStatus(
@@ -44,6 +46,8 @@ export async function changeStatus(
   return combineImpacts(
     await releaseClassesOf(tx, member.id, `Your membership is ${status}.`, until),
     await releaseCourtsOf(tx, member.id, until),
+    await releaseLessonsOf(tx, member.id, until),
+    await releaseMatchesOf(tx, member.id, until),
   );
 }
 

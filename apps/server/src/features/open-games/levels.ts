@@ -29,7 +29,7 @@ export async function saveLevel(
 /** Active members who chose to be listed, by level. */
 export async function listPlayers(
   { db, actor }: Call,
-  { sport, cursor }: z.infer<typeof playersQuery>,
+  { sport, level, cursor }: z.infer<typeof playersQuery>,
 ): Promise<Page<z.infer<typeof listedPlayer>>> {
   const after = readCursor(cursor, [z.int(), id]);
   let query = db
@@ -43,6 +43,7 @@ export async function listPlayers(
     .orderBy('level')
     .orderBy('memberId')
     .limit(PAGE_SIZE + 1);
+  if (level) query = query.where('level', '=', level);
   if (after) query = query.where((eb) => eb(eb.refTuple('level', 'memberId'), '>', eb.tuple(...after)));
   return toPage(
     (await query.execute()).map((row) => ({ ...row, name: shortName(row) })),

@@ -1,0 +1,3 @@
+import { fairnessTable } from './simulate';
+
+console.log(fairnessTable());
