@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { ADDRESS, clubPortal, request, startDemo, temporaryFolder } from '../support/command';
@@ -17,6 +17,16 @@ test('a running club is backed up and restored elsewhere, where a locked-out ope
     [],
   ]);
   await server.stop('SIGTERM');
+
+  const truncated = `${file}.cut`;
+  writeFileSync(truncated, readFileSync(file).subarray(0, -20));
+  for (const [command, cause] of [
+    [['restore', truncated, '--data', elsewhere], 'not a whole'],
+    [['backup', file, '--data', elsewhere], 'no club'],
+    [['restore', file, '--data', data], 'already in use'],
+  ])
+    expect(await clubPortal(command).ended).toMatchObject({ code: 1, stderr: expect.stringContaining(cause) });
+  expect(readdirSync(elsewhere)).toEqual([]);
 
   expect((await clubPortal(['restore', file, '--data', elsewhere]).ended).code).toBe(0);
   const { stdout } = await clubPortal(['recover-manager', 'Desk@demo.example', '--data', elsewhere]).ended;

@@ -13,7 +13,7 @@ test('every screen of the staff’s console meets WCAG 2.2 AA', async () => {
     ...managed,
     `/manage/members/${member.id}`,
     '/manage/reports?report=courts',
-    '/manage/reports?report=revenue',
+    '/manage/reports?report=owed',
     `/rosters/${await member.first('/api/bookings', ({ kind }) => kind === 'class')}`,
   ]);
 });

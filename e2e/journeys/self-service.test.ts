@@ -15,6 +15,10 @@ test('a member asks for a freeze, the desk confirms it, and they return with the
   const phone = await visit(member, '/account');
   await follow(phone, /My membership/);
   await see(phone, 'Next bill: $50.00 on Mar 10, 2027');
+  await press(phone, 'Ask to cancel');
+  await press(phone, 'Send request');
+  await see(phone, 'Cancel, with Mar 9, 2027 as the last day');
+  await press(phone, 'Withdraw the request');
   await press(phone, 'Ask for a freeze');
   await fill(phone, { 'First day': '4/1/2027', 'Back on': '5/1/2027' });
   await press(phone, 'Send request');

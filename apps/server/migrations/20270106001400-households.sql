@@ -48,9 +48,22 @@ create table waiver_signatures (
   signer_id uuid not null references members,
   signed_name text not null,
   signed_at timestamptz not null,
+  -- Staff recorded a signed paper, so the name is not the signer's own.
+  on_paper boolean not null default false,
   primary key (member_id, version)
 );
 
-create index audit_entries_by_area on audit_entries (area, id);
+-- The part of a bill's price that an imported credit covered, and whose credit it was. The amount is what is left to pay.
+alter table bills
+  add credit_cents integer not null default 0,
+  add credit_from uuid references members,
+  drop constraint bills_amount_cents_check,
+  add check (amount_cents >= 0 and amount_cents + credit_cents > 0);
+create index bills_by_credit on bills (credit_from) where credit_from is not null;
+
+create index audit_entries_by_time on audit_entries (at, id);
+create index audit_entries_by_area on audit_entries (area, at, id);
+create index audit_entries_by_actor on audit_entries (actor_id, at, id) where actor_id is not null;
+create index bills_by_member on bills (member_id, period_until);
 create index check_ins_by_time on check_ins using brin (at);
 create index transactions_by_time on transactions (created_at);

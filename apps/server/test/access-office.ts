@@ -40,6 +40,7 @@ export const OFFICE_ROWS = {
   'POST /api/me/second-factor/removal': [SIGNED_IN, null, { current: PASSWORD }],
   'DELETE /api/members/{id}/sessions': [MANAGER, 'member'],
   'DELETE /api/me/sessions/{id}': [['owner'], async ({ owner }) => (await itemsAt(owner, '/api/me/sessions'))[0]],
+  'GET /api/plans': [STAFF],
   'GET /api/audit': [MANAGER],
   'GET /api/members/{id}/notes': [STAFF, 'member'],
   'POST /api/members/{id}/notes': [STAFF, 'member', { body: 'Note' }],

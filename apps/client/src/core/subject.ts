@@ -12,9 +12,13 @@ const useChoice = create<{ id?: string | undefined }>(() => ({}));
 
 export const actFor = (id: string | undefined): void => useChoice.setState({ id });
 
+export function useHousehold(): Schemas['HouseholdMember'][] {
+  return api.useQuery('get', '/api/household', {}, { ...KEPT_OFFLINE, staleTime: HOUR_MS }).data?.items ?? [];
+}
+
 export function useDependants(): Person[] {
   const { me } = useSignedIn();
-  const people = api.useQuery('get', '/api/household', {}, { ...KEPT_OFFLINE, staleTime: HOUR_MS }).data?.items ?? [];
+  const people = useHousehold();
   return people.some(({ id, dependant }) => id === me.id && !dependant)
     ? people.filter(({ dependant }) => dependant)
     : [];

@@ -11,6 +11,7 @@ import SlidersHorizontalIcon from 'lucide-react-native/icons/sliders-horizontal'
 import type { ReactElement } from 'react';
 import { useSignedIn } from '@/core/signed-in';
 import { SignOutButton } from '@/features/accounts/sign-out-button';
+import { MyHousehold } from '@/features/households/household-section';
 import { MemberProfile } from '@/features/members/member-profile';
 import { Group } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
@@ -39,6 +40,7 @@ export function AccountScreen(): ReactElement {
         <ListRow title="Calendar feed" icon={CalendarPlusIcon} href="/account/calendar" />
         <ListRow title="Announcements" icon={MegaphoneIcon} href="/announcements" />
       </Group>
+      <MyHousehold />
       <SignOutButton />
     </Screen>
   );

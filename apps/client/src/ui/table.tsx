@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Card, Row } from './layout';
+import { Press } from './press';
 import { Text } from './text';
 import { useColors } from './theme';
 
@@ -8,6 +10,8 @@ export interface TableCell {
   text: string;
   /** From 0 to 1, for a heat map. */
   shade?: number | undefined;
+  strong?: boolean;
+  href?: string | undefined;
 }
 
 interface Props {
@@ -21,13 +25,27 @@ interface Props {
 /** Scrolls sideways when it does not fit. */
 export function Table({ label, columns, rows, marked }: Props): ReactElement {
   const colors = useColors();
-  const cell = ({ text, shade }: TableCell, index: number, role: 'cell' | 'columnheader'): ReactElement => {
+  const cell = (
+    { text, shade, strong, href }: TableCell,
+    index: number,
+    role: 'cell' | 'columnheader',
+  ): ReactElement => {
     const { numeric = false, width = 0 } = columns[index] ?? {};
+    const content = (
+      <Text
+        kind={role === 'columnheader' ? 'caption' : strong || href ? 'label' : 'detail'}
+        tone={role === 'columnheader' ? 'muted' : href ? 'brand' : 'text'}
+        digits
+        style={numeric && { textAlign: 'right' }}
+      >
+        {text}
+      </Text>
+    );
     return (
       <View
         key={index}
         role={role}
-        style={{ flexGrow: width, flexBasis: width, width, paddingHorizontal: 6, paddingVertical: 10 }}
+        style={{ flexGrow: width, flexBasis: width, width, paddingHorizontal: 6, paddingVertical: 12 }}
       >
         {/* At its darkest the shade still leaves the text its contrast. */}
         {shade ? (
@@ -38,14 +56,13 @@ export function Table({ label, columns, rows, marked }: Props): ReactElement {
             ]}
           />
         ) : null}
-        <Text
-          kind={role === 'cell' ? 'detail' : 'caption'}
-          tone={role === 'cell' ? 'text' : 'muted'}
-          digits
-          style={numeric && { textAlign: 'right' }}
-        >
-          {text}
-        </Text>
+        {href ? (
+          <Press role="link" onPress={() => router.push(href)} style={{ marginVertical: -12, paddingVertical: 12 }}>
+            {content}
+          </Press>
+        ) : (
+          content
+        )}
       </View>
     );
   };

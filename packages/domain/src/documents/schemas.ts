@@ -12,9 +12,13 @@ export const DOCUMENT_TITLES: Record<DocumentKind, string> = {
 };
 
 export const documentParams = z.object({ kind: z.enum(DOCUMENT_KINDS) });
+/** Left out, the latest. */
+export const documentQuery = z.object({ version: z.coerce.number().int().min(1).max(1_000_000).optional() });
 export const documentInput = z.object({ body: prose(50_000).min(1, 'This is required') });
 /** Version 0 is the text that a new club starts with, which for the waiver is none. */
-export const documentView = z.object({ version: z.int(), body: z.string(), publishedAt: instant.nullable() });
+export const documentView = z
+  .object({ version: z.int(), body: z.string(), publishedAt: instant.nullable() })
+  .meta({ id: 'Document' });
 
 export const signatureInput = z.object({
   version: wholeNumber(1, 1_000_000),
@@ -26,5 +30,6 @@ export const waiverStanding = personView
     state: z.enum(['none', 'signed', 'missing', 'needs_guardian']),
     signedName: z.string().nullable(),
     signedAt: instant.nullable(),
+    onPaper: z.boolean().nullable(),
   })
   .meta({ id: 'WaiverStanding' });

@@ -1,3 +1,4 @@
+import { SMALLEST_CHARGE_CENTS } from '../common/schemas';
 import type { MemberStatus } from '../members/roles';
 import { addMonths, daysBetween } from '../time/plain-date';
 
@@ -41,4 +42,9 @@ export function isBillableOn({ status, joinedOn, endsOn, frozenFrom, frozenUntil
     return false;
   const freezeBegun = frozenFrom ? date >= frozenFrom : status === 'frozen';
   return !freezeBegun || (frozenUntil !== null && date >= frozenUntil);
+}
+
+/** How much of a price a credit covers. It never leaves an amount that is too small to charge to a card. */
+export function creditToApply(priceCents: number, creditCents: number): number {
+  return creditCents >= priceCents ? priceCents : Math.min(creditCents, priceCents - SMALLEST_CHARGE_CENTS);
 }

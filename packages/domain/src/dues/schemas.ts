@@ -13,7 +13,8 @@ export type Plan = z.infer<typeof planView>;
 const charges = z.object({ count: z.int(), totalCents: z.int() });
 export const duesView = z.object({
   on: z.boolean(),
-  plans: z.array(planView),
+  /** `undated` members have no start date, and so no billing day. */
+  plans: z.array(planView.extend({ members: z.int(), undated: z.int() })),
   /** Memberships of active members that no plan is named after, and that are therefore not billed. */
   unpriced: z.array(z.object({ name: z.string(), members: z.int() })),
   firstRun: charges,

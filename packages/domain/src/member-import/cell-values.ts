@@ -25,7 +25,7 @@ export function cleanCell(cell: string): string {
 
 /** A spreadsheet may have written an id as "1,207" or "42.0". */
 export function cleanId(text: string): string {
-  const whole = text.normalize('NFKC').replace(/^(\d+)[.,]00?$/, '$1');
+  const whole = text.replace(/^(\d+)[.,]00?$/, '$1');
   return /^\d{1,3}([,. '’]\d{3})+$/.test(whole) ? whole.replace(/\D/g, '') : whole;
 }
 

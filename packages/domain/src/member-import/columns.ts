@@ -29,6 +29,7 @@ const HEADERS: Record<ImportField, RegExp[]> = {
   familyId: [pattern('(family|household)(id|number|no|code)?'), pattern('account(id|number|no)?')],
   amountDue: [pattern('(amount|balance|total)(due|owed|owing)|(account|outstanding|opening)?balance')],
   keyTag: [pattern('(keytag|keyfob|fob|barcode|scancode|tag)(id|number|no)?')],
+  emergencyContact: [pattern('emergency(contact)?'), pattern('emergency(contact)?(phone|number|phonenumber)')],
 };
 
 export function matchColumns(headers: string[]): (ImportField | null)[] {

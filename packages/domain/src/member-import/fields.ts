@@ -13,6 +13,7 @@ export const IMPORT_FIELDS = [
   'familyId',
   'amountDue',
   'keyTag',
+  'emergencyContact',
 ] as const;
 export type ImportField = (typeof IMPORT_FIELDS)[number];
 

@@ -30,6 +30,7 @@ const BLANK = {
   keyTag: null,
   email: null,
   phone: null,
+  emergencyContact: null,
   status: 'active',
   membershipType: null,
   joinedOn: null,

@@ -18,6 +18,7 @@ export interface ImportRow extends Named {
   keyTag?: string | undefined;
   email?: string | undefined;
   phone?: string | undefined;
+  emergencyContact?: string | undefined;
   status?: MemberStatus | undefined;
   membershipType?: string | undefined;
   joinedOn?: string | undefined;
@@ -101,7 +102,7 @@ export function readRows({ headers, rows }: Sheet, options: ImportOptions, thisY
       const cell = text(field);
       return cell === undefined
         ? undefined
-        : (read(cell) ?? reject(`“${cell}” in “${headerOf(field)}” is not ${kind}.`));
+        : (read(cell.normalize('NFKC')) ?? reject(`“${cell}” in “${headerOf(field)}” is not ${kind}.`));
     };
     const date = (field: DateField) =>
       value(field, 'a real date', (cell) =>
@@ -128,6 +129,7 @@ export function readRows({ headers, rows }: Sheet, options: ImportOptions, thisY
       keyTag: (identifier('keyTag') ?? (memberNumber ? undefined : number))?.toUpperCase(),
       email: value('email', 'an e-mail address', (cell) => email.safeParse(cell).data),
       phone: identifier('phone') && text('phone'),
+      emergencyContact: text('emergencyContact'),
       status: word?.status ?? undefined,
       membershipType: text('membershipType'),
       joinedOn: date('joinedOn'),

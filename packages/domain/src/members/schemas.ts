@@ -10,6 +10,8 @@ const details = z.object({
   emergencyContact: blankable(line(200)),
   birthDate: blankable(plainDate),
   joinedOn: blankable(plainDate),
+  /** Dues are counted from this date in place of `joinedOn`. */
+  nextPaymentOn: blankable(plainDate),
   endsOn: blankable(plainDate),
   membershipType: blankable(line(100)),
   keyTag: blankable(line(64).toUpperCase()),
@@ -53,10 +55,12 @@ export const memberView = memberSummary
     joinedOn: z.string().nullable(),
     frozenUntil: z.string().nullable(),
     frozenFrom: z.string().nullable(),
+    nextPaymentOn: z.string().nullable(),
     endsOn: z.string().nullable(),
     keyTag: z.string().nullable(),
     trainerId: id.nullable(),
     activated: z.boolean(),
+    deleted: z.boolean(),
   })
   .meta({ id: 'Member' });
 export type MemberView = z.infer<typeof memberView>;
@@ -67,3 +71,4 @@ export const teamMember = personView.extend({ role: z.enum(ROLES) });
 
 /** What members change for themselves. */
 export const ownDetails = details.pick({ firstName: true, lastName: true, phone: true, emergencyContact: true });
+export type OwnDetails = z.infer<typeof ownDetails>;

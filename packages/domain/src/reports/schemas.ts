@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instant, pageQuery, plainDate } from '../common/schemas';
+import { id, instant, pageQuery, plainDate } from '../common/schemas';
 import { daysBetween } from '../time/plain-date';
 
 export const REPORT_NAMES = ['visits', 'classes', 'courts', 'revenue', 'owed', 'joins', 'absent', 'members'] as const;
@@ -19,14 +19,25 @@ export const dateRange = z
   });
 export type DateRange = z.infer<typeof dateRange>;
 
+const cell = z.union([z.string(), z.number(), z.null()]);
+const kind = z.enum(['text', 'date', 'phone', 'number', 'money', 'percent']);
+const points = z.array(z.object({ label: z.string(), value: z.number() }));
+
 export const reportTable = z.object({
   summary: z.string(),
   /** Money is in dollars here, as a spreadsheet wants it. */
-  columns: z.array(z.object({ title: z.string(), kind: z.enum(['text', 'number', 'money', 'percent']) })),
-  rows: z.array(z.array(z.union([z.string(), z.number(), z.null()]))),
+  columns: z.array(z.object({ title: z.string(), kind })),
+  rows: z.array(z.array(cell)),
+  /** Shown under the rows, and left out of the export so that a spreadsheet can sum its columns. */
+  totals: z.array(cell).optional(),
   /** Shade each number by its size. */
   heat: z.boolean().optional(),
-  chart: z.array(z.object({ label: z.string(), value: z.number() })).optional(),
+  /** Values over time. */
+  chart: points.optional(),
+  /** Values side by side. */
+  bars: z.object({ kind, points }).optional(),
+  /** Where each row is a member: their ids, in the order of the rows. */
+  memberIds: z.array(id).optional(),
 });
 export type ReportTable = z.infer<typeof reportTable>;
 export const reportPage = reportTable.extend({ rowCount: z.int(), csvUrl: z.string() }).meta({ id: 'Report' });
@@ -41,4 +52,4 @@ export const dashboardView = z.object({
 
 export const AUDIT_AREAS = ['money', 'status', 'roles', 'accounts', 'settings', 'bookings'] as const;
 export type AuditArea = (typeof AUDIT_AREAS)[number];
-export const auditQuery = pageQuery.extend({ area: z.enum(AUDIT_AREAS).optional() });
+export const auditQuery = pageQuery.extend({ area: z.enum(AUDIT_AREAS).optional(), personId: id.optional() });

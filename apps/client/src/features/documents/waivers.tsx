@@ -13,7 +13,7 @@ import { Card, Group } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';
-import { QueryView } from '@/ui/states';
+import { EmptyState, QueryView } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { useDocument } from './legal-screen';
 import { useWaivers } from './waiver-link';
@@ -63,13 +63,13 @@ export function Waivers({ memberId }: { memberId?: string }): ReactElement {
   return (
     <>
       {people.map((person) => {
-        const { id, state, firstName, signedAt, signedName } = person;
+        const { id, state, firstName, signedAt, signedName, onPaper } = person;
         if (signedAt)
           return (
             <Banner
               key={id}
               tone="brand"
-              text={`${firstName}’s waiver was signed by ${signedName}, ${formatDate(signedAt)}`}
+              text={`${firstName}’s waiver was signed${onPaper ? ' on paper' : ''} by ${signedName}, ${formatDate(signedAt)}`}
             />
           );
         if (state === 'needs_guardian')
@@ -92,10 +92,20 @@ export function Waivers({ memberId }: { memberId?: string }): ReactElement {
 export function WaiversScreen(): ReactElement {
   return (
     <Screen title="Waiver" back="/">
-      <Waivers />
-      <Group>
-        <ListRow icon={FileTextIcon} title="Read the waiver" href="/legal/waiver" />
-      </Group>
+      <QueryView query={useWaivers()}>
+        {({ items }) =>
+          items.every(({ state }) => state === 'none') ? (
+            <EmptyState icon={FileTextIcon} title="Nothing to sign" detail="The club has no waiver." />
+          ) : (
+            <>
+              <Waivers />
+              <Group>
+                <ListRow icon={FileTextIcon} title="Read the waiver" href="/legal/waiver" />
+              </Group>
+            </>
+          )
+        }
+      </QueryView>
     </Screen>
   );
 }

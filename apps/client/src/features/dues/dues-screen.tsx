@@ -1,3 +1,4 @@
+import { describePrice } from '@club/domain/dues/describe-price';
 import { planInput } from '@club/domain/dues/schemas';
 import { formatMoney } from '@club/domain/format/money';
 import { countOf } from '@club/domain/format/names';
@@ -71,7 +72,10 @@ export function DuesScreen(): ReactElement {
                     <ListRow
                       key={plan.id}
                       title={plan.name}
-                      detail={`${formatMoney(plan.priceCents)} · ${PERIODS.find(({ value }) => value === plan.periodMonths)?.label} · per ${plan.perHousehold ? 'household' : 'person'}`}
+                      detail={`${describePrice(plan)} · ${countOf(plan.members, 'active member')}`}
+                      trailing={
+                        plan.undated > 0 && <Badge label={`${plan.undated} with no start date`} tone="warning" />
+                      }
                       onPress={() => setEditing(plan)}
                     />
                   ))}
@@ -85,6 +89,12 @@ export function DuesScreen(): ReactElement {
                     />
                   ))}
                 </Group>
+              )}
+              {plans.some(({ undated }) => undated > 0) && (
+                <Text kind="detail" tone="muted">
+                  A member with no start date has no billing day, and is not billed. Give them one on their page, or
+                  import a next payment date.
+                </Text>
               )}
             </Section>
           </>

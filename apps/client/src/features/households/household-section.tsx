@@ -2,13 +2,15 @@ import { capitalise, fullName } from '@club/domain/format/names';
 import { PLACES, placeInput } from '@club/domain/households/schemas';
 import { type ReactElement, useState } from 'react';
 import { api, http, type Schemas } from '@/core/api/client';
+import { useHousehold } from '@/core/subject';
 import { withId } from '@/core/url-state';
 import { MemberPicker } from '@/features/members/public';
+import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
 import { choicesOf } from '@/ui/choices';
 import { SelectField } from '@/ui/form/choice-fields';
 import { Form } from '@/ui/form/form';
-import { Section } from '@/ui/layout';
+import { Group, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { PagedGroup } from '@/ui/paged-group';
 import { onePage } from '@/ui/paged-list';
@@ -19,6 +21,13 @@ type Relative = Schemas['HouseholdMember'];
 
 const placeOf = ({ payer, dependant }: Relative): (typeof PLACES)[number] =>
   payer ? 'payer' : dependant ? 'dependant' : 'adult';
+
+function describeRelative(relative: Relative): string {
+  const { membershipType, status } = relative;
+  return [capitalise(placeOf(relative)), membershipType, status !== 'active' && capitalise(status)]
+    .filter(Boolean)
+    .join(' · ');
+}
 
 function PlaceSheet({ relative, onClose }: { relative: Relative; onClose(): void }): ReactElement {
   const remove = useAction(() => http.DELETE('/api/members/{id}/household', withId(relative.id)).then(onClose));
@@ -42,7 +51,7 @@ function PlaceSheet({ relative, onClose }: { relative: Relative; onClose(): void
   );
 }
 
-export function HouseholdSection({ memberId }: { memberId: string }): ReactElement {
+export function HouseholdSection({ memberId, editable }: { memberId: string; editable: boolean }): ReactElement {
   const query = api.useQuery('get', '/api/household', { params: { query: { memberId } } });
   const [editing, setEditing] = useState<Relative>();
   const add = useAction(({ id }: { id: string }) =>
@@ -52,26 +61,48 @@ export function HouseholdSection({ memberId }: { memberId: string }): ReactEleme
     <Section title="Household">
       <PagedGroup
         query={onePage(query, query.data?.items)}
-        empty="None."
+        empty="Not in a household."
         row={(relative) => (
           <ListRow
             key={relative.id}
             title={fullName(relative)}
-            detail={capitalise(placeOf(relative))}
+            detail={describeRelative(relative)}
             href={relative.id === memberId ? undefined : `/manage/members/${relative.id}`}
             action={
-              <Button
-                kind="quiet"
-                label="Change"
-                name={`Change ${relative.firstName}’s place`}
-                onPress={() => setEditing(relative)}
-              />
+              editable && (
+                <Button
+                  kind="quiet"
+                  label="Change"
+                  name={`Change ${relative.firstName}’s place`}
+                  onPress={() => setEditing(relative)}
+                />
+              )
             }
           />
         )}
       />
-      <MemberPicker label="Add to the household by name or number" onPick={add.run} />
+      {editable && <MemberPicker label="Add to the household by name or number" onPick={add.run} />}
       {editing && <PlaceSheet relative={editing} onClose={() => setEditing(undefined)} />}
+    </Section>
+  );
+}
+
+/** For a member's own Account. Only staff change a household. */
+export function MyHousehold(): ReactElement | null {
+  const people = useHousehold();
+  if (people.length < 2) return null;
+  return (
+    <Section title="My household">
+      <Group>
+        {people.map((relative) => (
+          <ListRow
+            key={relative.id}
+            leading={<Avatar person={relative} />}
+            title={fullName(relative)}
+            detail={describeRelative(relative)}
+          />
+        ))}
+      </Group>
     </Section>
   );
 }

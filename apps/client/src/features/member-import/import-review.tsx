@@ -27,6 +27,7 @@ const FIELD_LABELS: Record<ImportField, string> = {
   familyId: 'Family or account',
   amountDue: 'Amount due',
   keyTag: 'Key tag',
+  emergencyContact: 'Emergency contact',
 };
 const FIELD_CHOICES = [...IMPORT_FIELDS, null].map((value) => ({
   value,

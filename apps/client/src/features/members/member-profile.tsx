@@ -1,5 +1,6 @@
 import { formatMemberNumber, fullName } from '@club/domain/format/names';
 import { formatDate } from '@club/domain/format/time';
+import { formatPhone } from '@club/domain/members/format-phone';
 import CameraIcon from 'lucide-react-native/icons/camera';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import UploadIcon from 'lucide-react-native/icons/upload';
@@ -56,15 +57,12 @@ export function MemberProfile({
   const DetailsSheet = own ? OwnDetailsSheet : MemberSheet;
   const facts = Object.entries({
     'E-mail': member.email,
-    Phone: member.phone,
+    Phone: member.phone && formatPhone(member.phone),
     Emergency: member.emergencyContact,
     'Member since': member.joinedOn && formatDate(member.joinedOn),
     Born: member.birthDate && formatDate(member.birthDate),
     'Key tag': member.keyTag,
     Trainer: trainer && fullName(trainer),
-    'Last day': member.endsOn && formatDate(member.endsOn),
-    'Frozen from': member.frozenFrom && formatDate(member.frozenFrom),
-    'Active again on': member.frozenUntil && formatDate(member.frozenUntil),
   }).filter(([, value]) => value);
   return (
     <Card gap={16}>

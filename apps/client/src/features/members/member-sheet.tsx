@@ -1,4 +1,6 @@
 import { line } from '@club/domain/common/schemas';
+import { squash } from '@club/domain/common/sheet';
+import { describePrice } from '@club/domain/dues/describe-price';
 import { fullName } from '@club/domain/format/names';
 import { ROLES, type Role, STAFF_LEVELS } from '@club/domain/members/roles';
 import { type NewMember, newMember } from '@club/domain/members/schemas';
@@ -6,7 +8,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { api, dataOf, http, type Schemas } from '@/core/api/client';
 import { useMay } from '@/core/signed-in';
-import { withId } from '@/core/url-state';
+import { previewThenSave } from '@/features/bookings/public';
 import { choicesOf } from '@/ui/choices';
 import { SelectField } from '@/ui/form/choice-fields';
 import { Pair } from '@/ui/form/field';
@@ -35,6 +37,24 @@ function RoleFields(): ReactElement {
   );
 }
 
+/** A club that has priced no plan types its memberships freely. */
+function MembershipField({ current }: { current: string | null | undefined }): ReactElement {
+  const plans = api.useQuery('get', '/api/plans').data?.items ?? [];
+  const [chosen] = useFormValue<string | null>('membershipType');
+  if (plans.length === 0) return <TextField name="membershipType" label="Membership" />;
+  const same = (a: string, b: string | null | undefined): boolean => squash(a) === squash(b ?? '');
+  const names = plans.map(({ name }) => name).filter((name) => !same(name, current));
+  const plan = plans.find(({ name }) => same(name, chosen));
+  return (
+    <SelectField
+      name="membershipType"
+      label="Membership"
+      hint={plan?.priceCents ? describePrice(plan) : 'No dues are billed.'}
+      choices={[null, ...(current ? [current] : []), ...names].map((value) => ({ value, label: value ?? 'None' }))}
+    />
+  );
+}
+
 /** Adds a member, or edits this one. */
 export function MemberSheet({ member, onClose }: { member?: Schemas['Member']; onClose(): void }): ReactElement {
   const manager = useMay('manager');
@@ -43,14 +63,17 @@ export function MemberSheet({ member, onClose }: { member?: Schemas['Member']; o
   );
   const lockedEmail = member?.activated === true && !manager;
   async function save(body: NewMember): Promise<void> {
-    const saved = dataOf(
-      await (member
-        ? http.PATCH('/api/members/{id}', { ...withId(member.id), body })
-        : http.POST('/api/members', { body })),
-    );
+    if (member) {
+      const send = (query: { preview?: string }) =>
+        http.PATCH('/api/members/{id}', { params: { path: member, query }, body });
+      // Of these details, only a last day can release bookings.
+      if (!(await (body.endsOn === member.endsOn ? send({}) : previewThenSave('Save', send)))) return;
+      toast('Saved');
+      return onClose();
+    }
+    const { id } = dataOf(await http.POST('/api/members', { body }));
     onClose();
-    if (member) toast('Saved');
-    else router.push(`/manage/members/${saved.id}`);
+    router.push(`/manage/members/${id}`);
   }
   return (
     <Sheet title={member ? `Edit ${member.firstName}` : 'Add a member'} onClose={onClose}>
@@ -61,6 +84,7 @@ export function MemberSheet({ member, onClose }: { member?: Schemas['Member']; o
           lastName: '',
           role: 'member',
           trainerId: null,
+          membershipType: null,
           ...member,
           staffLevel: member?.staffLevel ?? 'desk',
         }}
@@ -78,12 +102,15 @@ export function MemberSheet({ member, onClose }: { member?: Schemas['Member']; o
         />
         <TextField name="phone" label="Phone" inputMode="tel" autoComplete="off" />
         <TextField name="emergencyContact" label="Emergency contact" autoComplete="off" />
-        <Pair>
-          <TextField name="membershipType" label="Membership" />
-          <TextField name="keyTag" label="Key tag" autoCapitalize="characters" />
-        </Pair>
+        <MembershipField current={member?.membershipType} />
+        <TextField name="keyTag" label="Key tag" autoCapitalize="characters" />
         <DateField name="birthDate" label="Date of birth" />
         <DateField name="joinedOn" label="Member since" hint={member ? undefined : 'Left empty, today.'} />
+        <DateField
+          name="nextPaymentOn"
+          label="Dues counted from"
+          hint="Left empty, the start date. It sets the billing day."
+        />
         <DateField
           name="endsOn"
           label="Last day of membership"

@@ -1,9 +1,8 @@
-import { formatWhen } from '@club/domain/format/time';
+import { formatDate } from '@club/domain/format/time';
 import { noteInput } from '@club/domain/memberships/schemas';
 import TrashIcon from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { api, http } from '@/core/api/client';
-import { useToday } from '@/core/clock';
 import { withId } from '@/core/url-state';
 import { Button, IconButton } from '@/ui/button';
 import { Form } from '@/ui/form/form';
@@ -17,7 +16,6 @@ import { Sheet } from '@/ui/sheet';
 import { useAction } from '@/ui/use-action';
 
 export function Notes({ memberId }: { memberId: string }): ReactElement {
-  const today = useToday();
   const query = api.useQuery('get', '/api/members/{id}/notes', withId(memberId));
   const [adding, setAdding] = useState(false);
   const close = (): void => setAdding(false);
@@ -30,12 +28,12 @@ export function Notes({ memberId }: { memberId: string }): ReactElement {
     <Section title="Notes" action={<Button kind="quiet" label="Add a note" onPress={() => setAdding(true)} />}>
       <PagedGroup
         query={onePage(query, query.data?.items)}
-        empty="None."
+        empty="No notes yet."
         row={({ id, body, author, createdAt }) => (
           <ListRow
             key={id}
             title={body}
-            detail={`${author} · ${formatWhen(createdAt, today)}`}
+            detail={`${author} · ${formatDate(createdAt)}`}
             action={<IconButton label="Delete this note" icon={TrashIcon} onPress={() => remove.run(id)} />}
           />
         )}

@@ -1,25 +1,22 @@
-import { formatMoney } from '@club/domain/format/money';
-import { formatDate } from '@club/domain/format/time';
 import { describeRequest } from '@club/domain/memberships/describe-request';
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
-import CreditCardIcon from 'lucide-react-native/icons/credit-card';
 import type { ReactElement } from 'react';
 import { api, http, PAGED, type Schemas } from '@/core/api/client';
 import { previewThenSave } from '@/features/bookings/public';
 import { Button } from '@/ui/button';
-import { Card, Group, Row } from '@/ui/layout';
+import { Card, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
-import { ask } from '@/ui/overlay-store';
+import { ask, toast } from '@/ui/overlay-store';
 import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
 import { EmptyState } from '@/ui/states';
 import { useAction } from '@/ui/use-action';
 
-function RequestCard({ request }: { request: Schemas['MembershipRequest'] }): ReactElement {
+export function RequestCard({ request }: { request: Schemas['MembershipRequest'] }): ReactElement {
   const decide = useAction(async (confirm: boolean) => {
     const send = (query: { preview?: string }, note = '') =>
       http.PUT('/api/membership-requests/{id}', { params: { path: request, query }, body: { confirm, note } });
-    if (confirm) return previewThenSave('Confirm the request', send);
+    if (confirm) return (await previewThenSave('Confirm the request', send)) && toast('Confirmed. The member is told.');
     const note = await ask({
       title: 'Decline the request?',
       message: 'The member is told the reason.',
@@ -60,23 +57,5 @@ export function RequestsScreen(): ReactElement {
         }
       />
     </Screen>
-  );
-}
-
-/** For the staff's page of a member. */
-export function MembershipSection({ memberId }: { memberId: string }): ReactElement | null {
-  const { nextBill, request } = api.useQuery('get', '/api/membership', { params: { query: { memberId } } }).data ?? {};
-  if (!nextBill && !request) return null;
-  return (
-    <Group>
-      {nextBill && (
-        <ListRow
-          icon={CreditCardIcon}
-          title={`Next bill: ${formatMoney(nextBill.amountCents)}`}
-          detail={formatDate(nextBill.on)}
-        />
-      )}
-      {request && <RequestCard request={request} />}
-    </Group>
   );
 }

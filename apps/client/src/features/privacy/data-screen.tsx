@@ -11,6 +11,7 @@ import { useSignedIn } from '@/core/signed-in';
 import { withId } from '@/core/url-state';
 import { clubUrl } from '@/platform/host';
 import { openPage } from '@/platform/outside-page';
+import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Form } from '@/ui/form/form';
 import { CurrentPasswordField } from '@/ui/form/text-fields';
@@ -53,6 +54,7 @@ export function DataScreen(): ReactElement {
       </Section>
       {deleting && (
         <Sheet title="Delete my account" onClose={() => setDeleting(false)}>
+          <Banner tone="warning" text="This also ends your membership, today. It cannot be undone." />
           <Form schema={passwordProof} initial={{ current: '' }} submit="Delete it for good" onSubmit={erase}>
             <CurrentPasswordField />
           </Form>

@@ -1,6 +1,4 @@
-import { formatMoney } from '@club/domain/format/money';
-import { formatNumber } from '@club/domain/format/numbers';
-import { formatDate, formatWhen } from '@club/domain/format/time';
+import { formatDate } from '@club/domain/format/time';
 import { type DateRange, dateRange, REPORT_NAMES, type ReportName } from '@club/domain/reports/schemas';
 import { addDays } from '@club/domain/time/plain-date';
 import { router } from 'expo-router';
@@ -13,60 +11,20 @@ import { Button } from '@/ui/button';
 import { Chips } from '@/ui/choices';
 import { Form } from '@/ui/form/form';
 import { DateField } from '@/ui/form/time-fields';
-import { Card, Column, Row } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';
 import { QueryView } from '@/ui/states';
-import { Text } from '@/ui/text';
+import { Dashboard } from './dashboard';
+import { REPORTS } from './report-list';
 import { ReportView } from './report-view';
 
-const TITLES: Record<ReportName, string> = {
-  visits: 'Visits',
-  classes: 'Classes',
-  courts: 'Court use',
-  revenue: 'Revenue',
-  owed: 'Money owed',
-  joins: 'Joins and leaves',
-  absent: 'Stopped coming',
-  members: 'Member export',
-};
 const RECENT_DAYS = [7, 30, 90, 365];
-
-function Dashboard(): ReactElement {
-  const today = useToday();
-  return (
-    <QueryView query={api.useQuery('get', '/api/dashboard')}>
-      {({ activeMembers, visitsToday, owedCents, waitingRequests, lastBackupAt }) => (
-        <Column gap={8}>
-          <Row wrap gap={12} style={{ alignItems: 'stretch' }}>
-            {Object.entries({
-              'Active members': formatNumber(activeMembers),
-              'Visits today': formatNumber(visitsToday),
-              Owed: formatMoney(owedCents),
-              'Requests waiting': formatNumber(waitingRequests),
-            }).map(([label, value]) => (
-              <Card key={label} gap={0} style={{ flexGrow: 1, flexBasis: 150 }}>
-                <Text kind="caption" tone="muted">
-                  {label}
-                </Text>
-                <Text kind="heading" digits>
-                  {value}
-                </Text>
-              </Card>
-            ))}
-          </Row>
-          <Text kind="caption" tone={lastBackupAt ? 'muted' : 'warning'}>
-            {lastBackupAt ? `Last backup: ${formatWhen(lastBackupAt, today)}` : 'No backup has run on this server yet.'}
-          </Text>
-        </Column>
-      )}
-    </QueryView>
-  );
-}
 
 export function ReportsScreen(): ReactElement {
   const today = useToday();
-  const [name = 'visits', setName] = useUrlState<ReportName>('report');
+  const [asked, setName] = useUrlState<ReportName>('report');
+  const name = REPORT_NAMES.find((known) => known === asked) ?? 'visits';
   const [[from = addDays(today, -29)], [to = today]] = [useUrlState('from'), useUrlState('to')];
   const [choosing, setChoosing] = useState(false);
   const query = api.useQuery(
@@ -85,12 +43,11 @@ export function ReportsScreen(): ReactElement {
       <Column>
         <Chips
           label="Report"
-          scroll
-          choices={REPORT_NAMES.map((value) => ({ value, label: TITLES[value] }))}
+          choices={REPORT_NAMES.map((value) => ({ value, label: REPORTS[value].title }))}
           value={name}
           onChange={setName}
         />
-        {name !== 'owed' && name !== 'members' && (
+        {!REPORTS[name].asOfToday && (
           <Row wrap style={{ rowGap: 0 }}>
             <Chips
               label="Range"
@@ -107,7 +64,7 @@ export function ReportsScreen(): ReactElement {
           </Row>
         )}
       </Column>
-      <QueryView query={query}>{(report) => <ReportView title={TITLES[name]} report={report} />}</QueryView>
+      <QueryView query={query}>{(report) => <ReportView name={name} report={report} />}</QueryView>
       {choosing && (
         <Sheet title="Date range" onClose={() => setChoosing(false)}>
           <Form schema={dateRange} initial={{ from, to }} submit="Show" onSubmit={setRange}>

@@ -1,45 +1,33 @@
-import { createReadStream } from 'node:fs';
-import { createInterface } from 'node:readline';
-import { pipeline } from 'node:stream';
-import { createGunzip } from 'node:zlib';
 import type pg from 'pg';
 import type { Config } from '../config';
 import { createDb } from '../database/database';
 import { type Engine, withClient } from '../database/engine';
 import { migrate } from '../database/migrate';
 import { OperatorError } from '../errors';
-import { backupHeader, END, lastMigration, listTables, UPLOAD } from './format';
+import { lastMigration, listTables, type OnProgress, UPLOAD } from './format';
+import { type CheckedBackup, checkBackup, linesIn } from './read-backup';
 import { restorePiece } from './uploads';
 
-function linesIn(file: string): AsyncIterable<string> {
-  // pipeline hands a failure of the file on to the last stream, where the reader sees it.
-  return createInterface({ input: pipeline(createReadStream(file), createGunzip(), () => undefined) });
-}
-
-/** Reads the whole file before anything is changed, and returns the migration that it was made at. */
-async function verify(file: string): Promise<string> {
-  let [first, last] = ['', ''];
-  try {
-    for await (last of linesIn(file)) first ||= last;
-    if (last === END) return backupHeader.parse(JSON.parse(first)).migration;
-  } catch (error) {
-    if ((error as NodeJS.ErrnoException).syscall) throw error;
-  }
-  throw new OperatorError(`${file} is not a whole club-portal backup, so nothing was changed.`);
-}
+/** What a server writes by itself before anyone has set up the club. A restore may replace only these. */
+const FILLED_BY_A_FIRST_START = ['account_links', 'club', 'daily_runs', 'sign_in_failures', 'videos'];
 
 async function checkEmpty(client: pg.ClientBase, migration: string): Promise<void> {
+  const refusal = (why: string): OperatorError =>
+    new OperatorError(`This database ${why}; restore into a new data folder or database.`);
   const current = await lastMigration(client);
-  if (current && (current > migration || (await client.query('select from members limit 1')).rowCount)) {
-    throw new OperatorError('This database is already in use by a club; restore into a new data folder or database.');
+  for (const table of (await listTables(client)).keys()) {
+    const replaceable = current && FILLED_BY_A_FIRST_START.includes(table);
+    if (!replaceable && (await client.query(`select from ${table} limit 1`)).rowCount)
+      throw refusal('is already in use');
   }
+  if (current && current > migration) throw refusal('was made by a later version than the backup');
 }
 
 async function load(
   client: pg.ClientBase,
   config: Config,
-  file: string,
-  onTable: (name: string) => void,
+  { file, lineCount }: CheckedBackup,
+  onProgress: OnProgress,
 ): Promise<void> {
   const tables = await listTables(client);
   // Rows arrive in no helpful order, so foreign keys are taken off and then put back, which checks them all.
@@ -49,19 +37,20 @@ async function load(
     from pg_constraint where contype = 'f' and connamespace = 'public'::regnamespace`);
   await client.query([...keys.map(({ drop }) => drop), `truncate ${[...tables.keys()].join()}`].join(';'));
 
-  let previous = '';
+  let [previous, read] = ['', 0];
   for await (const line of linesIn(file)) {
+    read++;
     const tab = line.indexOf('\t');
     if (tab < 0) continue;
     const table = line.slice(0, tab);
     const first = table !== previous;
-    if (first) onTable(table);
     previous = table;
+    onProgress(table.startsWith(UPLOAD) ? 'uploads' : table, read / lineCount);
     if (table.startsWith(UPLOAD)) {
       await restorePiece(config, table.slice(UPLOAD.length), line.slice(tab + 1), first);
       continue;
     }
-    const columns = tables.get(table);
+    const columns = tables.get(table)?.columns;
     if (!columns) throw new OperatorError(`${file} holds a table that this version does not have.`);
     await client.query(
       `insert into ${table} (${columns}) select ${columns} from json_populate_recordset(null::${table}, $1)`,
@@ -69,6 +58,7 @@ async function load(
     );
   }
 
+  onProgress('the links between tables', 1);
   const { rows: counters } = await client.query(`
     select format('select setval(pg_get_serial_sequence(%L, %L), max(%2$I)) from %1$I', table_name, column_name) as reset
     from information_schema.columns where table_schema = 'public' and is_identity = 'YES'`);
@@ -80,16 +70,17 @@ export async function restoreBackup(
   engine: Engine,
   config: Config,
   file: string,
-  onTable: (name: string) => void,
+  onProgress: OnProgress,
 ): Promise<void> {
-  const migration = await verify(file);
+  const backup = await checkBackup(file);
+  const { migration } = backup;
   const db = createDb(engine);
   await withClient(engine, (client) => checkEmpty(client, migration));
   await migrate(db, migration);
   await withClient(engine, async (client) => {
     await client.query('begin');
     try {
-      await load(client, config, file, onTable);
+      await load(client, config, backup, onProgress);
       await client.query('commit');
     } catch (error) {
       await client.query('rollback');

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
+import { constants, existsSync } from 'node:fs';
 import { cp, mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
@@ -22,7 +22,10 @@ export const snapshotsFolder = ({ dataDir }: Config): string => join(dataDir, 's
 async function takeSnapshot({ engine, config }: App, folder: string): Promise<void> {
   await withClient(engine, async (client) => {
     await client.query('checkpoint');
-    await cp(join(config.dataDir, 'database'), join(`${folder}.part`, 'database'), { recursive: true });
+    await cp(join(config.dataDir, 'database'), join(`${folder}.part`, 'database'), {
+      recursive: true,
+      mode: constants.COPYFILE_FICLONE,
+    });
   });
   await rename(`${folder}.part`, folder);
 }

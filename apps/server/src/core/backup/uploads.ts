@@ -6,16 +6,22 @@ import { OperatorError } from '../errors';
 import { uploadsFolder } from '../files/uploads';
 import { UPLOAD } from './format';
 
-const UPLOAD_NAME = /^[\w-]+\.(mp4|jpg)$/;
+/** A plain file name, and not an upload that is still arriving. */
+const UPLOAD_NAME = /^\w[\w.-]*\.(?!part$)\w+$/;
 const PIECE_BYTES = 768 * 1024;
 
+const isMissing = (error: unknown): boolean => (error as NodeJS.ErrnoException).code === 'ENOENT';
+
 export async function* uploadLines(config: Config): AsyncGenerator<string> {
-  const names = await readdir(uploadsFolder(config)).catch((error) =>
-    error.code === 'ENOENT' ? [] : Promise.reject(error),
-  );
+  const names = await readdir(uploadsFolder(config)).catch((error) => (isMissing(error) ? [] : Promise.reject(error)));
   for (const name of names.filter((candidate) => UPLOAD_NAME.test(candidate))) {
-    for await (const piece of createReadStream(join(uploadsFolder(config), name), { highWaterMark: PIECE_BYTES }))
-      yield `${UPLOAD}${name}\t${piece.toString('base64')}\n`;
+    try {
+      for await (const piece of createReadStream(join(uploadsFolder(config), name), { highWaterMark: PIECE_BYTES }))
+        yield `${UPLOAD}${name}\t${piece.toString('base64')}\n`;
+    } catch (error) {
+      // Staff may remove a video while the backup runs.
+      if (!isMissing(error)) throw error;
+    }
   }
 }
 

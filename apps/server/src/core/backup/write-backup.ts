@@ -8,62 +8,61 @@ import type { z } from 'zod';
 import type { Config } from '../config';
 import { type Engine, withClient } from '../database/engine';
 import { OperatorError } from '../errors';
-import { type backupHeader, END, lastMigration, listTables } from './format';
+import { type backupHeader, END, lastMigration, listTables, NO_CLUB, type OnProgress } from './format';
 import { noteBackup } from './last-backup';
 import { uploadLines } from './uploads';
 
 const ROWS_PER_LINE = 500;
+// Hundreds of photos would make a line longer than a string can be.
+const FILES_PER_LINE = 8;
 
 // Newer versions of Node's readline also end a line at these two.
 const keepOnOneLine = (json: string): string => json.replaceAll('\u2028', '\\u2028').replaceAll('\u2029', '\\u2029');
 
-async function* linesOf(
-  client: pg.ClientBase,
-  config: Config,
-  onTable: (name: string) => void,
-): AsyncGenerator<string> {
+async function* linesOf(client: pg.ClientBase, config: Config, onProgress: OnProgress): AsyncGenerator<string> {
   const migration = await lastMigration(client);
-  if (!migration) throw new OperatorError('There is no club in this database; check --data or DATABASE_URL.');
+  if (!migration) throw new OperatorError(NO_CLUB);
   const header: z.infer<typeof backupHeader> = { format: 'club-portal backup 1', migration };
   yield `${JSON.stringify(header)}\n`;
-  for (const [table, columns] of await listTables(client)) {
-    onTable(table);
+
+  const tables = await listTables(client);
+  const counts = [...tables.keys()].map((table) => `(select count(*) from ${table})`);
+  const { total } = (await client.query(`select ${counts.join(' + ')} as total`)).rows[0];
+  let saved = 0;
+  for (const [table, { columns, holdsFiles }] of tables) {
     await client.query(
       `declare reader cursor for select row_to_json(t)::text as json from (select ${columns} from ${table}) t`,
     );
     for (;;) {
-      const { rows } = await client.query(`fetch ${ROWS_PER_LINE} from reader`);
+      const { rows } = await client.query(`fetch ${holdsFiles ? FILES_PER_LINE : ROWS_PER_LINE} from reader`);
       if (rows.length === 0) break;
+      saved += rows.length;
+      onProgress(table, saved / total);
       yield `${table}\t[${keepOnOneLine(rows.map(({ json }) => json).join())}]\n`;
     }
     await client.query('close reader');
   }
-  onTable('uploads');
+  onProgress('uploads', 1);
   yield* uploadLines(config);
   yield `${END}\n`;
 }
 
 /** One consistent moment of the whole club, in a file that only its owner can read and that is named only when whole. */
-export function writeBackup(
-  engine: Engine,
-  config: Config,
-  file: string,
-  onTable: (name: string) => void,
-): Promise<void> {
+export function writeBackup(engine: Engine, config: Config, file: string, onProgress: OnProgress): Promise<void> {
   const draft = `${file}.${randomUUID()}.part`;
   return withClient(engine, async (client) => {
     await client.query('begin isolation level repeatable read read only');
     try {
       await pipeline(
-        linesOf(client, config, onTable),
+        linesOf(client, config, onProgress),
         createGzip({ level: 3 }),
         createWriteStream(draft, { mode: 0o600, flush: true }),
       );
       await rename(draft, file);
       await noteBackup(config);
     } finally {
-      await client.query('rollback');
       await rm(draft, { force: true });
+      await client.query('rollback');
     }
   });
 }

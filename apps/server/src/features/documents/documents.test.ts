@@ -19,3 +19,15 @@ test('a missing waiver is flagged at the desk, a guardian signs for a minor, and
   await publishWaiver('Second');
   expect([await flagged(), await errorOf(signAs(parent))]).toEqual([true, 'waiver_changed']);
 });
+
+test('the desk records a signed paper, and an earlier version can still be read', async () => {
+  const club = await openPayingClub();
+  const [member, desk] = [await club.person(), await club.person('desk')];
+  for (const body of ['First', 'Second']) await must(club.manager.put('/api/documents/waiver', { body }));
+  await must(desk.post('/api/waivers', { version: 2, name: 'Pat', memberId: member.id }));
+  expect([
+    (await must(member.get('/api/waivers'))).items,
+    (await must(club.anonymous.get('/api/documents/waiver?version=1'))).body,
+    await errorOf(club.anonymous.get('/api/documents/waiver?version=3')),
+  ]).toMatchObject([[{ state: 'signed', signedName: 'Pat', onPaper: true }], 'First', 'not_found']);
+});

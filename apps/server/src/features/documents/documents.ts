@@ -4,17 +4,18 @@ import type { z } from 'zod';
 import { audit } from '../../core/audit';
 import type { Ctx } from '../../core/context';
 import { transaction } from '../../core/database/transaction';
+import { notFound } from '../../core/errors';
 import { publish } from '../../core/live/publish';
 import { startingText } from './starting-texts';
 
-export async function loadDocument({ db, club }: Ctx, kind: DocumentKind): Promise<z.infer<typeof documentView>> {
-  const latest = await db
-    .selectFrom('documents')
-    .selectAll()
-    .where('kind', '=', kind)
-    .orderBy('version', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+export async function loadDocument(
+  { db, club }: Ctx,
+  kind: DocumentKind,
+  version?: number,
+): Promise<z.infer<typeof documentView>> {
+  const versions = db.selectFrom('documents').selectAll().where('kind', '=', kind);
+  if (version) return versions.where('version', '=', version).executeTakeFirstOrThrow(() => notFound('version'));
+  const latest = await versions.orderBy('version', 'desc').limit(1).executeTakeFirst();
   return latest ?? { version: 0, body: startingText(kind, club.name), publishedAt: null };
 }
 

@@ -2,24 +2,29 @@ import { forMember, ok, pageOf } from '@club/domain/common/schemas';
 import {
   documentInput,
   documentParams,
+  documentQuery,
   documentView,
   signatureInput,
   waiverStanding,
 } from '@club/domain/documents/schemas';
-import { sql } from 'kysely';
-import type { Ctx } from '../../core/context';
 import { wholeList } from '../../core/database/page';
-import type { Demo } from '../../core/demo';
 import type { Feature } from '../../core/feature';
 import type { Api } from '../../core/http/api';
+import { addDemoWaiver } from './demo';
 import { loadDocument, publishDocument } from './documents';
 import { listWaivers, signWaiver } from './waivers';
 
 function routes(api: Api): void {
   api.get(
     '/api/documents/:kind',
-    { summary: 'The privacy policy, terms or waiver', access: 'public', params: documentParams, reply: documentView },
-    (ctx, { params }) => loadDocument(ctx, params.kind),
+    {
+      summary: 'The privacy policy, terms or waiver',
+      access: 'public',
+      params: documentParams,
+      query: documentQuery,
+      reply: documentView,
+    },
+    (ctx, { params, query }) => loadDocument(ctx, params.kind, query.version),
   );
   api.put(
     '/api/documents/:kind',
@@ -40,19 +45,6 @@ function routes(api: Api): void {
     '/api/waivers',
     { summary: 'Sign the waiver', access: 'signed-in', body: signatureInput, reply: ok },
     (call, { body }) => signWaiver(call, body),
-  );
-}
-
-/** Nearly everyone has signed. The demo member's junior has not. */
-async function addDemoWaiver(ctx: Ctx, { memberIds, people, trainerIds }: Demo): Promise<void> {
-  await publishDocument(
-    ctx,
-    'waiver',
-    'This is an invented waiver for the demo.\n\nI take part in sport at the club at my own risk. I am well enough to exercise, and I will tell my coach if that changes.',
-  );
-  const ids = [...Object.values(people).map(({ id }) => id), ...trainerIds, ...memberIds.slice(0, -5)];
-  await sql`insert into waiver_signatures select id, 1, id, first_name || ' ' || last_name, ${ctx.now} from members where id = any(${ids})`.execute(
-    ctx.db,
   );
 }
 

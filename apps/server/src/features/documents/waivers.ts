@@ -3,7 +3,7 @@ import { addMonths } from '@club/domain/time/plain-date';
 import { sql } from 'kysely';
 import type { z } from 'zod';
 import { audit } from '../../core/audit';
-import { actingFor } from '../../core/auth/acting-for';
+import { actingFor, isOwnFamily } from '../../core/auth/acting-for';
 import { today } from '../../core/club/current-club';
 import type { Call } from '../../core/context';
 import { anyOf } from '../../core/database/rows';
@@ -24,7 +24,16 @@ export async function listWaivers(call: Call, memberId: string | undefined): Pro
   const rows = await call.db
     .selectFrom('members')
     .leftJoin('waiverSignatures', (on) => on.onRef('memberId', '=', 'members.id').on('version', '=', CURRENT))
-    .select(['id', 'firstName', 'lastName', 'birthDate', 'signedName', 'signedAt', waiverMissing.as('missing')])
+    .select([
+      'id',
+      'firstName',
+      'lastName',
+      'birthDate',
+      'signedName',
+      'signedAt',
+      'onPaper',
+      waiverMissing.as('missing'),
+    ])
     .where('id', '=', anyOf(ids))
     .orderBy('memberNumber')
     .execute();
@@ -49,14 +58,20 @@ export function signWaiver(
     if (standing.state === 'needs_guardian') throw forbidden('A parent or guardian signs for anyone under 18.');
     if ((await loadDocument(tx, 'waiver')).version !== version)
       throw conflict('waiver_changed', 'The waiver has just changed. Read the new one first.');
-    await tx.db
+    const onPaper = !isOwnFamily(tx, memberId);
+    const added = await tx.db
       .insertInto('waiverSignatures')
-      .values({ memberId, version, signerId: tx.actor.id, signedName: name, signedAt: tx.now })
+      .values({ memberId, version, signerId: tx.actor.id, signedName: name, signedAt: tx.now, onPaper })
       .onConflict((existing) => existing.doNothing())
-      .execute();
-    if (memberId !== tx.actor.id)
+      .returning('version')
+      .executeTakeFirst();
+    if (added && memberId !== tx.actor.id)
       await audit(tx, [
-        { area: 'accounts', summary: `Recorded a signature on version ${version} of the waiver`, memberId },
+        {
+          area: 'accounts',
+          summary: `${onPaper ? 'Recorded a signed paper of' : 'Signed as guardian'} version ${version} of the waiver`,
+          memberId,
+        },
       ]);
   });
 }

@@ -1,12 +1,12 @@
-import { ok } from '@club/domain/common/schemas';
+import { ok, pageOf } from '@club/domain/common/schemas';
 import { duesSwitch, duesView, planInput, planView } from '@club/domain/dues/schemas';
-import { addDays } from '@club/domain/time/plain-date';
-import { today } from '../../core/club/current-club';
-import type { Ctx } from '../../core/context';
+import { wholeList } from '../../core/database/page';
 import type { Feature } from '../../core/feature';
 import type { Api } from '../../core/http/api';
 import { chargeDueBills } from '../billing/public';
-import { billDues, describeDues, savePlan, switchDues } from './dues';
+import { addDemoDues } from './demo';
+import { billDues, describeDues, switchDues } from './dues';
+import { listPlans, savePlan } from './plans';
 
 function routes(api: Api): void {
   api.get(
@@ -19,6 +19,11 @@ function routes(api: Api): void {
     { summary: 'Turn dues on or off', access: 'manager', body: duesSwitch, reply: ok },
     (call, { body }) => switchDues(call, body),
   );
+  api.get(
+    '/api/plans',
+    { summary: 'The plans that a member can be put on', access: 'staff', reply: pageOf(planView) },
+    async (call) => wholeList(await listPlans(call)),
+  );
   api.put(
     '/api/plans',
     { summary: 'Price a membership; $0 stops billing it', access: 'manager', body: planInput, reply: planView },
@@ -26,25 +31,10 @@ function routes(api: Api): void {
   );
 }
 
-async function addDemoPlans(ctx: Ctx): Promise<void> {
-  for (const [name, priceCents] of Object.entries({
-    Individual: 8900,
-    Family: 16_900,
-    'Racquet Plus': 12_900,
-    Senior: 6500,
-  })) {
-    await savePlan(ctx, { name, priceCents, periodMonths: 1, perHousehold: name === 'Family' });
-  }
-  await ctx.db
-    .insertInto('duesRuns')
-    .values({ billedThrough: addDays(today(ctx), -3) })
-    .execute();
-}
-
 /** The daily run is called by `memberships`, just before it changes the statuses that dues depend on. */
 export const duesFeature: Feature = {
   name: 'dues',
   routes,
-  fillDemo: addDemoPlans,
+  fillDemo: addDemoDues,
   refreshDemo: (ctx) => billDues(ctx).then(() => chargeDueBills(ctx)),
 };

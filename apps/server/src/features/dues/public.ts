@@ -1,1 +1,4 @@
-export { billDues, nextDuesOf } from './dues';
+export { creditLeft } from './credits';
+export { billsBetween } from './due-bills';
+export { billDues, duesAreOn } from './dues';
+export { type Membership, membershipOf } from './memberships';

@@ -1,5 +1,8 @@
 import type { Plan } from '@club/domain/dues/schemas';
-import type { Generated } from 'kysely';
+import type { Generated, Insertable } from 'kysely';
+import type { Tables } from '../../core/database/tables';
+
+export type DuesBill = Insertable<Tables['bills']> & { periodOn: string; periodUntil: string };
 
 declare module '../../core/database/tables' {
   interface Tables {

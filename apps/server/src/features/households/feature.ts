@@ -1,15 +1,10 @@
 import { forMember, idParams, ok, pageOf } from '@club/domain/common/schemas';
 import { householdMember, joinInput, placeInput } from '@club/domain/households/schemas';
-import { addMonths } from '@club/domain/time/plain-date';
 import { actingFor } from '../../core/auth/acting-for';
-import { today } from '../../core/club/current-club';
-import type { Ctx } from '../../core/context';
 import { wholeList } from '../../core/database/page';
-import { transaction } from '../../core/database/transaction';
-import type { Demo } from '../../core/demo';
 import type { Feature } from '../../core/feature';
 import type { Api } from '../../core/http/api';
-import { setMemberColumns } from '../members/public';
+import { addDemoHouseholds } from './demo';
 import { addToHousehold, leaveHousehold, listHousehold, setPlace } from './households';
 
 function routes(api: Api): void {
@@ -52,20 +47,4 @@ function routes(api: Api): void {
   );
 }
 
-/** The demo member has a junior. */
-async function addDemoHousehold(ctx: Ctx, { people, memberIds }: Demo): Promise<void> {
-  const childId = memberIds.at(-1);
-  if (!childId) return;
-  const child = {
-    firstName: 'Robin',
-    lastName: 'Ellis',
-    email: null,
-    phone: null,
-    membershipType: 'Junior',
-    birthDate: addMonths(today(ctx), -11 * 12),
-  };
-  await transaction(ctx, (tx) => setMemberColumns(tx, childId, child));
-  await addToHousehold(ctx, people.member.id, childId);
-}
-
-export const householdsFeature: Feature = { name: 'households', routes, fillDemo: addDemoHousehold };
+export const householdsFeature: Feature = { name: 'households', routes, fillDemo: addDemoHouseholds };

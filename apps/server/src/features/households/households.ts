@@ -80,11 +80,11 @@ export function setPlace(ctx: Ctx, memberId: string, { place }: z.infer<typeof p
   return changeHousehold(ctx, memberId, async (tx, { householdId }) => {
     if (!householdId) throw notFound('household');
     await setMemberColumns(tx, memberId, { dependant: place === 'dependant' });
-    if (
-      place !== 'dependant' &&
-      (await listHousehold(tx, memberId)).some(({ id, dependant }) => id === memberId && dependant)
-    )
+    const placed = (await listHousehold(tx, memberId)).find(({ id }) => id === memberId);
+    if (place !== 'dependant' && placed?.dependant)
       throw conflict('under_age', 'Someone under 18 is always a dependant.');
+    if (place === 'adult' && placed?.payer)
+      throw conflict('payer_needed', 'A household always has a payer. Make another adult the payer instead.');
     if (place === 'payer')
       await tx.db
         .updateTable('households')

@@ -1,9 +1,10 @@
 import type { Sheet } from '@club/domain/common/sheet';
-import type {} from '@club/domain/member-import/columns';
+import { countOf } from '@club/domain/format/names';
 import { planImport, type Step } from '@club/domain/member-import/plan';
 import { readRows } from '@club/domain/member-import/read-rows';
 import type { ImportOptions, ImportPreview } from '@club/domain/member-import/schemas';
 import { sql } from 'kysely';
+import { audit } from '../../core/audit';
 import { today } from '../../core/club/current-club';
 import type { Ctx, Tx } from '../../core/context';
 import { lockRows } from '../../core/database/lock';
@@ -40,7 +41,14 @@ export async function planMembers(ctx: Ctx, sheet: Sheet, options: ImportOptions
       'status',
       'membershipType',
     ])
-    .select(['joinedOn', 'birthDate', 'nextPaymentOn', 'openingBalanceCents', 'externalId as familyId'])
+    .select([
+      'emergencyContact',
+      'joinedOn',
+      'birthDate',
+      'nextPaymentOn',
+      'openingBalanceCents',
+      'externalId as familyId',
+    ])
     .select(sql<boolean>`exists (select from logins where member_id = members.id)`.as('activated'))
     .execute();
   const { steps, rejected } = planImport(rows, members, await lastMemberNumber(ctx));
@@ -115,14 +123,16 @@ async function applySteps(tx: Tx, steps: Step[]): Promise<void> {
 /** Commits a few hundred members at a time. If it is interrupted, running it again finishes the rest. */
 export async function importMembers(
   ctx: Ctx,
-  { steps, problem }: Planned,
+  { steps, problem, created, updated }: Planned,
   onProgress: (fraction: number) => unknown,
 ): Promise<void> {
   if (problem) throw new Refusal(400, 'import_unclear', problem);
   const parts = chunks(steps.filter(differs), AT_A_TIME);
   for (const [index, part] of parts.entries()) {
-    await transaction(ctx, (tx) => applySteps(tx, part));
+    await transaction({ ...ctx, inboxOnly: true }, (tx) => applySteps(tx, part));
     await onProgress((index + 1) / parts.length);
   }
+  const summary = `Imported ${countOf(created, 'new member')} and updated ${countOf(updated, 'other')}`;
+  if (parts.length > 0) await transaction(ctx, (tx) => audit(tx, [{ area: 'status', summary }]));
   if (parts.length > 1) await sql`analyze members`.execute(ctx.db);
 }

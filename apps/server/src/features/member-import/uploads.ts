@@ -2,6 +2,7 @@ import { type ImportOptions, type importProgress, importReport } from '@club/dom
 import { DAY_MS } from '@club/domain/time/plain-date';
 import type { Updateable } from 'kysely';
 import type { z } from 'zod';
+import { audit } from '../../core/audit';
 import type { Ctx } from '../../core/context';
 import type { Tables } from '../../core/database/tables';
 import { transaction } from '../../core/database/transaction';
@@ -48,7 +49,10 @@ export async function startImport(ctx: Ctx, importId: string, options: ImportOpt
       .where('state', '=', 'uploaded')
       .returning('id')
       .executeTakeFirst();
-    if (started) await importJob.queue(tx, started);
+    if (started) {
+      await audit(tx, [{ area: 'status', summary: 'Started an import of members' }]);
+      await importJob.queue(tx, started);
+    }
     return loadProgress(tx, importId);
   });
 }

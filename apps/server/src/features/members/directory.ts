@@ -17,7 +17,7 @@ export async function loadMember(call: Call, memberId: string): Promise<MemberVi
     .where('id', '=', memberId)
     .executeTakeFirst();
   if (!row) throw notFound('member');
-  return { ...row, photoUrl: photoUrl(call, row) };
+  return { ...row, deleted: row.deletedAt !== null, photoUrl: photoUrl(call, row) };
 }
 
 /** Each word typed must start a word of the name, or the number, key tag or e-mail address. */

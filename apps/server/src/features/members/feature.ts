@@ -16,7 +16,7 @@ import type { Api } from '../../core/http/api';
 import { readUpload } from '../../core/http/upload';
 import { listTeam, loadMember, searchMembers } from './directory';
 import { LARGEST_PHOTO_MB, loadPhoto, savePhoto } from './photos';
-import { createMember, lockMember, updateDetails } from './save-member';
+import { createMember, editOwnDetails } from './save-member';
 
 function routes(api: Api): void {
   api.get('/api/me', { summary: 'Who is signed in', access: 'signed-in', reply: memberView }, (call) =>
@@ -25,10 +25,7 @@ function routes(api: Api): void {
   api.patch(
     '/api/me',
     { summary: 'Change my own details', access: 'signed-in', body: ownDetails.partial(), reply: ok },
-    (call, { body }) =>
-      transaction(call, async (tx) =>
-        updateDetails({ ...tx, actor: undefined }, await lockMember(tx, call.actor.id), body),
-      ).then(() => undefined),
+    (call, { body }) => editOwnDetails(call, body),
   );
   api.get('/api/team', { summary: 'Trainers and staff', access: 'staff', reply: pageOf(teamMember) }, async (call) =>
     wholeList(await listTeam(call)),

@@ -1,12 +1,14 @@
+import { fullName } from '@club/domain/format/names';
 import { belongsTo, type Role, type Standing } from '@club/domain/members/roles';
-import type { MemberChanges, NewMember, StatusChange } from '@club/domain/members/schemas';
+import type { MemberChanges, NewMember, OwnDetails, StatusChange } from '@club/domain/members/schemas';
 import { sql, type Updateable } from 'kysely';
 import { audit } from '../../core/audit';
 import { today } from '../../core/club/current-club';
-import type { Ctx, Tx } from '../../core/context';
+import type { Call, Ctx, Tx } from '../../core/context';
 import { lockRows } from '../../core/database/lock';
 import { brokenConstraint } from '../../core/database/rows';
 import type { Tables } from '../../core/database/tables';
+import { transaction } from '../../core/database/transaction';
 import { conflict, forbidden, invalid, notFound } from '../../core/errors';
 import { normalisePhone } from './phone';
 import type { MemberRow } from './tables';
@@ -70,8 +72,8 @@ export async function createMember(tx: Tx, input: NewMember): Promise<string> {
     .returning('id')
     .executeTakeFirstOrThrow()
     .catch(explainKeyTag);
-  if (columns.role !== 'member')
-    await audit(tx, [{ area: 'roles', summary: `Added as ${columns.staffLevel ?? columns.role}`, memberId: id }]);
+  const area = columns.role === 'member' ? 'status' : 'roles';
+  await audit(tx, [{ area, summary: `Added as ${columns.staffLevel ?? columns.role}`, memberId: id }]);
   return id;
 }
 
@@ -101,6 +103,17 @@ export async function updateDetails(tx: Tx, member: MemberRow, details: Details)
   return roleChanged;
 }
 
+/** The desk tells people apart by name, so a change of one's own name is recorded. */
+export function editOwnDetails(call: Call, details: Partial<OwnDetails>): Promise<void> {
+  return transaction(call, async (tx) => {
+    const member = await lockMember(tx, call.actor.id);
+    // With no actor no role is checked: these details are everyone's own to change.
+    await updateDetails({ ...tx, actor: undefined }, member, details);
+    if (fullName({ ...member, ...details }) !== fullName(member))
+      await audit(tx, [{ area: 'accounts', summary: 'Changed their own name', memberId: member.id }]);
+  });
+}
+
 export async function setMemberColumns(
   { db }: Tx,
   memberId: string,
@@ -109,9 +122,11 @@ export async function setMemberColumns(
   await db.updateTable('members').set(columns).where('id', '=', memberId).execute();
 }
 
+/** Nothing new can be attached to a deleted account, so one is refused here. */
 export async function lockMember(tx: Tx, memberId: string): Promise<MemberRow> {
   await lockRows(tx, 'members', [memberId]);
   const member = await tx.db.selectFrom('members').selectAll().where('id', '=', memberId).executeTakeFirst();
   if (!member) throw notFound('member');
+  if (member.deletedAt) throw conflict('deleted', 'This account was deleted.');
   return member;
 }

@@ -12,20 +12,18 @@ import {
   requestView,
 } from '@club/domain/memberships/schemas';
 import { auditQuery } from '@club/domain/reports/schemas';
-import { addDays } from '@club/domain/time/plain-date';
 import { actingFor } from '../../core/auth/acting-for';
-import { today } from '../../core/club/current-club';
-import type { Ctx } from '../../core/context';
 import { wholeList } from '../../core/database/page';
 import { transactionOrPreview } from '../../core/database/transaction';
-import type { Demo } from '../../core/demo';
 import type { Feature } from '../../core/feature';
 import type { Api } from '../../core/http/api';
 import { applyDatedChanges } from './change-status';
+import { addDemoNote, addDemoRequests } from './demo';
 import { editMember } from './edit-member';
 import { loadHistory } from './history';
 import { addNote, listNotes, removeNote } from './notes';
-import { decideRequest, listRequests, makeRequest, viewMembership, withdrawRequest } from './requests';
+import { decideRequest, listRequests, makeRequest, withdrawRequest } from './requests';
+import { viewMembership } from './view-membership';
 
 function routes(api: Api): void {
   api.patch(
@@ -75,7 +73,7 @@ function routes(api: Api): void {
   api.get(
     '/api/membership',
     {
-      summary: 'A member’s next bill and waiting request',
+      summary: 'A member’s plan, dates, next bill and waiting request',
       access: 'signed-in',
       query: forMember,
       reply: membershipView,
@@ -121,22 +119,11 @@ function routes(api: Api): void {
   );
 }
 
-async function addDemoRequest(ctx: Ctx, { memberIds, as }: Demo): Promise<void> {
-  const memberId = memberIds.at(-2);
-  if (!memberId) return;
-  await makeRequest(ctx, memberId, {
-    kind: 'freeze',
-    effectiveOn: addDays(today(ctx), 14),
-    until: addDays(today(ctx), 60),
-    reason: 'Working abroad',
-  });
-  await addNote(as('desk'), as('member').actor.id, 'Prefers the glass courts. Racquet is in for a restring.');
-}
-
 /** Changes to a member that reach their sign-in and their bookings, which is why this stands above those features. */
 export const membershipsFeature: Feature = {
   name: 'memberships',
   routes,
   daily: { applyDatedChanges },
-  fillDemo: addDemoRequest,
+  fillDemo: addDemoNote,
+  refreshDemo: addDemoRequests,
 };

@@ -2,7 +2,8 @@ import type { noteView } from '@club/domain/memberships/schemas';
 import type { z } from 'zod';
 import type { Call, Ctx } from '../../core/context';
 import { nameOf } from '../../core/database/rows';
-import { loadMember } from '../members/public';
+import { transaction } from '../../core/database/transaction';
+import { lockMember } from '../members/public';
 
 export function listNotes({ db }: Ctx, memberId: string): Promise<z.infer<typeof noteView>[]> {
   return db
@@ -15,13 +16,15 @@ export function listNotes({ db }: Ctx, memberId: string): Promise<z.infer<typeof
     .execute();
 }
 
-export async function addNote(call: Call, memberId: string, body: string): Promise<{ id: string }> {
-  await loadMember(call, memberId);
-  return call.db
-    .insertInto('memberNotes')
-    .values({ memberId, body, authorId: call.actor.id, createdAt: call.now })
-    .returning('id')
-    .executeTakeFirstOrThrow();
+export function addNote(call: Call, memberId: string, body: string): Promise<{ id: string }> {
+  return transaction(call, async (tx) => {
+    await lockMember(tx, memberId);
+    return tx.db
+      .insertInto('memberNotes')
+      .values({ memberId, body, authorId: tx.actor.id, createdAt: tx.now })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+  });
 }
 
 export async function removeNote({ db }: Ctx, noteId: string): Promise<void> {

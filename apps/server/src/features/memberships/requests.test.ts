@@ -13,7 +13,7 @@ test('a cancellation confirmed late waives the dues billed since its date, and e
   expect((await must(member.get('/api/membership'))).nextBill).toEqual({
     on: '2027-03-12',
     amountCents: 5000,
-    paidByMe: true,
+    payerId: member.id,
   });
   expect(await errorOf(member.put('/api/membership/request', { kind: 'cancel', effectiveOn: '2027-03-07' }))).toBe(
     'invalid_input',

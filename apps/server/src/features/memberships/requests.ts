@@ -1,11 +1,11 @@
-import { combineImpacts, NO_IMPACT } from '@club/domain/bookings/rules';
+import { NO_IMPACT } from '@club/domain/bookings/rules';
 import type { Impact } from '@club/domain/bookings/schemas';
 import { id, plainDate } from '@club/domain/common/schemas';
 import { capitalise } from '@club/domain/format/names';
-import type { StatusChange } from '@club/domain/members/schemas';
 import { describeRequest } from '@club/domain/memberships/describe-request';
-import type { decisionInput, membershipView, RequestInput, requestView } from '@club/domain/memberships/schemas';
-import { addDays, daysBetween } from '@club/domain/time/plain-date';
+import { denyRequest } from '@club/domain/memberships/rules';
+import type { decisionInput, RequestInput, requestView } from '@club/domain/memberships/schemas';
+import { daysBetween } from '@club/domain/time/plain-date';
 import { sql } from 'kysely';
 import type { z } from 'zod';
 import { audit } from '../../core/audit';
@@ -14,13 +14,11 @@ import type { Call, Ctx, Tx } from '../../core/context';
 import { PAGE_SIZE, type Page, readCursor, toPage } from '../../core/database/page';
 import { nameOf } from '../../core/database/rows';
 import { transaction } from '../../core/database/transaction';
-import { conflict, invalid, notFound } from '../../core/errors';
+import { invalid, notFound, refusalOf } from '../../core/errors';
 import { publish } from '../../core/live/publish';
-import { dropDuesBetween } from '../billing/public';
-import { nextDuesOf } from '../dues/public';
-import { checkMayManage, lockMember, type MemberRow, setMemberColumns } from '../members/public';
+import { checkMayManage, lockMember } from '../members/public';
 import { notify, notifyManagers } from '../notifications/public';
-import { changeStatus } from './change-status';
+import { carryOut } from './carry-out';
 
 const MOST_DAYS_AHEAD = 366;
 
@@ -31,14 +29,8 @@ const pending = ({ db }: Ctx) =>
     .select(nameOf('memberId').as('member'))
     .where(sql<boolean>`state = 'pending'`);
 
-export async function viewMembership(call: Call, memberId: string): Promise<z.infer<typeof membershipView>> {
-  const bill = await nextDuesOf(call, memberId);
-  return {
-    nextBill: bill
-      ? { on: bill.periodOn ?? '', amountCents: bill.amountCents, paidByMe: bill.memberId === memberId }
-      : null,
-    request: (await pending(call).where('memberId', '=', memberId).executeTakeFirst()) ?? null,
-  };
+export function waitingRequestOf(ctx: Ctx, memberId: string): Promise<z.infer<typeof requestView> | undefined> {
+  return pending(ctx).where('memberId', '=', memberId).executeTakeFirst();
 }
 
 /** The soonest first. */
@@ -64,15 +56,14 @@ export async function withdrawRequest({ db }: Ctx, memberId: string): Promise<vo
 /** A new request replaces one that is waiting. */
 export function makeRequest(ctx: Ctx, memberId: string, request: RequestInput): Promise<{ id: string }> {
   return transaction(ctx, async (tx) => {
-    const { status } = await lockMember(tx, memberId);
-    if (status === 'expired' || (status === 'suspended' && request.kind === 'freeze'))
-      throw conflict('membership_inactive', `This membership is ${status}. Ask the front desk.`);
+    const denial = denyRequest(await lockMember(tx, memberId), request);
+    if (denial) throw refusalOf(denial);
     const ahead = daysBetween(today(tx), request.effectiveOn);
     if (ahead < 0 || ahead > MOST_DAYS_AHEAD) throw invalid('effectiveOn', 'Choose a day from today to a year ahead.');
     await withdrawRequest(tx, memberId);
     const made = await tx.db
       .insertInto('membershipRequests')
-      .values({ ...request, memberId, createdAt: tx.now })
+      .values({ ...request, until: request.kind === 'freeze' ? request.until : null, memberId, createdAt: tx.now })
       .returning('id')
       .executeTakeFirstOrThrow();
     await notifyManagers(tx, {
@@ -85,25 +76,6 @@ export function makeRequest(ctx: Ctx, memberId: string, request: RequestInput): 
     });
     return made;
   });
-}
-
-async function carryOut(tx: Tx, member: MemberRow, { kind, effectiveOn, until }: RequestInput): Promise<Impact> {
-  const freeze = kind === 'freeze';
-  const warnings = await dropDuesBetween(
-    tx,
-    member.id,
-    freeze ? effectiveOn : addDays(effectiveOn, 1),
-    freeze ? until : null,
-  );
-  if (!freeze) await setMemberColumns(tx, member.id, { endsOn: effectiveOn });
-  // A freeze that was over before anyone confirmed it leaves only its dues to put right.
-  const over = until !== null && until <= today(tx);
-  if (freeze && !over && ['expired', 'suspended'].includes(member.status))
-    throw conflict('membership_inactive', `This membership is ${member.status}, so it cannot be frozen.`);
-  const change: StatusChange | false = freeze
-    ? !over && { status: 'frozen', frozenFrom: effectiveOn, frozenUntil: until }
-    : effectiveOn < today(tx) && { status: 'expired' };
-  return combineImpacts({ ...NO_IMPACT, warnings }, change ? await changeStatus(tx, member, change) : NO_IMPACT);
 }
 
 export async function decideRequest(
@@ -138,6 +110,6 @@ export async function decideRequest(
       link: '/account/membership',
     },
   ]);
-  await publish(tx, ['/api/me'], [member.id]);
+  await publish(tx, ['/api/membership'], [member.id]);
   return confirm ? carryOut(tx, member, request) : NO_IMPACT;
 }

@@ -1,67 +1,78 @@
 import { type RawBuilder, sql } from 'kysely';
 
+/** Which of a table's rows are a member's, as SQL conditions in which `me` is their id. */
 interface Treatment {
-  /** The columns that make a row this member's. */
-  by?: string[];
-  /** Whether deleting the account deletes the row. A row that stays no longer leads to a name. */
-  erase: boolean;
-  /** Columns left out of the download, or all of a table that holds only credentials. */
-  omit?: string[] | 'all';
+  download?: string;
+  /** A row that deleting the account leaves no longer leads to a name. */
+  erase?: string;
+  /** Columns left out of the download. */
+  omit?: string[];
 }
 
-const ERASED: Treatment = { erase: true };
-const KEPT: Treatment = { erase: false };
-const CREDENTIAL: Treatment = { erase: true, omit: 'all' };
+const OWN = 'member_id = me';
+const kept = (rows = OWN): Treatment => ({ download: rows });
+const erased = (rows = OWN): Treatment => ({ download: rows, erase: rows });
+/** Secrets, which a file on the member's disk should not hold. */
+const CREDENTIAL: Treatment = { erase: OWN };
 
-/** Every table that refers to a member. A test fails when one is missing. */
+const MY_TEAMS = 'select id from league_teams where me = any(member_ids)';
+
+/** Every table that refers to a member, directly or through another. A test fails when one is missing. */
 export const PERSONAL_DATA: Record<string, Treatment> = {
+  members: { ...kept('id = me'), omit: ['search_text', 'sort_name'] },
   account_links: CREDENTIAL,
-  agenda_entries: KEPT,
-  audit_entries: KEPT,
-  bills: KEPT,
+  agenda_entries: kept(),
+  audit_entries: kept(),
+  bills: kept(),
   calendar_feeds: CREDENTIAL,
-  challenge_entries: ERASED,
-  chat_blocks: { erase: true, by: ['blocker_id'] },
-  check_ins: KEPT,
-  class_blocks: ERASED,
-  class_registrations: KEPT,
-  classes: { erase: false, by: ['instructor_id'] },
-  court_reservations: KEPT,
-  court_watches: ERASED,
-  draw_entries: ERASED,
-  daily_steps: { erase: true, omit: ['device'] },
-  exercise_records: ERASED,
-  goals: ERASED,
-  households: { erase: false, by: ['payer_id'] },
-  logins: { erase: true, omit: ['password_hash'] },
-  member_notes: ERASED,
-  member_photos: ERASED,
-  membership_requests: ERASED,
-  message_reports: { erase: true, by: ['reporter_id'] },
-  messages: { erase: true, by: ['member_id'] },
-  notifications: ERASED,
-  nutrition_logs: ERASED,
-  payment_methods: ERASED,
-  plan_templates: { erase: true, by: ['trainer_id'] },
-  player_levels: ERASED,
-  preferences: ERASED,
-  program_registrations: KEPT,
-  programs: { erase: false, by: ['trainer_id'] },
-  progress_results: ERASED,
+  challenge_entries: erased(),
+  chat_blocks: { download: 'blocker_id = me', erase: 'me in (blocker_id, blocked_id)' },
+  check_ins: kept(),
+  class_blocks: erased(),
+  class_registrations: kept(),
+  classes: kept('instructor_id = me'),
+  court_reservations: kept('id in (select target_id from agenda_entries where member_id = me)'),
+  court_watches: erased(),
+  daily_steps: { ...erased(), omit: ['device'] },
+  deliveries: { erase: 'notification_seq in (select seq from notifications where member_id = me)' },
+  draw_entries: erased(),
+  exercise_records: erased(),
+  goals: erased(),
+  households: kept('id = (select household_id from members where id = me)'),
+  league_teams: kept('me = any(member_ids)'),
+  lessons: kept('registration_id in (select id from program_registrations where member_id = me)'),
+  logins: { ...erased(), omit: ['password_hash'] },
+  matches: kept(`home_id in (${MY_TEAMS}) or away_id in (${MY_TEAMS})`),
+  member_notes: erased(),
+  member_photos: erased(),
+  membership_requests: erased(),
+  message_reports: erased('reporter_id = me'),
+  // A trainer may no longer read what a former client wrote.
+  messages: { download: 'me in (member_id, sender_id)', erase: 'me in (member_id, trainer_id)' },
+  notifications: erased(),
+  nutrition_logs: erased(),
+  open_games: { ...erased('id in (select id from court_reservations where member_id = me)'), omit: ['invited_ids'] },
+  payment_methods: erased(),
+  plan_templates: erased('trainer_id = me'),
+  player_levels: erased(),
+  preferences: erased(),
+  program_registrations: kept(),
+  programs: kept('trainer_id = me'),
+  progress_results: erased(),
   push_devices: CREDENTIAL,
   second_factors: CREDENTIAL,
-  sessions: { erase: true, omit: ['token_hash'] },
-  tracking_profiles: ERASED,
-  training_plans: ERASED,
-  transactions: { erase: false, omit: ['failure_code'] },
-  waiver_signatures: ERASED,
-  watch_positions: ERASED,
-  weight_logs: ERASED,
-  workout_logs: ERASED,
-  members: { erase: false, by: ['id'], omit: ['search_text', 'sort_name'] },
+  sessions: { ...erased(), omit: ['token_hash'] },
+  tracking_profiles: erased(),
+  training_plans: erased(),
+  transactions: { ...kept(), omit: ['failure_code'] },
+  // A guardian's signature holds their name, so their dependant needs a new one.
+  waiver_signatures: erased('member_id = me or (signer_id = me and not on_paper)'),
+  watch_positions: erased(),
+  weight_logs: erased(),
+  workout_logs: erased(),
 };
 
-export function rowsOf(table: string, memberId: string): RawBuilder<unknown> {
-  const columns = PERSONAL_DATA[table]?.by ?? ['member_id'];
-  return sql`${sql.table(table)} t where ${memberId}::uuid in (${sql.join(columns.map(sql.ref))})`;
+/** Follows `from table,` or `using`. */
+export function matching(condition: string, memberId: string): RawBuilder<unknown> {
+  return sql`(select ${memberId}::uuid as me) who where ${sql.raw(condition)}`;
 }

@@ -63,9 +63,15 @@ function routes(api: Api): void {
     '/api/reports/:name',
     { summary: 'A report’s first rows', access: 'manager', params: reportParams, query: dateRange, reply: reportPage },
     async (call, { params, query }) => {
-      const { rows, ...report } = await runReport(call, params.name, query);
+      const { rows, memberIds, ...report } = await runReport(call, params.name, query);
       const csvUrl = `${mediaUrl(call, `/api/reports/${params.name}/export.csv`)}&from=${query.from}&to=${query.to}`;
-      return { ...report, rows: rows.slice(0, MOST_ROWS_SHOWN), rowCount: rows.length, csvUrl };
+      return {
+        ...report,
+        rows: rows.slice(0, MOST_ROWS_SHOWN),
+        memberIds: memberIds?.slice(0, MOST_ROWS_SHOWN),
+        rowCount: rows.length,
+        csvUrl,
+      };
     },
   );
   api.get(

@@ -1,12 +1,14 @@
+import { groupBy } from '@club/domain/common/collections';
 import { rounded } from '@club/domain/format/numbers';
 import { formatTime } from '@club/domain/format/time';
 import type { DateRange, ReportTable } from '@club/domain/reports/schemas';
-import { timeAt } from '@club/domain/time/plain-date';
+import { daysBetween, timeAt } from '@club/domain/time/plain-date';
 import type { Span } from '@club/domain/time/span';
 import type { RawBuilder } from 'kysely';
 import type { Ctx } from '../../core/context';
 
 export type Report = (ctx: Ctx, range: DateRange & Span) => Promise<ReportTable>;
+type Points = NonNullable<ReportTable['chart']>;
 type Kind = ReportTable['columns'][number]['kind'];
 
 export const columnsOf = (kinds: Record<string, Kind>): ReportTable['columns'] =>
@@ -17,14 +19,36 @@ export async function cellsOf({ db }: Ctx, query: RawBuilder<unknown>): Promise<
   return (await query.execute(db)).rows.map((row) => Object.values(row as object));
 }
 
+/** For a query whose first column is a member's id. */
+export async function memberRowsOf(
+  ctx: Ctx,
+  query: RawBuilder<unknown>,
+): Promise<Pick<ReportTable, 'rows' | 'memberIds'>> {
+  const cells = await cellsOf(ctx, query);
+  return { memberIds: cells.map(([id]) => String(id)), rows: cells.map((row) => row.slice(1)) };
+}
+
 export const sumOf = (rows: ReportTable['rows'], column: number): number =>
   rounded(
     rows.reduce((total, row) => total + Number(row[column]), 0),
     2,
   );
-export const chartOf = (rows: ReportTable['rows'], column: number): ReportTable['chart'] =>
+export const chartOf = (rows: ReportTable['rows'], column: number): Points =>
   rows.map((row) => ({ label: String(row[0]), value: Number(row[column]) }));
 export const percent = (part: number, whole: number): number => (whole > 0 ? Math.round((100 * part) / whole) : 0);
+
+const AGES = [
+  [30, 'Up to 30 days ago'],
+  [60, '31 to 60 days ago'],
+  [90, '61 to 90 days ago'],
+  [Number.POSITIVE_INFINITY, 'Over 90 days ago'],
+] as const;
+
+/** Adds up `[date, value]` cells by how long ago their dates are. */
+export function byAge(cells: ReportTable['rows'], today: string): Points {
+  const groups = groupBy(cells, ([date]) => AGES.find(([most]) => daysBetween(String(date), today) <= most)?.[1]);
+  return AGES.map(([, label]) => ({ label, value: sumOf(groups.get(label) ?? [], 1) }));
+}
 
 const hourLabel = (hour: number): string => formatTime(timeAt(hour * 60)).replace(':00', '');
 

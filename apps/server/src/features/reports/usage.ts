@@ -5,6 +5,8 @@ import { sql } from 'kysely';
 import { loadCourts } from '../courts/public';
 import { byHour, cellsOf, chartOf, columnsOf, percent, type Report, sumOf } from './table';
 
+const MOST_BARS = 12;
+
 export const visitsReport: Report = async (ctx, { startsAt, endsAt }) => {
   const cells = await cellsOf(
     ctx,
@@ -31,8 +33,9 @@ export const classesReport: Report = async (ctx, { startsAt, endsAt }) => {
       sum((select count(*) from class_registrations where class_id = classes.id and status = 'no_show')) as no_shows
     from classes where not cancelled and starts_at >= ${startsAt} and starts_at < ${endsAt} group by 1 order by fill desc, 1`,
   );
+  const fill = percent(sumOf(rows, 3), sumOf(rows, 2));
   return {
-    summary: `${percent(sumOf(rows, 3), sumOf(rows, 2))}% of places booked, with ${countOf(sumOf(rows, 5), 'no-show')}`,
+    summary: `${fill}% of places booked, with ${countOf(sumOf(rows, 5), 'no-show')}`,
     columns: columnsOf({
       Class: 'text',
       Sessions: 'number',
@@ -42,7 +45,8 @@ export const classesReport: Report = async (ctx, { startsAt, endsAt }) => {
       'No-shows': 'number',
     }),
     rows,
-    chart: chartOf(rows, 4),
+    totals: ['Total', ...[1, 2, 3].map((column) => sumOf(rows, column)), fill, sumOf(rows, 5)],
+    bars: { kind: 'percent', points: chartOf(rows.slice(0, MOST_BARS), 4) },
   };
 };
 
