@@ -1,5 +1,6 @@
 import { type App, perApp } from './context';
 import { overloaded, Refusal } from './errors';
+import { noteRush, RUSH_SIZE } from './rush';
 
 const LARGEST_BATCH = 500;
 const LONGEST_QUEUE = 10_000;
@@ -20,6 +21,7 @@ export function batched<Request, Result>(
   const stateOf = perApp(() => ({ queue: [] as Waiting<Request, Result>[], running: false }));
 
   async function settle(app: App, batch: Waiting<Request, Result>[]): Promise<void> {
+    if (batch.length >= RUSH_SIZE) noteRush(app);
     try {
       const answers = await run(
         app,
@@ -47,7 +49,7 @@ export function batched<Request, Result>(
     new Promise((resolve, reject) => {
       const state = stateOf(app);
       if (state.queue.length >= LONGEST_QUEUE) return reject(overloaded());
-      state.queue.push({ request, resolve, reject });
+      if (state.queue.push({ request, resolve, reject }) === RUSH_SIZE) noteRush(app);
       if (state.running) return;
       state.running = true;
       // Requests already read from their sockets join this batch.

@@ -1,11 +1,9 @@
 import type { MemberStatus, Standing } from '@club/domain/members/roles';
-import type { Transaction } from 'kysely';
 import type { Logger } from 'pino';
 import type { Club } from './club/club';
 import type { Config } from './config';
 import type { Db } from './database/database';
 import type { Engine } from './database/engine';
-import type { Tables } from './database/tables';
 import type { JobQueue } from './jobs/queue';
 
 export interface Clock {
@@ -57,7 +55,7 @@ export interface Call extends Ctx {
 }
 
 /** A context inside a transaction. */
-export type Tx<Base extends Ctx = Ctx> = Base & { db: Transaction<Tables> };
+export type Tx<Base extends Ctx = Ctx> = Base & { inTransaction: true };
 
 /** State, such as a cache, of which each running app has its own. */
 export function perApp<State>(create: (app: App) => State): (app: App) => State {

@@ -17,17 +17,19 @@ function statementName(text: string): string | undefined {
   return statementNames.get(text);
 }
 
-/** Typed SQL over an engine. Each statement with parameters is prepared once per connection. */
-export function createDb(engine: Engine): Db {
+const camelCase = new CamelCasePlugin({ maintainNestedObjectKeys: true });
+
+/** Typed SQL over a source of connections. Each statement with parameters is prepared once per connection. */
+export function createDb(source: Pick<Engine, 'connect' | 'close'>): Db {
   async function connect(): Promise<PostgresPoolClient> {
-    const { client, release } = await engine.connect();
+    const { client, release } = await source.connect();
     const query = (text: string, values: unknown[]): Promise<unknown> =>
       client.query({ text, values, name: values.length > 0 ? statementName(text) : undefined });
     return { query, release } as PostgresPoolClient;
   }
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: { connect, end: () => engine.close() } }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    dialect: new PostgresDialect({ pool: { connect, end: () => source.close() } }),
+    plugins: [camelCase],
   });
 }
 

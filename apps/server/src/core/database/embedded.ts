@@ -47,6 +47,7 @@ export async function openEmbedded(dataDir: string): Promise<Engine & { syncCoun
     user: 'postgres',
     database: 'postgres',
     ssl: false,
+    pipeline: true,
     types,
   });
   await client.connect();

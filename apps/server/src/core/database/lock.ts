@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Tx } from '../context';
 import type { Tables } from './tables';
 import { StartOver } from './transaction';
@@ -7,10 +7,13 @@ import { StartOver } from './transaction';
  * Locks rows in id order until the transaction ends. Lock members first, then the class, program or court, and load
  * facts in a later statement, which sees whatever was committed during the wait.
  */
-export async function lockRows({ db }: Tx, table: keyof Tables, ids: readonly string[] | 'all'): Promise<void> {
-  if (ids.length === 0) return;
+export async function lockRows(tx: Tx, table: keyof Tables, ids: readonly string[] | 'all'): Promise<void> {
+  if (ids.length > 0) await lockWhere(tx, table, ids === 'all' ? sql`true` : sql`id = any(${ids})`);
+}
+
+export async function lockWhere({ db }: Tx, table: keyof Tables, condition: RawBuilder<boolean>): Promise<void> {
   await sql`select count(*) from (
-    select from ${sql.table(table)} ${ids === 'all' ? sql`` : sql`where id = any(${ids})`} order by id for no key update
+    select from ${sql.table(table)} where ${condition} order by id for no key update
   ) as locked`.execute(db);
 }
 

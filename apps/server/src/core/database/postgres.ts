@@ -31,7 +31,14 @@ function listenOn(connectionString: string): Engine['listen'] {
 
 export async function openPostgres(connectionString: string): Promise<Engine> {
   // Compiling a plan costs more than any query here takes to run.
-  const pool = new pg.Pool({ connectionString, types, max: 10, connectionTimeoutMillis: 8000, options: '-c jit=off' });
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    pipeline: true,
+    max: 10,
+    connectionTimeoutMillis: 8000,
+    options: '-c jit=off',
+  });
   pool.on('error', ignore);
   pool.on('connect', (client) => client.on('error', ignore));
   const engine: Engine = {

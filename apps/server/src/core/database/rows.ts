@@ -1,3 +1,4 @@
+import { remember } from '@club/domain/common/collections';
 import {
   type Expression,
   type Insertable,
@@ -32,9 +33,14 @@ export function insertRows<Table extends keyof Tables>(
 ): InsertQueryBuilder<Tables, Table, InsertResult> {
   const keys = Object.keys(rows[0] ?? {}) as (keyof Tables[Table] & string)[];
   const columns = keys.map((key) => [key, snakeCase(key)] as const);
+  // Rows share a few dates, and writing one out costs as much as the rest of a row.
+  const dates = new Map<Date, string>();
   const records = rows.map((row) => {
     const record: Record<string, unknown> = {};
-    for (const [key, column] of columns) record[column] = (row as Record<string, unknown>)[key];
+    for (const [key, column] of columns) {
+      const value = (row as Record<string, unknown>)[key];
+      record[column] = value instanceof Date ? remember(dates, value, () => value.toJSON()) : value;
+    }
     return record;
   });
   const source: Expression<unknown> = sql`select ${sql.join(keys.map((key) => sql.ref(key)))}

@@ -29,3 +29,33 @@ export class Serialized {
     return this.packed;
   }
 }
+
+type Item = [id: string, json: string];
+const LIST_START = '{"items":[';
+
+/** A whole list that is the same for many callers, but for a few items. */
+export class SerializedList extends Serialized {
+  private readonly ranges = new Map<string, { start: number; end: number }>();
+
+  constructor(items: Item[]) {
+    super(Buffer.from(`${LIST_START}${items.map(([, json]) => json).join()}],"next":null}`));
+    let start = LIST_START.length;
+    for (const [id, json] of items) {
+      const end = start + Buffer.byteLength(json);
+      this.ranges.set(id, { start, end });
+      start = end + 1;
+    }
+  }
+
+  /** `items` come in the list's order. */
+  replacing(items: Item[]): Serialized {
+    const parts: Buffer[] = [];
+    let kept = 0;
+    for (const [id, json] of items) {
+      const { start, end } = this.ranges.get(id) as { start: number; end: number };
+      parts.push(this.json.subarray(kept, start), Buffer.from(json));
+      kept = end;
+    }
+    return new Serialized(Buffer.concat([...parts, this.json.subarray(kept)]));
+  }
+}

@@ -7,6 +7,7 @@ import type { App } from '../context';
 import { tidyEmbedded } from '../database/upkeep';
 import type { Feature } from '../feature';
 import { watchDiskSpace } from '../files/disk-space';
+import { afterRush } from '../rush';
 import { dailyChore, runJobs, sweepsOf } from './run';
 
 const JOB_WORKERS = 3;
@@ -26,6 +27,7 @@ export function startBackground(app: App, features: Feature[]): () => Promise<vo
       await setTimeout(wait, true, { signal: stop.signal }).catch(() => false);
       wait = everyMs
     ) {
+      await afterRush(app);
       await work().catch((err) => app.log.error({ err }, 'background work failed'));
     }
   }

@@ -1,5 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import type { App } from '../context';
+import { afterRush } from '../rush';
 
 const REST_PER_WORK = 2;
 
@@ -9,6 +10,7 @@ const REST_PER_WORK = 2;
  */
 export async function inTurns(app: App, step: () => Promise<boolean>): Promise<void> {
   while (!app.stopping.signal.aborted) {
+    await afterRush(app);
     const before = performance.eventLoopUtilization();
     if (!(await step())) return;
     await setTimeout(Math.min(performance.eventLoopUtilization(before).active * REST_PER_WORK, 250));

@@ -2,6 +2,7 @@ import { contextOf, today } from '../club/current-club';
 import type { App } from '../context';
 import { loadDemo } from '../demo';
 import type { Chore, Feature } from '../feature';
+import { afterRush } from '../rush';
 import { QUEUE, type QueuedJob } from './queue';
 
 /** Runs queued jobs until none is due or the server is stopping. Returns the errors of those that will be retried. */
@@ -9,6 +10,7 @@ export async function runJobs(app: App, features: Feature[]): Promise<unknown[]>
   const handlers = features.flatMap((feature) => feature.jobs ?? []);
   const errors: unknown[] = [];
   while (!app.stopping.signal.aborted) {
+    await afterRush(app);
     const [queued] = await app.queue.fetch<QueuedJob>(QUEUE, { batchSize: 1 });
     if (!queued) break;
     const { job, payload } = queued.data;

@@ -3,7 +3,7 @@ import { decideScan } from '@club/domain/check-in/rules';
 import type { ScanInput, scanView } from '@club/domain/check-in/schemas';
 import { line } from '@club/domain/common/schemas';
 import { toMemberNumber } from '@club/domain/members/member-number';
-import { type Insertable, sql } from 'kysely';
+import { type Insertable, type Selectable, sql } from 'kysely';
 import type { z } from 'zod';
 import { dependantIdsOn } from '../../core/auth/family';
 import { photoUrl } from '../../core/auth/media-url';
@@ -11,7 +11,7 @@ import type { Club } from '../../core/club/club';
 import { today } from '../../core/club/current-club';
 import type { Tx } from '../../core/context';
 import { batchedWrite } from '../../core/database/batched-write';
-import { lockRows } from '../../core/database/lock';
+import { lockWhere } from '../../core/database/lock';
 import { anyOf, insertRows } from '../../core/database/rows';
 import type { Tables } from '../../core/database/tables';
 import { defineJob } from '../../core/jobs/job';
@@ -20,6 +20,15 @@ import { waiverMissing } from '../documents/public';
 import { deviceOf, verifiedClaim } from './card-key';
 
 type Scan = z.infer<typeof scanView>;
+
+type Known = 'id' | 'memberNumber' | 'keyTag' | 'firstName' | 'lastName' | 'status' | 'membershipType' | 'photoVersion';
+
+interface Visitor extends Pick<Selectable<Tables['members']>, Known> {
+  lastVisit: Date | null;
+  paymentOverdue: boolean;
+  competing: boolean;
+  waiverMissing: boolean;
+}
 
 interface Lookup {
   claim?: CardClaim | undefined;
@@ -34,17 +43,21 @@ function lookupOf(club: Club, { code, memberNumber = '' }: ScanInput): Lookup {
   return claim ? { claim, memberNumber: claim.memberNumber } : { keyTag: line(64).safeParse(code).data?.toUpperCase() };
 }
 
-async function lockVisitors(tx: Tx, lookups: Lookup[]): Promise<string[]> {
+async function lockVisitors(tx: Tx, lookups: Lookup[]): Promise<Visitor[]> {
   const numbers = lookups.flatMap(({ memberNumber }) => memberNumber ?? []);
   const tags = lookups.flatMap(({ keyTag }) => keyTag ?? []);
-  const rows = await tx.db
-    .selectFrom('members')
-    .select('id')
-    .where((eb) => eb('memberNumber', '=', anyOf(numbers)).or('keyTag', '=', anyOf(tags)))
-    .execute();
-  const ids = rows.map(({ id }) => id);
-  await lockRows(tx, 'members', ids);
-  return ids;
+  const scanned = sql<boolean>`member_number = any(${numbers}) or key_tag = any(${tags})`;
+  const [, { rows }] = await Promise.all([
+    lockWhere(tx, 'members', scanned),
+    sql<Visitor>`
+      select id, member_number, key_tag, first_name, last_name, status, membership_type, photo_version,
+        (select max(at) from check_ins where member_id = members.id and counted) as last_visit,
+        exists (select from bills where member_id = members.id and status = 'open' and failed_on is not null) as payment_overdue,
+        exists (select from challenge_entries where member_id = members.id and live) as competing,
+        ${waiverMissing} as waiver_missing
+      from members where ${scanned}`.execute(tx.db),
+  ]);
+  return rows;
 }
 
 /** `device memberId` for each card that these sign-ins may show now: their own, and their dependants'. */
@@ -72,22 +85,9 @@ export const visitJob = defineJob<{ memberIds: string[] }>('check-in.visit');
 export const checkIn = batchedWrite<ScanInput, Scan>(async (tx, scans) => {
   const { db, club, now } = tx;
   const lookups = scans.map((scan) => ({ ...lookupOf(club, scan), actor: scan.actor }));
-  const visitors = await db
-    .selectFrom('members')
-    .select(['id', 'memberNumber', 'keyTag', 'firstName', 'lastName', 'status', 'membershipType', 'photoVersion'])
-    .select(sql<Date | null>`(select max(at) from check_ins where member_id = members.id and counted)`.as('lastVisit'))
-    .select(
-      sql<boolean>`exists (select from bills where member_id = members.id and status = 'open' and failed_on is not null)`.as(
-        'paymentOverdue',
-      ),
-    )
-    .select(sql<boolean>`exists (select from challenge_entries where member_id = members.id and live)`.as('competing'))
-    .select(waiverMissing.as('waiverMissing'))
-    .where('id', '=', anyOf(await lockVisitors(tx, lookups)))
-    .execute();
+  const [visitors, cards] = await Promise.all([lockVisitors(tx, lookups), cardsOnDevices(tx, lookups)]);
   const byNumber = new Map(visitors.map((visitor) => [visitor.memberNumber, visitor]));
   const byTag = new Map(visitors.map((visitor) => [visitor.keyTag, visitor]));
-  const cards = await cardsOnDevices(tx, lookups);
 
   const rows: Insertable<Tables['checkIns']>[] = [];
   const replies = lookups.map(({ claim, memberNumber = '', keyTag = '', actor }): Scan => {
@@ -118,13 +118,15 @@ export const checkIn = batchedWrite<ScanInput, Scan>(async (tx, scans) => {
       member: known ? { ...known, photoUrl: photoUrl({ ...tx, actor }, known) } : null,
     };
   });
-  await insertRows(db, 'checkIns', rows).execute();
   const memberIds = visitors.filter(({ competing, lastVisit }) => competing && lastVisit === now).map(({ id }) => id);
-  if (memberIds.length > 0) await visitJob.queue(tx, { memberIds });
-  await publish(
-    tx,
-    ['/api/check-ins', '/api/me/check-ins'],
-    [...visitors.map(({ id }) => id), ...scans.map(({ actor }) => actor.id)],
-  );
+  await Promise.all([
+    insertRows(db, 'checkIns', rows).execute(),
+    memberIds.length > 0 && visitJob.queue(tx, { memberIds }),
+    publish(
+      tx,
+      ['/api/check-ins', '/api/me/check-ins'],
+      [...visitors.map(({ id }) => id), ...scans.map(({ actor }) => actor.id)],
+    ),
+  ]);
   return replies;
 });

@@ -1,6 +1,6 @@
 import type { BookingState } from '@club/domain/bookings/kinds';
 import type { Booker } from '@club/domain/classes/rules';
-import { byId, groupOf } from '@club/domain/common/collections';
+import { groupOf } from '@club/domain/common/collections';
 import type { RawBuilder } from 'kysely';
 import { sql } from 'kysely';
 import { today } from '../../core/club/current-club';
@@ -55,20 +55,23 @@ export async function lockClasses(tx: Tx, classIds: string[]): Promise<void> {
   );
 }
 
-export async function loadStandings(ctx: Ctx, memberIds: string[]): Promise<Map<string, Omit<Booker, 'commitments'>>> {
-  const rows = await ctx.db
-    .selectFrom('members')
-    .leftJoin('classBlocks', (on) => on.onRef('classBlocks.memberId', '=', 'members.id').on('until', '>', today(ctx)))
-    .select(['id', 'status', 'until as blockedUntil'])
-    .where('id', '=', anyOf(memberIds))
-    .execute();
-  return byId(rows);
+/** The day on which the `members` row in scope can book again, or null if it can now. */
+export function blockedUntil(ctx: Ctx): RawBuilder<string | null> {
+  return sql`(select until from class_blocks where member_id = members.id and until > ${today(ctx)})`;
 }
 
 export async function loadBookers(ctx: Ctx, memberIds: string[]): Promise<Map<string, Booker>> {
-  const standings = await loadStandings(ctx, memberIds);
-  const commitments = await loadCommitments(ctx, memberIds);
-  return new Map([...standings].map(([id, standing]) => [id, { ...standing, commitments: groupOf(commitments, id) }]));
+  const [rows, commitments] = await Promise.all([
+    ctx.db
+      .selectFrom('members')
+      .select(['id', 'status', blockedUntil(ctx).as('until')])
+      .where('id', '=', anyOf(memberIds))
+      .execute(),
+    loadCommitments(ctx, memberIds),
+  ]);
+  return new Map(
+    rows.map(({ id, status, until }) => [id, { status, blockedUntil: until, commitments: groupOf(commitments, id) }]),
+  );
 }
 
 /** Sets the counters from the rows, and tells open apps. */

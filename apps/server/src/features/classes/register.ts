@@ -52,11 +52,13 @@ function confirmation(tx: Tx, entry: AgendaEntry, position: number | null): Noti
 export const register = batchedWrite<Request, RegistrationView>(async (tx, requests) => {
   const memberIds = requests.map(({ memberId }) => memberId);
   const classIds = [...new Set(requests.map(({ classId }) => classId))];
-  await lockRows(tx, 'members', memberIds);
-  await lockRows(tx, 'classes', classIds);
-  const classes = byId(await loadClasses(tx, classIds));
-  const bookers = await loadBookers(tx, memberIds);
-  const known = await loadKnown(tx, requests);
+  const [, , classes, bookers, known] = await Promise.all([
+    lockRows(tx, 'members', memberIds),
+    lockRows(tx, 'classes', classIds),
+    loadClasses(tx, classIds).then(byId),
+    loadBookers(tx, memberIds),
+    loadKnown(tx, requests),
+  ]);
   const knownById = byId(known);
   const seatOf = ({ classId, memberId }: Request): string => classId + memberId;
   const live = new Map(known.filter(({ status }) => status !== 'cancelled').map((row) => [seatOf(row), row]));
@@ -96,19 +98,23 @@ export const register = batchedWrite<Request, RegistrationView>(async (tx, reque
   if (made.length === 0) return replies;
 
   const rows = made.map(({ id, classId, memberId, status }) => ({ id, classId, memberId, status, createdAt: tx.now }));
-  await insertRows(tx.db, 'classRegistrations', rows).execute();
-  await recount(tx, classIds);
-  await putAgenda(
-    tx,
-    made.map(({ entry }) => entry),
-  );
-  await notify(
-    tx,
-    made.map(({ entry, position }) => confirmation(tx, entry, position)),
-  );
-  await audit(
-    tx,
-    made.flatMap(({ entry, actor, overrideReason }) => onBehalfEntries(tx, 'Booked', entry, actor.id, overrideReason)),
-  );
+  await Promise.all([
+    notify(
+      tx,
+      made.map(({ entry, position }) => confirmation(tx, entry, position)),
+    ),
+    insertRows(tx.db, 'classRegistrations', rows).execute(),
+    recount(tx, classIds),
+    putAgenda(
+      tx,
+      made.map(({ entry }) => entry),
+    ),
+    audit(
+      tx,
+      made.flatMap(({ entry, actor, overrideReason }) =>
+        onBehalfEntries(tx, 'Booked', entry, actor.id, overrideReason),
+      ),
+    ),
+  ]);
   return replies;
 });

@@ -68,20 +68,22 @@ export async function reserveAll(
     guestIds: request.guestMemberNumbers.map((number) => idOf(number) ?? ''),
   }));
   const memberIds = requests.flatMap(({ memberId, guestIds }) => [memberId, ...guestIds.filter(Boolean)]);
-  await lockRows(tx, 'members', memberIds);
-  await lockRows(tx, 'courts', 'all');
+
   const times = requests.flatMap(({ startsAt, endsAt }) => [startsAt.getTime(), endsAt.getTime()]);
   // Nothing earlier than the half hour now running can be booked, so history is never loaded.
   const from = Math.max(Math.min(...times), plusMinutes(tx.now, -SLOT_MINUTES).getTime());
-  const plan = await loadFloorPlan(tx, { startsAt: new Date(from), endsAt: new Date(Math.max(...times)) });
-  const players = await loadPlayers(tx, memberIds);
-  const known = byId(
-    await tx.db
+  const [, , plan, players, known] = await Promise.all([
+    lockRows(tx, 'members', memberIds),
+    lockRows(tx, 'courts', 'all'),
+    loadFloorPlan(tx, { startsAt: new Date(from), endsAt: new Date(Math.max(...times)) }),
+    loadPlayers(tx, memberIds),
+    tx.db
       .selectFrom('courtReservations')
       .selectAll()
       .where('id', '=', anyOf(requests.map(({ id }) => id)))
-      .execute(),
-  );
+      .execute()
+      .then(byId),
+  ]);
 
   const made: ReservationRow[] = [];
   const entries: AgendaEntry[] = [];
@@ -143,11 +145,13 @@ export async function reserveAll(
   });
   if (made.length === 0) return replies;
 
-  await insertRows(tx.db, 'courtReservations', made).execute();
-  await putAgenda(tx, entries);
-  await notify(tx, notices);
-  await audit(tx, audited);
-  await publish(tx, ['/api/court']);
+  await Promise.all([
+    notify(tx, notices),
+    insertRows(tx.db, 'courtReservations', made).execute(),
+    putAgenda(tx, entries),
+    audit(tx, audited),
+    publish(tx, ['/api/court']),
+  ]);
   return replies;
 }
 
