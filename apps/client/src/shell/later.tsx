@@ -28,22 +28,20 @@ export function usePrefetchedScreens(): void {
 }
 
 /** A route whose code is not part of the first load. Once that code has come, it is drawn with no pause. */
-export function later(name: keyof Screens): () => ReactElement {
-  return function Later() {
-    const { screens, failed } = useScreens();
-    useEffect(loadScreens, []);
-    const Loaded = screens?.[name];
-    if (Loaded) return <Loaded />;
-    if (!failed)
-      return (
-        <View style={{ padding: 16 }}>
-          <Skeleton />
-        </View>
-      );
+export function Later({ screen }: { screen: keyof Screens }): ReactElement {
+  const { screens, failed } = useScreens();
+  useEffect(loadScreens, []);
+  const Loaded = screens?.[screen];
+  if (Loaded) return <Loaded />;
+  if (!failed)
     return (
-      <Problem title="This screen could not be loaded" detail="Check your connection.">
-        <Button label="Try again" onPress={() => reloadAppAsync()} />
-      </Problem>
+      <View style={{ padding: 16 }}>
+        <Skeleton />
+      </View>
     );
-  };
+  return (
+    <Problem title="This screen could not be loaded" detail="Check your connection.">
+      <Button label="Try again" onPress={() => reloadAppAsync()} />
+    </Problem>
+  );
 }

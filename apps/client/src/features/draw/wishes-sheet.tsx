@@ -18,6 +18,7 @@ import { Column, Group, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { toast } from '@/ui/overlay-store';
 import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
 import { useAction } from '@/ui/use-action';
 import { describeWishes } from './wish-text';
 

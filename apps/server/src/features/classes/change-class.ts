@@ -15,11 +15,11 @@ import { bookingNotice, loadCommitments, putAgenda } from '../bookings/public';
 import { notify } from '../notifications/public';
 import { clashWarnings } from './clash-warnings';
 import { classEntry, loadRegistrations, updateRegistrations } from './class-store';
+import { viewClass } from './class-view';
 import { checkInstructor } from './create-class';
 import { promote } from './promote';
 import { lockScope } from './series';
 import type { ClassRow } from './tables';
-import { viewClass } from './timetable';
 
 type Changes = z.infer<typeof classChanges>;
 

@@ -11,7 +11,7 @@ import { insertRows } from '../../core/database/rows';
 import { invalid } from '../../core/errors';
 import { publish } from '../../core/live/publish';
 import { clashWarnings } from './clash-warnings';
-import { viewClass } from './timetable';
+import { viewClass } from './class-view';
 
 export async function checkInstructor({ db }: Ctx, instructorId: string): Promise<void> {
   const instructor = await db

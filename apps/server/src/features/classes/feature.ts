@@ -19,12 +19,13 @@ import type { Feature } from '../../core/feature';
 import type { Api } from '../../core/http/api';
 import { cancelClass } from './cancel-class';
 import { changeClass } from './change-class';
+import { viewClass } from './class-view';
 import { createClass } from './create-class';
 import { addDemoClasses } from './demo';
 import { forgive, loadMarks } from './marks';
 import { register } from './register';
 import { loadRoster, submitRoster } from './roster';
-import { listClasses, viewClass } from './timetable';
+import { listClasses } from './timetable';
 
 function memberRoutes(api: Api): void {
   api.get(

@@ -1,5 +1,6 @@
 import { formatMoney } from '@club/domain/format/money';
 import { countOf } from '@club/domain/format/names';
+import { daysBetween } from '@club/domain/time/plain-date';
 import { sql } from 'kysely';
 import { today } from '../../core/club/current-club';
 import { byAge, cellsOf, chartOf, columnsOf, memberRowsOf, type Report, sumOf } from './table';

@@ -1,3 +1,6 @@
-import { later } from '@/shell/later';
+import type { ReactElement } from 'react';
+import { Later } from '@/shell/later';
 
-export default later('ManageAnnouncementsScreen');
+export default function Route(): ReactElement {
+  return <Later screen="ManageAnnouncementsScreen" />;
+}
