@@ -21,7 +21,7 @@ test('on whatever day the demo is opened, it has games to join, a recent draw an
         finished: league.finished,
         hasResults: table.some(({ played }) => played >= 2),
         hasMatch: (await bookingsOf(member)).some(({ kind }) => kind === 'match'),
-        hasDraw: (await club.rows('select from draws where date > $1', [club.clock.now()])).length > 0,
+        hasDraw: (await club.rows(`select from draws where date > '${club.clock.now().toISOString()}'`)).length > 0,
         hasGames: (await itemsAt(member, '/api/open-games')).filter(({ me }) => !me).length >= 3,
       },
       club.clock.now().toISOString(),

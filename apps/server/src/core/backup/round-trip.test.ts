@@ -5,6 +5,7 @@ import { must, openClub, PASSWORD } from '../../../test/club';
 import { scratchFolder } from '../../../test/database';
 import { MP4, uploadVideo } from '../../../test/training';
 import { prepareDemo } from '../../demo-club';
+import { readSecret } from '../club/secret';
 import { openEmbedded } from '../database/embedded';
 import { withClient } from '../database/engine';
 import { uploadsFolder } from '../files/uploads';
@@ -18,7 +19,7 @@ const WEEKS_OF_VISITS = 26;
 const quietly = () => undefined;
 
 /** For each table, its rows counted and a digest of all their values, in whatever order they are stored. */
-function digestsOf(engine) {
+function digestsOf({ engine, config }) {
   return withClient(engine, async (client) => {
     await client.query(`set timezone = 'UTC'`);
     const digests = {};
@@ -27,7 +28,10 @@ function digestsOf(engine) {
         from (select md5(t::text) as hash from ${table} t) hashes`);
       digests[table] = rows[0];
     }
-    return digests;
+    if (!digests.club) return digests;
+    // The embedded database names the file that holds the secret, and PostgreSQL holds the secret itself.
+    const [club] = (await client.query('table club')).rows;
+    return { ...digests, club: { ...club, count: 1, secret: await readSecret(config, club.secret) } };
   });
 }
 
@@ -47,7 +51,7 @@ test(`a club of ${SIZE} members goes from the embedded database to this one and 
   const manager = await club.person('manager', { lastName: 'Tab\tand\u2028line "quote" \\ 🎾' });
   await must(manager.put(`/api/members/${manager.id}/photo`, Buffer.from('ffd8ffe0000a0d', 'hex')));
   const video = await must(uploadVideo(manager));
-  const original = await digestsOf(club.app.engine);
+  const original = await digestsOf(club.app);
 
   const figures = {
     tables: Object.keys(original).length,
@@ -61,7 +65,7 @@ test(`a club of ${SIZE} members goes from the embedded database to this one and 
     figures[`seconds to back up ${from.engine.kind}`] = Math.round((saved - began) / 1000);
     figures[`seconds to restore ${to.engine.kind}`] = Math.round((performance.now() - saved) / 1000);
     figures.megabytes = Math.round(statSync(file).size / 1e6);
-    expect([await digestsOf(to.engine), statSync(file).mode & 0o077]).toEqual([original, 0]);
+    expect([await digestsOf(to), statSync(file).mode & 0o077]).toEqual([original, 0]);
     return file;
   }
 
@@ -72,7 +76,7 @@ test(`a club of ${SIZE} members goes from the embedded database to this one and 
   const back = { engine: await newEmbedded(), config: { dataDir: scratchFolder() } };
   writeFileSync(file, readFileSync(file).subarray(0, -200));
   await expect(restoreBackup(back.engine, back.config, file, quietly)).rejects.toThrow('not a whole');
-  expect(await digestsOf(back.engine)).toEqual({});
+  expect(await digestsOf(back)).toEqual({});
 
   await move(grown, back);
   expect(readFileSync(join(uploadsFolder(back.config), `${video.id}.mp4`))).toEqual(MP4);

@@ -5,6 +5,7 @@ import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import type pg from 'pg';
 import type { z } from 'zod';
+import { withSecretIn } from '../club/secret';
 import type { Config } from '../config';
 import { type Engine, withClient } from '../database/engine';
 import { OperatorError } from '../errors';
@@ -38,7 +39,8 @@ async function* linesOf(client: pg.ClientBase, config: Config, onProgress: OnPro
       if (rows.length === 0) break;
       saved += rows.length;
       onProgress(table, saved / total);
-      yield `${table}\t[${keepOnOneLine(rows.map(({ json }) => json).join())}]\n`;
+      const values = table === 'club' ? await withSecretIn(config, rows[0].json) : rows.map(({ json }) => json).join();
+      yield `${table}\t[${keepOnOneLine(values)}]\n`;
     }
     await client.query('close reader');
   }
