@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { existsSync, mkdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { cpSync, existsSync, mkdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { filesUnder, fromRoot, run, runExpo } from './shell';
@@ -58,6 +58,9 @@ export function buildServer(): Promise<void> {
       banner: {
         js: "#!/usr/bin/env node\nimport { createRequire as makeRequire } from 'node:module';\nconst require = makeRequire(import.meta.url);",
       },
+    });
+    cpSync(fromRoot('node_modules/@fastify/swagger-ui/static'), fromRoot('dist/server/api-reference'), {
+      recursive: true,
     });
   });
 }

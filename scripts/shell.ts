@@ -44,11 +44,11 @@ export function runTool(script: string, args: string[], options?: RunOptions): P
   return run(process.execPath, [fromRoot('node_modules', script), ...args], options);
 }
 
-export function runExpo(args: string[]): Promise<string> {
+export function runExpo(args: string[], env?: NodeJS.ProcessEnv): Promise<string> {
   const cli = createRequire(fromRoot('apps/client/package.json')).resolve('expo/bin/cli');
   return run(process.execPath, [cli, ...args], {
     cwd: fromRoot('apps/client'),
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' },
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1', ...env },
   });
 }
 

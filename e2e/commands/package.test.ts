@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
 import { ADDRESS, clubPortal, request, temporaryFolder } from '../support/command';
 
-test('the packed tarball installs without build tools, and serves the demo with its web app', async () => {
+test('the packed tarball installs without build tools, and serves the demo with its web app and videos, and a new club', async () => {
   const folder = temporaryFolder();
   const { PATH, HOME, ...rest } = process.env;
   const env = { PATH, HOME, ...Object.fromEntries(Object.entries(rest).filter(([name]) => !/^npm_/.test(name))) };
@@ -25,9 +25,8 @@ test('the packed tarball installs without build tools, and serves the demo with 
     'undici',
   ]);
 
-  const demo = clubPortal(['demo', '--data', join(folder, 'demo'), '--port', '0', '--members', '50'], {
-    program: join(folder, 'node_modules/.bin/club-portal'),
-  });
+  const program = join(folder, 'node_modules/.bin/club-portal');
+  const demo = clubPortal(['demo', '--data', join(folder, 'demo'), '--port', '0', '--members', '50'], { program });
   const [url, password] = [await demo.printed(ADDRESS), await demo.printed(/(?<=Password: )\S+/)];
   const { token } = await request(`${url}/api/sessions`, undefined, { email: 'member@demo.example', password });
   expect((await request(`${url}/api/classes`, token)).items.length).toBeGreaterThan(20);
@@ -40,5 +39,14 @@ test('the packed tarball installs without build tools, and serves the demo with 
     'public, max-age=31536000, immutable',
     true,
   ]);
+  const [video] = (await request(`${url}/api/videos`, token)).items;
+  const files = [video.url, video.thumbUrl, '/api/reference/static/swagger-ui.css'].map((path) =>
+    fetch(new URL(path, url), { headers: { range: 'bytes=0-9' } }),
+  );
+  expect((await Promise.all(files)).map(({ status }) => status)).toEqual([206, 206, 206]);
   expect((await demo.stop('SIGTERM')).code).toBe(0);
+
+  const own = clubPortal(['serve', '--data', join(folder, 'own'), '--port', '0'], { program });
+  expect(await (await fetch(await own.printed(/http\S+set-up\S+/))).text()).toContain('<div id="root">');
+  expect((await own.stop('SIGTERM')).code).toBe(0);
 });

@@ -80,7 +80,7 @@ test('a rainy evening: staff book with an override, move a game, close the court
   await press(office, 'See what it cancels');
   await see(office, 'This cancels 2 reservations and notifies 2 members.');
   await press(office, 'Confirm closure');
-  await see(office, 'Tennis 1 · Today 5:00 pm to Today 10:00 pm');
+  await see(office, 'Tennis 1 · Today, 5:00 – 10:00 pm');
 
   await office.goto(`/manage/members/${member.id}`);
   await see(office, 'Reason: Club final');

@@ -23,7 +23,10 @@ test('a member asks for a freeze, the desk confirms it, and they return with the
   await fill(phone, { 'First day': '4/1/2027', 'Back on': '5/1/2027' });
   await press(phone, 'Send request');
   await see(phone, 'Waiting for the desk');
-  await press(await visit(await club.person('desk'), '/manage/requests'), 'Confirm');
+  const desk = await visit(await club.person('desk'), '/manage/requests');
+  await press(desk, 'Confirm');
+  await see(desk, 'Adult dues from Apr 10, 2027 to May 10, 2027, $50.00: not billed.');
+  await press(desk, 'Confirm the request');
   await see(phone, 'Frozen from Apr 1, 2027');
   for (const [date, status] of [
     ['2027-03-10', 'Active'],

@@ -3,6 +3,7 @@ import { prepareDemo } from '../../apps/server/src/demo-club';
 import { must, PASSWORD } from '../../apps/server/test/club';
 import { itemsAt } from '../../apps/server/test/training';
 import { accessibilityViolations, openSite, SIZES, screenshot } from './browser';
+import { textLostAtDoubleSize, unreachableControls } from './page-checks';
 
 /** The demo club, and a way to sign in to it. */
 export async function openDemo() {
@@ -25,13 +26,14 @@ export async function openDemo() {
 
 const TEXT = { light: 'rgb(21, 32, 27)', dark: 'rgb(237, 242, 239)' };
 
-/** Checks each screen at both widths and in both themes, and leaves its pictures in screenshots/ for a person to look at. */
+/** Checks each screen at both widths, in both themes and with large text, and leaves its pictures in screenshots/. */
 export async function expectAccessible(page, paths, prefix = '') {
   const violations = [];
   for (const path of paths) {
+    const name = path.replace(/[\da-f-]{36}/, 'one').replace(/\W+/g, '-');
     await page.goto(path, { waitUntil: 'networkidle' });
-    for (const [size, viewport] of Object.entries(SIZES)) {
-      await page.setViewportSize(viewport);
+    for (const size of ['desktop', 'phone']) {
+      await page.setViewportSize(SIZES[size]);
       await page.getByRole('heading', { level: 1 }).waitFor();
       await expect.poll(() => page.getByRole('progressbar', { name: 'Loading' }).count()).toBe(0);
       for (const colorScheme of ['light', 'dark']) {
@@ -44,12 +46,12 @@ export async function expectAccessible(page, paths, prefix = '') {
         // The themes differ in nothing but colour.
         const found = await accessibilityViolations(page, colorScheme === 'dark' ? ['color-contrast'] : undefined);
         violations.push(...found.map((violation) => `${path} ${size} ${colorScheme} ${violation}`));
-        await screenshot(
-          page,
-          `${prefix}${size}-${colorScheme}${path.replace(/[\da-f-]{36}/, 'one').replace(/\W+/g, '-')}`,
-        );
+        await screenshot(page, `${prefix}${size}-${colorScheme}${name}`);
       }
     }
+    const others = [...(await unreachableControls(page)), ...(await textLostAtDoubleSize(page))];
+    violations.push(...others.map((violation) => `${path} ${violation}`));
+    await screenshot(page, `${prefix}large-text${name}`);
   }
   expect(violations).toEqual([]);
 }

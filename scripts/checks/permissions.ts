@@ -19,9 +19,12 @@ const IOS = [
   'NSPhotoLibraryUsageDescription',
 ];
 
-/** Config plugins add permissions of their own accord. The app's configuration must ask for exactly these. */
+/** Config plugins add permissions of their own accord. The app must ask for exactly these, and claim the club's links. */
 export async function checkPermissions(): Promise<void> {
-  const { android, ios } = JSON.parse(await runExpo(['config', '--type', 'introspect', '--json']))._internal.modResults;
+  const config = await runExpo(['config', '--type', 'introspect', '--json'], {
+    EXPO_PUBLIC_CLUB_URL: 'https://club.example',
+  });
+  const { android, ios } = JSON.parse(config)._internal.modResults;
   const asked = (android.manifest.manifest['uses-permission'] as { $: Record<string, string> }[])
     .filter(({ $ }) => $['tools:node'] !== 'remove')
     .map(({ $ }) => $['android:name']?.replace('android.permission.', ''));
@@ -33,5 +36,18 @@ export async function checkPermissions(): Promise<void> {
     reasons.filter(([, reason]) => reason.startsWith('Allow $(PRODUCT_NAME)')),
     [],
     'Each permission needs a reason of our own',
+  );
+
+  deepStrictEqual(ios.entitlements, {
+    'aps-environment': 'development',
+    'com.apple.developer.associated-domains': ['applinks:club.example'],
+    'com.apple.developer.healthkit': true,
+  });
+  const claimed = JSON.stringify(android.manifest.manifest.application[0].activity).match(/(?<=pathPrefix":")[^"]+/g);
+  deepStrictEqual(
+    ['/activate', '/reset-password', '/classes/1', '/api/openapi.json'].map((path) =>
+      claimed?.some((start) => path.startsWith(start)),
+    ),
+    [true, true, true, false],
   );
 }

@@ -54,6 +54,7 @@ jest.mock('expo-constants', () => ({
 jest.mock('expo-router', () => ({
   router: { push: jest.fn(), replace: jest.fn(), back: jest.fn(), canGoBack: () => false, setParams: jest.fn() },
   useLocalSearchParams: () => ({ id: 'one' }),
+  usePathname: () => '/',
   useIsFocused: () => true,
   useFocusEffect: (effect) => require('react').useEffect(effect, [effect]),
   Redirect: 'Redirect',

@@ -141,7 +141,7 @@ export const MANAGE: Destination[] = [
   },
   {
     href: '/manage/challenges',
-    title: 'Challenges',
+    title: 'Challenges and prizes',
     detail: 'Monthly targets, prizes and winners',
     icon: MedalIcon,
     audience: 'manager',
@@ -220,6 +220,7 @@ export const SIDEBAR: { title: string; destinations: Destination[] }[] = [
       BOOK,
       { href: '/bookings', title: 'My bookings', icon: CalendarCheckIcon, ...everyone },
       PROGRESS,
+      { href: '/challenges', title: 'Challenges', icon: MedalIcon, ...everyone },
       TRAINER,
       { href: '/videos', title: 'Videos', icon: PlayIcon, ...everyone },
       { href: '/inbox', title: 'Inbox', icon: InboxIcon, ...everyone },

@@ -20,6 +20,8 @@ export function Sidebar(): ReactElement {
     ...group,
     destinations: group.destinations.filter(({ audience }) => belongsTo(audience, me)),
   })).filter(({ destinations }) => destinations.length > 0);
+  const around = groups.flatMap(({ destinations }) => destinations).filter(({ href }) => isWithin(path, href));
+  const currentHref = (around.find(({ href }) => path.startsWith(href)) ?? around[0])?.href;
   // Staff have their work first.
   if (me.role === 'staff') groups.unshift(...groups.splice(1, 1));
   return (
@@ -35,7 +37,7 @@ export function Sidebar(): ReactElement {
             </Text>
           )}
           {destinations.map(({ href, title: label, icon: Icon }) => {
-            const current = isWithin(path, href);
+            const current = href === currentHref;
             const color = current ? fixed.green : fixed.onGreen;
             return (
               <Press

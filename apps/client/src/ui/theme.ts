@@ -1,5 +1,5 @@
-import { useSyncExternalStore } from 'react';
 import { Appearance, useWindowDimensions } from 'react-native';
+import { create } from 'zustand';
 
 const light = {
   background: '#F6F5F1',
@@ -69,14 +69,12 @@ export const typeScale = {
   caption: { fontFamily: medium, fontSize: 13, lineHeight: 17 },
 } as const;
 
-// The web's useColorScheme subscribes again at every render, and so misses a change that a parent saw first.
-function onSchemeChange(notify: () => void): () => void {
-  const subscription = Appearance.addChangeListener(notify);
-  return () => subscription.remove();
-}
+// Chromium sends no event for a change that was read before it was announced, so only the event is ever read.
+const useScheme = create(() => ({ colorScheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener((preferences) => useScheme.setState(preferences));
 
 export function useColors(): Colors {
-  return useSyncExternalStore(onSchemeChange, Appearance.getColorScheme) === 'dark' ? dark : light;
+  return useScheme().colorScheme === 'dark' ? dark : light;
 }
 
 /** From this width a sidebar replaces the tabs. */

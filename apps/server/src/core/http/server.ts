@@ -1,20 +1,16 @@
 import type { AddressInfo } from 'node:net';
 import { ok } from '@club/domain/common/schemas';
 import cookie from '@fastify/cookie';
-import swagger from '@fastify/swagger';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
-import {
-  jsonSchemaTransform,
-  jsonSchemaTransformObject,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { localUrl } from '../config';
 import type { App } from '../context';
 import { notFound } from '../errors';
 import type { Feature } from '../feature';
 import { serveSocket } from '../live/socket';
 import { createApi } from './api';
+import { describeApi } from './api-reference';
+import { serveAppLinks } from './app-links';
 import { handleError } from './error-handler';
 import { acceptUploads } from './upload';
 import { serveWebApp } from './web-app';
@@ -49,17 +45,10 @@ export async function buildServer(app: App, features: Feature[]): Promise<Fastif
   acceptUploads(server);
 
   await server.register(cookie, { hook: 'onRequest' });
-  await server.register(swagger, {
-    openapi: {
-      openapi: '3.1.0',
-      info: { title: 'Sports Club Member Portal', version: '1' },
-      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
-    },
-    transform: jsonSchemaTransform,
-    transformObject: jsonSchemaTransformObject,
-  });
+  await describeApi(server);
   await serveWebApp(server, app.config.publicUrl);
   await serveSocket(app, server);
+  serveAppLinks(server, app.config.env);
 
   const api = createApi(app, server, 'server');
   api.get(
