@@ -15,7 +15,7 @@ test.each([
   const folder = resolve('dist/server');
   const chunks = readdirSync(folder).filter(
     (file) =>
-      !file.startsWith('chunk-') && readFileSync(join(folder, file), 'utf8').includes(`node_modules/${library}/`),
+      /^(?!chunk-).*\.js$/.test(file) && readFileSync(join(folder, file), 'utf8').includes(`node_modules/${library}/`),
   );
   const check = join(temporaryFolder(), 'check.mjs');
   writeFileSync(check, `console.log(typeof (await import(${JSON.stringify(join(folder, chunks[0]))})).${name})`);

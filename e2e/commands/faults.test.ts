@@ -94,7 +94,10 @@ test('on a full disk, writes get a clear refusal while reads go on, and they res
 test('a disk that fills in the middle of a write stops the server with the cause, and nothing is lost', async () => {
   const { server, url, token, data, flag } = await demoOnSmallDisk({ suddenly: true });
   const acknowledged = await writeUntilStopped(url, token, 20, () => writeFileSync(flag, ''));
-  expect(await server.ended).toMatchObject({ code: 1, stderr: expect.stringContaining('If the disk is full') });
+  expect(await server.ended).toMatchObject({
+    code: 1,
+    stderr: expect.stringMatching(/No space left.*If the disk is full/),
+  });
   const restarted = await restart(data);
   await expectMembers(restarted.url, token, [...acknowledged, (await addMember(restarted.url, token)).id]);
 });
