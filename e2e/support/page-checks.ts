@@ -8,20 +8,25 @@ export const unreachableControls = (page) =>
         .map((control) => `keyboard: ${control.ariaLabel ?? control.textContent}`),
     );
 
-/**
- * Doubles the size of the text and nothing else, as a phone's setting does, and gives the text that is then cut off
- * where no scrolling reaches it. The tab bar limits its own growth, and charts have a summary in words.
- */
-export const textLostAtDoubleSize = (page) =>
-  page.evaluate(async () => {
-    const texts = [...document.querySelectorAll('#root [dir=auto], #root input, #root textarea')].filter(
-      (text) => text.checkVisibility() && !text.closest('[role=navigation], [aria-hidden=true]'),
-    );
-    const sizes = texts.map((text) => ['fontSize', 'lineHeight'].map((name) => [name, getComputedStyle(text)[name]]));
-    for (const [index, text] of texts.entries())
-      for (const [name, size] of sizes[index]) text.style[name] = `${2 * Number.parseFloat(size)}px`;
-    await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+/** Another tab of the same browser, whose font size setting is 200%. */
+export async function withLargeText(page) {
+  const large = await page.context().newPage();
+  const session = await page.context().newCDPSession(large);
+  await session.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  return large;
+}
 
+/** Text that is cut off where no scrolling reaches it, or so squeezed that a short word is split. */
+export const brokenText = (page) =>
+  page.evaluate(() => {
+    function splitsWord({ firstChild: node }) {
+      return [...(node?.data ?? '').matchAll(/(?<!\S)\w{2,9}(?!\S)/g)].some((word) => {
+        const range = new Range();
+        range.setStart(node, word.index);
+        range.setEnd(node, word.index + word[0].length);
+        return new Set([...range.getClientRects()].map(({ top }) => top)).size > 1;
+      });
+    }
     function isCut(text, [axis, start, end]) {
       const range = new Range();
       range.selectNodeContents(text);
@@ -39,8 +44,9 @@ export const textLostAtDoubleSize = (page) =>
       ['overflowX', 'left', 'right'],
       ['overflowY', 'top', 'bottom'],
     ];
-    return texts
-      .filter((text) => text.isConnected && text.textContent && axes.some((axis) => isCut(text, axis)))
+    return [...document.querySelectorAll('[dir=auto]')]
+      .filter((text) => text.textContent && text.checkVisibility() && !text.closest('[aria-hidden=true]'))
+      .filter((text) => splitsWord(text) || axes.some((axis) => isCut(text, axis)))
       .slice(0, 2)
-      .map((text) => `cut off at 200%: ${text.textContent.slice(0, 40)}`);
+      .map((text) => `broken text: ${text.textContent.slice(0, 40)}`);
   });

@@ -3,7 +3,7 @@ import { prepareDemo } from '../../apps/server/src/demo-club';
 import { must, PASSWORD } from '../../apps/server/test/club';
 import { itemsAt } from '../../apps/server/test/training';
 import { accessibilityViolations, openSite, SIZES, screenshot } from './browser';
-import { textLostAtDoubleSize, unreachableControls } from './page-checks';
+import { brokenText, unreachableControls, withLargeText } from './page-checks';
 
 /** The demo club, and a way to sign in to it. */
 export async function openDemo() {
@@ -28,10 +28,10 @@ const TEXT = { light: 'rgb(21, 32, 27)', dark: 'rgb(237, 242, 239)' };
 
 /** Checks each screen at both widths, in both themes and with large text, and leaves its pictures in screenshots/. */
 export async function expectAccessible(page, paths, prefix = '') {
-  const violations = [];
+  const [violations, large] = [[], await withLargeText(page)];
   for (const path of paths) {
     const name = path.replace(/[\da-f-]{36}/, 'one').replace(/\W+/g, '-');
-    await page.goto(path, { waitUntil: 'networkidle' });
+    await Promise.all([page, large].map((tab) => tab.goto(path, { waitUntil: 'networkidle' })));
     for (const size of ['desktop', 'phone']) {
       await page.setViewportSize(SIZES[size]);
       await page.getByRole('heading', { level: 1 }).waitFor();
@@ -49,9 +49,12 @@ export async function expectAccessible(page, paths, prefix = '') {
         await screenshot(page, `${prefix}${size}-${colorScheme}${name}`);
       }
     }
-    const others = [...(await unreachableControls(page)), ...(await textLostAtDoubleSize(page))];
+    const others = [...(await unreachableControls(page)), ...(await brokenText(large))];
     violations.push(...others.map((violation) => `${path} ${violation}`));
-    await screenshot(page, `${prefix}large-text${name}`);
+    await screenshot(large, `${prefix}large-text${name}`);
   }
+  const sizeIn = (tab) =>
+    tab.getByRole('heading', { level: 1 }).evaluate((heading) => Number.parseFloat(getComputedStyle(heading).fontSize));
+  expect(await sizeIn(large)).toBeGreaterThan(1.5 * (await sizeIn(page)));
   expect(violations).toEqual([]);
 }

@@ -21,3 +21,6 @@ export function setTitle(_title: string): void {
 export function installForOffline(): void {
   // A phone app is installed already.
 }
+
+/** The share of the reader's text size that the app must apply itself. A phone applies all of its own. */
+export const ownTextScale = 1;

@@ -14,3 +14,6 @@ export function setTitle(title: string): void {
 export function installForOffline(): void {
   if (!__DEV__) navigator.serviceWorker?.register('/service-worker.js').catch(() => undefined);
 }
+
+/** A browser's font size setting does nothing to sizes in pixels, so the app applies it. */
+export const ownTextScale = Number.parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;

@@ -27,7 +27,8 @@ import { Press } from '@/ui/press';
 import { Screen } from '@/ui/screen';
 import { QueryView } from '@/ui/states';
 import { Text } from '@/ui/text';
-import { radius, useColors } from '@/ui/theme';
+import { useTextScale } from '@/ui/text-size';
+import { radius, useColors, useIsDesktop } from '@/ui/theme';
 
 const NEXT_SHOWN = 3;
 
@@ -37,7 +38,14 @@ function Shortcut({ title, icon: Icon, href }: { title: string; icon: LucideIcon
     <Press
       role="link"
       onPress={() => router.push(href)}
-      style={{ flex: 1, gap: 12, padding: 16, borderRadius: radius.card, backgroundColor: colors.surface }}
+      style={{
+        flexGrow: 1,
+        flexBasis: 120 * useTextScale(),
+        gap: 12,
+        padding: 16,
+        borderRadius: radius.card,
+        backgroundColor: colors.surface,
+      }}
     >
       <Icon size={24} color={colors.brand} />
       <Text kind="strong">{title}</Text>
@@ -71,7 +79,7 @@ function NextBookings(): ReactElement {
 
 export function HomeScreen(): ReactElement {
   const { me, club } = useSignedIn();
-  const unread = useUnreadCount();
+  const [unread, desktop] = [useUnreadCount(), useIsDesktop()];
   const inbox = (
     <IconButton
       label={unread > 0 ? `Inbox, ${unread} unread` : 'Inbox'}
@@ -87,14 +95,15 @@ export function HomeScreen(): ReactElement {
         <Column gap={12}>
           <FamilySwitcher />
           <CardShortcut />
-          <Row gap={12} style={{ alignItems: 'stretch' }}>
+          <Row gap={12} wrap style={{ alignItems: 'stretch' }}>
             <Shortcut title="Book a class" icon={DumbbellIcon} href="/book" />
             <Shortcut title="Book a court" icon={LayoutGridIcon} href="/book?what=courts" />
           </Row>
-          <Row gap={12} style={{ alignItems: 'stretch' }}>
+          <Row gap={12} wrap style={{ alignItems: 'stretch' }}>
             <Shortcut title="Videos" icon={PlayIcon} href="/videos" />
             <Shortcut title="Challenges" icon={MedalIcon} href="/challenges" />
           </Row>
+          {desktop && <LatestAnnouncement />}
         </Column>
         <Column gap={24}>
           <NextBookings />
@@ -102,7 +111,7 @@ export function HomeScreen(): ReactElement {
           <UnreadMessages />
           <WaiverLink />
           <BalanceLink />
-          <LatestAnnouncement />
+          {!desktop && <LatestAnnouncement />}
           <Marks />
         </Column>
       </Split>

@@ -19,7 +19,7 @@ export function Avatar({
     );
   return (
     <View aria-hidden style={[frame, { alignItems: 'center', justifyContent: 'center' }]}>
-      <Text kind={size > 60 ? 'title' : 'label'} tone="brand" allowFontScaling={false}>
+      <Text kind={size > 60 ? 'title' : 'label'} tone="brand" maxFontSizeMultiplier={1}>
         {initials(person)}
       </Text>
     </View>

@@ -23,7 +23,7 @@ export function Count({ count }: { count: number }): ReactElement | null {
   if (count === 0) return null;
   return (
     <View style={[styles.count, { backgroundColor: colors.danger }]}>
-      <Text kind="caption" tone="onFill" center>
+      <Text kind="caption" tone="onFill" center maxFontSizeMultiplier={1.3}>
         {count > 99 ? '99+' : count}
       </Text>
     </View>

@@ -1,14 +1,11 @@
 import { capitalise } from '@club/domain/format/names';
-import { formatDay, formatWeekday } from '@club/domain/format/time';
-import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
-import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { IconButton } from './button';
 import { Row } from './layout';
 import { Press } from './press';
 import { Text } from './text';
-import { radius, TOUCH, useColors } from './theme';
+import { useIsCramped } from './text-size';
+import { radius, TOUCH, useColors, useIsDesktop } from './theme';
 
 export interface Choice<Value> {
   value: Value;
@@ -65,8 +62,9 @@ export function Chips<Value>({
   onChange,
   scroll,
 }: Props<Value> & { scroll?: boolean }): ReactElement {
+  const wrap = useIsDesktop() || !scroll;
   const chips = (
-    <Row role="radiogroup" aria-label={label} wrap={!scroll} style={{ rowGap: 0 }}>
+    <Row role="radiogroup" aria-label={label} wrap={wrap} style={wrap && { rowGap: 0, maxWidth: '100%' }}>
       {choices.map((choice) => (
         <Chip
           key={String(choice.value)}
@@ -78,10 +76,17 @@ export function Chips<Value>({
       ))}
     </Row>
   );
-  return scroll ? <SideScroll>{chips}</SideScroll> : chips;
+  return wrap ? chips : <SideScroll>{chips}</SideScroll>;
 }
 
+/** A mouse cannot swipe, so on a desktop it wraps instead. */
 export function SideScroll({ children }: { children: ReactNode }): ReactElement {
+  if (useIsDesktop())
+    return (
+      <Row wrap top style={{ rowGap: 4 }}>
+        {children}
+      </Row>
+    );
   return (
     <ScrollView
       horizontal
@@ -95,9 +100,14 @@ export function SideScroll({ children }: { children: ReactNode }): ReactElement 
 }
 
 export function Segmented<Value>({ label, choices, value, onChange }: Props<Value>): ReactElement {
-  const colors = useColors();
-  return (
-    <Row gap={0} role="tablist" aria-label={label} style={[styles.track, { backgroundColor: colors.sunken }]}>
+  const [colors, cramped] = [useColors(), useIsCramped()];
+  const tabs = (
+    <Row
+      gap={0}
+      role="tablist"
+      aria-label={label}
+      style={[styles.track, { backgroundColor: colors.sunken, flexGrow: Number(cramped) }]}
+    >
       {choices.map((choice) => (
         <Press
           key={String(choice.value)}
@@ -106,6 +116,7 @@ export function Segmented<Value>({ label, choices, value, onChange }: Props<Valu
           onPress={() => onChange(choice.value)}
           style={[
             styles.segment,
+            cramped ? { flexGrow: 1, paddingHorizontal: 4 } : { flex: 1 },
             { borderColor: colors.sunken },
             choice.value === value && { backgroundColor: colors.surface },
           ]}
@@ -117,69 +128,13 @@ export function Segmented<Value>({ label, choices, value, onChange }: Props<Valu
       ))}
     </Row>
   );
-}
-
-export function DayStrip({
-  dates,
-  today,
-  value,
-  onChange,
-}: {
-  dates: string[];
-  today: string;
-  value: string;
-  onChange(date: string): void;
-}): ReactElement {
-  const colors = useColors();
-  return (
-    <SideScroll>
-      <Row gap={0} role="radiogroup" aria-label="Day" style={{ flexGrow: 1 }}>
-        {dates.map((date) => (
-          <Press
-            key={date}
-            role="radio"
-            aria-checked={date === value}
-            aria-label={formatDay(date, today)}
-            onPress={() => onChange(date)}
-            style={[styles.day, date === value && { backgroundColor: colors.brand }]}
-          >
-            <Text kind="caption" tone={date === value ? 'onFill' : 'muted'}>
-              {date === today ? 'Today' : formatWeekday(date)}
-            </Text>
-            <Text kind="strong" digits tone={date === value ? 'onFill' : 'text'}>
-              {Number(date.slice(8))}
-            </Text>
-          </Press>
-        ))}
-      </Row>
-    </SideScroll>
-  );
-}
-
-/** Steps through days or weeks. */
-export function Stepper({
-  label,
-  unit,
-  onStep,
-}: {
-  label: string;
-  unit: string;
-  onStep(direction: 1 | -1): void;
-}): ReactElement {
-  return (
-    <Row gap={0}>
-      <IconButton label={`Previous ${unit}`} icon={ChevronLeftIcon} onPress={() => onStep(-1)} />
-      <Text kind="strong" center style={{ minWidth: 150 }} aria-live="polite">
-        {label}
-      </Text>
-      <IconButton label={`Next ${unit}`} icon={ChevronRightIcon} onPress={() => onStep(1)} />
-    </Row>
-  );
+  return cramped ? <SideScroll>{tabs}</SideScroll> : tabs;
 }
 
 const styles = StyleSheet.create({
   chipTarget: {
     minHeight: TOUCH,
+    paddingVertical: 2,
     justifyContent: 'center',
     borderRadius: radius.round,
     outlineOffset: -2,
@@ -189,20 +144,10 @@ const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
   track: { borderRadius: 12 },
   segment: {
-    flex: 1,
     minHeight: TOUCH,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 12,
     borderWidth: 4,
-  },
-  day: {
-    flexGrow: 1,
-    minWidth: 44,
-    minHeight: 56,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.control,
-    outlineOffset: -2,
   },
 });

@@ -1,7 +1,8 @@
 import SearchIcon from 'lucide-react-native/icons/search';
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
-import { radius, TOUCH, typeScale, useColors } from './theme';
+import { fontOf } from './text-size';
+import { radius, TOUCH, useColors } from './theme';
 
 export interface InputProps extends TextInputProps {
   label: string;
@@ -22,7 +23,7 @@ export function Input({ label, invalid = false, style, ...props }: InputProps): 
       aria-invalid={invalid}
       placeholderTextColor={colors.muted}
       {...props}
-      style={[typeScale.body, styles.input, look, props.multiline && styles.tall, style]}
+      style={[fontOf('body'), styles.input, look, props.multiline && styles.tall, style]}
     />
   );
 }

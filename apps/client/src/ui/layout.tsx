@@ -84,7 +84,7 @@ export function Section({
 }): ReactElement {
   return (
     <Column gap={8}>
-      <Row style={{ justifyContent: 'space-between' }}>
+      <Row wrap style={{ justifyContent: 'space-between', rowGap: 12 }}>
         <Text kind="strong" level={2}>
           {title}
         </Text>

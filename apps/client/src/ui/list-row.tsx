@@ -2,10 +2,11 @@ import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Column, Row } from './layout';
 import { Press } from './press';
 import { Text } from './text';
+import { useIsCramped } from './text-size';
 import { useColors } from './theme';
 
 interface Props {
@@ -23,16 +24,16 @@ interface Props {
 export function ListRow({ title, detail, icon: Icon, leading, trailing, action, onPress, href }: Props): ReactElement {
   const colors = useColors();
   const open = href ? () => router.push(href) : onPress;
-  // On a small phone, or with large text, a badge beside the title would leave it no room.
-  const { width, fontScale } = useWindowDimensions();
-  const cramped = width / fontScale < 360;
+  const cramped = useIsCramped();
+  const main = [styles.main, cramped && { minWidth: '75%' as const }];
   const content = (
     <>
-      {Icon ? <Icon size={22} color={colors.brand} /> : leading}
+      {Icon ? <Icon size={22} color={colors.brand} /> : !cramped && leading}
       <Column grow>
+        {cramped && leading ? <Row style={{ paddingBottom: 4 }}>{leading}</Row> : null}
         <Text kind="strong">{title}</Text>
         {detail ? (
-          <Text kind="detail" tone="muted" numberOfLines={3}>
+          <Text kind="detail" tone="muted" numberOfLines={cramped ? undefined : 3}>
             {detail}
           </Text>
         ) : null}
@@ -43,17 +44,13 @@ export function ListRow({ title, detail, icon: Icon, leading, trailing, action, 
     </>
   );
   return (
-    <Row gap={0} style={{ backgroundColor: colors.surface }}>
+    <Row gap={0} wrap={cramped} style={{ backgroundColor: colors.surface }}>
       {open ? (
-        <Press
-          role={href ? 'link' : 'button'}
-          onPress={open}
-          style={[styles.main, { backgroundColor: colors.surface }]}
-        >
+        <Press role={href ? 'link' : 'button'} onPress={open} style={[main, { backgroundColor: colors.surface }]}>
           {content}
         </Press>
       ) : (
-        <View style={styles.main}>{content}</View>
+        <View style={main}>{content}</View>
       )}
       {action && <View style={styles.action}>{action}</View>}
     </Row>

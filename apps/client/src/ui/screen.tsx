@@ -6,6 +6,7 @@ import { setTitle } from '@/platform/host';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
 import { Text } from './text';
+import { useIsCramped } from './text-size';
 import { useColors, useIsDesktop } from './theme';
 
 interface Props {
@@ -42,6 +43,7 @@ export function Screen({
 }: Props): ReactElement {
   const colors = useColors();
   const desktop = useIsDesktop();
+  const cramped = useIsCramped();
   useFocusEffect(useCallback(() => setTitle(title), [title]));
   const column: ViewStyle = {
     width: '100%',
@@ -55,19 +57,19 @@ export function Screen({
       behavior={Platform.OS === 'web' ? undefined : 'padding'}
       style={{ flex: 1, backgroundColor: colors.background }}
     >
-      <Row style={[column, { paddingTop: desktop ? 24 : 8, paddingBottom: 12, minHeight: 68 }]}>
+      <Row wrap={cramped} style={[column, { paddingTop: desktop ? 24 : 8, paddingBottom: 12, minHeight: 68 }]}>
         {showBack && (
           <View style={{ marginLeft: -12, marginRight: -4 }}>
             <IconButton label="Back" icon={ChevronLeftIcon} onPress={() => goBack(back)} />
           </View>
         )}
-        <Column grow>
+        <Column grow style={cramped && { minWidth: '65%' }}>
           {eyebrow && (
             <Text kind="caption" tone="muted">
               {eyebrow}
             </Text>
           )}
-          <Text kind={showBack && !desktop ? 'heading' : 'title'} level={1}>
+          <Text kind={showBack && !desktop ? 'heading' : 'title'} level={1} maxFontSizeMultiplier={1.7}>
             {title}
           </Text>
         </Column>

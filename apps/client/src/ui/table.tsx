@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card, Row } from './layout';
 import { Press } from './press';
 import { Text } from './text';
-import { useColors } from './theme';
+import { useTextScale } from './text-size';
+import { useColors, useIsDesktop } from './theme';
 
 export interface TableCell {
   text: string;
@@ -22,15 +23,16 @@ interface Props {
   marked?: number;
 }
 
-/** Scrolls sideways when it does not fit. */
+/** Scrolls sideways when it does not fit. On a desktop a long one scrolls under its header. */
 export function Table({ label, columns, rows, marked }: Props): ReactElement {
-  const colors = useColors();
+  const [colors, scale, { height }] = [useColors(), useTextScale(), useWindowDimensions()];
+  const maxHeight = useIsDesktop() ? height * 0.75 : undefined;
   const cell = (
     { text, shade, strong, href }: TableCell,
     index: number,
     role: 'cell' | 'columnheader',
   ): ReactElement => {
-    const { numeric = false, width = 0 } = columns[index] ?? {};
+    const [numeric, width] = [columns[index]?.numeric, (columns[index]?.width ?? 0) * scale];
     const content = (
       <Text
         kind={role === 'columnheader' ? 'caption' : strong || href ? 'label' : 'detail'}
@@ -73,19 +75,21 @@ export function Table({ label, columns, rows, marked }: Props): ReactElement {
           <Row gap={0} role="row">
             {columns.map(({ title }, index) => cell({ text: title }, index, 'columnheader'))}
           </Row>
-          {[...rows.entries()].map(([position, cells]) => (
-            <Row
-              key={position}
-              gap={0}
-              role="row"
-              style={[
-                { alignItems: 'stretch', borderTopWidth: 1, borderColor: colors.divider },
-                position === marked && { backgroundColor: colors.brandSoft },
-              ]}
-            >
-              {cells.map((value, index) => cell(value, index, 'cell'))}
-            </Row>
-          ))}
+          <ScrollView role="rowgroup" tabIndex={0} style={{ maxHeight }}>
+            {[...rows.entries()].map(([position, cells]) => (
+              <Row
+                key={position}
+                gap={0}
+                role="row"
+                style={[
+                  { alignItems: 'stretch', borderTopWidth: 1, borderColor: colors.divider },
+                  position === marked && { backgroundColor: colors.brandSoft },
+                ]}
+              >
+                {cells.map((value, index) => cell(value, index, 'cell'))}
+              </Row>
+            ))}
+          </ScrollView>
         </View>
       </ScrollView>
     </Card>

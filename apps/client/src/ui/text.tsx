@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
-import { type Colors, typeScale, useColors } from './theme';
+import { fontOf } from './text-size';
+import { type Colors, type typeScale, useColors } from './theme';
 
 interface Props extends TextProps {
   kind?: keyof typeof typeScale;
@@ -19,7 +20,7 @@ export function Text({ kind = 'body', tone = 'text', center, digits, level, styl
       {...heading}
       {...props}
       style={[
-        typeScale[kind],
+        fontOf(kind, props.maxFontSizeMultiplier ?? undefined),
         { color, flexShrink: 1, minWidth: 0 },
         center && { textAlign: 'center' },
         digits && { fontVariant: ['tabular-nums'] },

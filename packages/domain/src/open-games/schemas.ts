@@ -5,6 +5,7 @@ import { LEVEL_NAMES } from './levels';
 
 const level = wholeNumber(1, LEVEL_NAMES.length);
 export const GAME_FORMATS = ['singles', 'doubles'] as const;
+export const PLAYERS_IN = { singles: 2, doubles: 4 };
 
 const details = z.object({
   format: z.enum(GAME_FORMATS),

@@ -27,7 +27,7 @@ export function ChallengesScreen(): ReactElement {
     <Screen
       title="Challenges"
       back={managing ? '/manage' : '/progress'}
-      inSidebar={managing}
+      inSidebar
       fill
       actions={
         useMay('manager') && (

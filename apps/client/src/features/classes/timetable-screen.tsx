@@ -11,7 +11,7 @@ import { useToday } from '@/core/clock';
 import { useMay, useSignedIn } from '@/core/signed-in';
 import { useUrlState } from '@/core/url-state';
 import { Button } from '@/ui/button';
-import { Stepper } from '@/ui/choices';
+import { Stepper } from '@/ui/day-choices';
 import { Column } from '@/ui/layout';
 import { Press } from '@/ui/press';
 import { Screen } from '@/ui/screen';

@@ -24,7 +24,7 @@ export function describeClient({ lastCheckIn, sessionsLeft }: Client, today: str
 }
 
 function describePlan({ plan }: Client): string {
-  if (!plan) return 'No plan yet';
+  if (!plan) return '';
   return plan.done === null ? plan.title : `${plan.title} · ${plan.done} of ${plan.sessions} done`;
 }
 
@@ -40,7 +40,7 @@ export function ClientsScreen(): ReactElement {
   const [text, setText] = useState('');
   const shown = query.data?.items.filter((client) => squash(fullName(client)).includes(squash(text)));
   const links = (
-    <Row gap={0} wrap style={{ marginRight: -12, maxWidth: '60%', justifyContent: 'flex-end' }}>
+    <Row gap={0} wrap style={{ marginRight: -12 }}>
       <Button kind="quiet" label="Teaching" onPress={() => router.push('/teaching')} />
       <Button kind="quiet" label="Lessons" onPress={() => router.push('/packs')} />
     </Row>
@@ -56,7 +56,7 @@ export function ClientsScreen(): ReactElement {
             title={fullName(client)}
             leading={<Avatar person={client} />}
             href={`/clients/${client.id}${client.unread > 0 ? '?view=chat' : ''}`}
-            detail={`${describeClient(client, today)}\n${describePlan(client)}`}
+            detail={[describeClient(client, today), describePlan(client)].filter(Boolean).join('\n')}
             trailing={waiting(client)}
           />
         )}

@@ -11,6 +11,7 @@ import { Button } from '@/ui/button';
 import { Input } from '@/ui/input';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { useTextScale } from '@/ui/text-size';
 import { TOUCH, useIsDesktop } from '@/ui/theme';
 import { useDraft } from './use-draft';
 
@@ -23,7 +24,8 @@ export function Composer({ memberId }: { memberId: string }): ReactElement {
   const desktop = useIsDesktop();
   const { found, keep } = useDraft<typeof BLANK>(`message ${memberId}`);
   const [typed, setTyped] = useState<typeof BLANK>();
-  const [height, setHeight] = useState(TOUCH);
+  const oneLine = (TOUCH * (1 + useTextScale())) / 2;
+  const [height, setHeight] = useState(oneLine);
   const draft = typed ?? found ?? BLANK;
   const latest = useRef(draft);
   latest.current = draft;
@@ -68,8 +70,8 @@ export function Composer({ memberId }: { memberId: string }): ReactElement {
           onContentSizeChange={({ nativeEvent }) => setHeight(nativeEvent.contentSize.height)}
           style={{
             flex: 1,
-            minHeight: TOUCH,
-            height: draft.body ? Math.min(height, TALLEST) : TOUCH,
+            minHeight: oneLine,
+            height: draft.body ? Math.min(height, TALLEST) : oneLine,
             paddingVertical: 11,
           }}
         />

@@ -5,6 +5,7 @@ import type { Schemas } from '@/core/api/client';
 import { useNow } from '@/core/clock';
 import { Column, Divider } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { useTextScale } from '@/ui/text-size';
 import { TOUCH } from '@/ui/theme';
 import { CourtColumn, type GridTaps, SLOT_MS } from './court-column';
 
@@ -19,7 +20,9 @@ export function CourtGrid({ grid: { courts, times }, ...taps }: { grid: Grid } &
   const heads = useRef<ScrollView>(null);
   const rows = useRef<ScrollView>(null);
   const [available, setAvailable] = useState(0);
-  const width = Math.max(NARROWEST_COURT, Math.floor((available - TIME_WIDTH) / courts.length));
+  const scale = useTextScale();
+  const timeWidth = TIME_WIDTH * scale;
+  const width = Math.max(NARROWEST_COURT * scale, Math.floor((available - timeWidth) / courts.length));
   const current = times.findIndex((time) => Date.parse(time) + SLOT_MS > now);
   const opened = useRef(false);
   function openAtNow(): void {
@@ -33,7 +36,9 @@ export function CourtGrid({ grid: { courts, times }, ...taps }: { grid: Grid } &
         horizontal
         scrollEnabled={false}
         showsHorizontalScrollIndicator={false}
-        style={styles.heads}
+        // Each slot's label names its court.
+        aria-hidden
+        style={[styles.heads, { marginLeft: timeWidth }]}
       >
         {courts.map(({ id, name }) => (
           <Text key={id} kind="label" center style={{ width, flexShrink: 0, paddingVertical: 8 }}>
@@ -43,7 +48,7 @@ export function CourtGrid({ grid: { courts, times }, ...taps }: { grid: Grid } &
       </ScrollView>
       <Divider />
       <ScrollView ref={rows} tabIndex={0} onContentSizeChange={openAtNow} contentContainerStyle={styles.body}>
-        <View style={{ width: TIME_WIDTH }}>
+        <View style={{ width: timeWidth }}>
           {times.map((time, index) => (
             <Text
               key={time}
@@ -72,7 +77,7 @@ export function CourtGrid({ grid: { courts, times }, ...taps }: { grid: Grid } &
 }
 
 const styles = StyleSheet.create({
-  heads: { flexGrow: 0, flexShrink: 0, marginLeft: TIME_WIDTH },
+  heads: { flexGrow: 0, flexShrink: 0 },
   body: { flexDirection: 'row', paddingTop: 4, paddingBottom: 16 },
   time: { height: TOUCH, paddingTop: 4 },
 });

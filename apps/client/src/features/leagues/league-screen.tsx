@@ -6,7 +6,7 @@ import { useNow } from '@/core/clock';
 import { useMay } from '@/core/signed-in';
 import { useRouteId, withId } from '@/core/url-state';
 import { Banner } from '@/ui/banner';
-import { Stepper } from '@/ui/choices';
+import { Stepper } from '@/ui/day-choices';
 import { Column, Section, Split } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { QueryView } from '@/ui/states';

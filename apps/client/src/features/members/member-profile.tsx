@@ -15,6 +15,7 @@ import { Card, Column, Row } from '@/ui/layout';
 import { toast } from '@/ui/overlay-store';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
+import { useIsCramped } from '@/ui/text-size';
 import { useAction } from '@/ui/use-action';
 import { MemberSheet } from './member-sheet';
 import { OwnDetailsSheet } from './own-details-sheet';
@@ -54,6 +55,7 @@ export function MemberProfile({
   const trainer = api
     .useQuery('get', '/api/team', {}, { enabled: useMay('staff') })
     .data?.items.find(({ id }) => id === member.trainerId);
+  const cramped = useIsCramped();
   const DetailsSheet = own ? OwnDetailsSheet : MemberSheet;
   const facts = Object.entries({
     'E-mail': member.email,
@@ -80,8 +82,8 @@ export function MemberProfile({
       </Row>
       <Column gap={8}>
         {facts.map(([label, value]) => (
-          <Row key={label} top>
-            <Text kind="detail" tone="muted" style={{ width: 112, flexShrink: 0 }}>
+          <Row key={label} top wrap={cramped} style={{ rowGap: 0 }}>
+            <Text kind="detail" tone="muted" style={{ width: cramped ? '100%' : 112, flexShrink: 0 }}>
               {label}
             </Text>
             <Text kind="detail" selectable style={{ flex: 1 }}>

@@ -1,6 +1,6 @@
 import { countOf } from '@club/domain/format/names';
 import { describeLevels, LEVEL_NAMES } from '@club/domain/open-games/levels';
-import { GAME_FORMATS, openGameInput } from '@club/domain/open-games/schemas';
+import { GAME_FORMATS, openGameInput, PLAYERS_IN } from '@club/domain/open-games/schemas';
 import SendIcon from 'lucide-react-native/icons/send';
 import UsersIcon from 'lucide-react-native/icons/users';
 import { type ReactElement, useState } from 'react';
@@ -29,7 +29,7 @@ export function HostSection({
   const [editing, setEditing] = useState(false);
   const close = (): void => setEditing(false);
   const shut = useAction(() => http.DELETE('/api/open-games/{id}', withId(id)).then(close));
-  if (useNow() >= Date.parse(startsAt)) return null;
+  if (useNow() >= Date.parse(startsAt) || (!game && guests.length + 1 >= PLAYERS_IN.doubles)) return null;
   return (
     <>
       <Group>

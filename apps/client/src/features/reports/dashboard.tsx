@@ -10,6 +10,7 @@ import { Column, Row } from '@/ui/layout';
 import { Press } from '@/ui/press';
 import { QueryView } from '@/ui/states';
 import { Text } from '@/ui/text';
+import { useTextScale } from '@/ui/text-size';
 import { radius, useColors } from '@/ui/theme';
 
 const BACKUP_IS_OLD_AFTER_DAYS = 2;
@@ -21,7 +22,7 @@ function Figure({ label, value, onPress }: { label: string; value: string; onPre
       onPress={onPress}
       style={{
         flexGrow: 1,
-        flexBasis: 150,
+        flexBasis: 150 * useTextScale(),
         padding: 16,
         borderRadius: radius.card,
         backgroundColor: useColors().surface,

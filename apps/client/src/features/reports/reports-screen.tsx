@@ -42,6 +42,7 @@ export function ReportsScreen(): ReactElement {
       <Dashboard />
       <Column>
         <Chips
+          scroll
           label="Report"
           choices={REPORT_NAMES.map((value) => ({ value, label: REPORTS[value].title }))}
           value={name}

@@ -7,13 +7,13 @@ import ChevronUpIcon from 'lucide-react-native/icons/chevron-up';
 import EllipsisIcon from 'lucide-react-native/icons/ellipsis';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Button, IconButton } from '@/ui/button';
 import { Chip } from '@/ui/choices';
 import { useFormValue } from '@/ui/form/form';
 import { TextField } from '@/ui/form/text-fields';
 import { Card, Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { useIsCramped } from '@/ui/text-size';
 import { columnsFor } from './set-columns';
 import { SetTable } from './set-table';
 
@@ -37,10 +37,10 @@ interface Props {
 export function ExerciseCard({ path, unit, record, onTick, children }: Props): ReactElement {
   const [exercise, setExercise] = useFormValue<OpenExercise>(path);
   const [open, setOpen] = useState(false);
-  const { width, fontScale } = useWindowDimensions();
+  const cramped = useIsCramped();
   const { name, note, parts, sets } = exercise;
   const previous = onTick && record?.lastSets.length ? record.lastSets : undefined;
-  const roomy = parts.length <= 2 && width / fontScale >= 360;
+  const roomy = parts.length <= 2 && !cramped;
   function toggle(toggled: SetPart): void {
     const chosen = SET_PARTS.filter((part) => parts.includes(part) !== (part === toggled));
     if (chosen.length > 0) setExercise(withParts(exercise, chosen));

@@ -160,8 +160,8 @@ export function MealList(): ReactElement {
 
 function DayHeader({ title, detail, action }: { title: string; detail: string; action: ReactNode }): ReactElement {
   return (
-    <Row style={{ backgroundColor: useColors().brandSoft, paddingLeft: 16, paddingVertical: 8 }}>
-      <Column grow>
+    <Row wrap gap={0} style={{ backgroundColor: useColors().brandSoft, paddingVertical: 8 }}>
+      <Column grow style={{ minWidth: '60%', paddingHorizontal: 16 }}>
         <Text kind="label" level={2}>
           {title}
         </Text>

@@ -2,7 +2,8 @@ import { type ChartChoice, chartOf, chartRange, MEASURES, PERIODS } from '@club/
 import { type ReactElement, useState } from 'react';
 import { useToday } from '@/core/clock';
 import { Chart } from '@/ui/chart/chart';
-import { Chips, choicesOf, Stepper } from '@/ui/choices';
+import { Chips, choicesOf } from '@/ui/choices';
+import { Stepper } from '@/ui/day-choices';
 import { Card, Column, Row } from '@/ui/layout';
 import { QueryView } from '@/ui/states';
 import { Text } from '@/ui/text';

@@ -1,10 +1,11 @@
 import { countOf } from '@club/domain/format/names';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { SideScroll } from '@/ui/choices';
 import { Column, Section } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { useTextScale } from '@/ui/text-size';
 import type { Video } from './queries';
 import { VideoCard } from './video-row';
 
@@ -12,7 +13,7 @@ const NARROWEST_CARD = 168;
 const MOST_TO_CONTINUE = 10;
 
 function ContinueWatching({ videos }: { videos: Video[] }): ReactElement | null {
-  const { fontScale } = useWindowDimensions();
+  const scale = useTextScale();
   const unfinished = videos
     .filter(({ positionSec }) => positionSec > 0)
     .sort((a, b) => Date.parse(b.watchedAt ?? '') - Date.parse(a.watchedAt ?? ''))
@@ -22,7 +23,7 @@ function ContinueWatching({ videos }: { videos: Video[] }): ReactElement | null 
     <Section title="Continue watching">
       <SideScroll>
         {unfinished.map((video) => (
-          <View key={video.id} style={{ width: 132 * fontScale }}>
+          <View key={video.id} style={{ width: 132 * scale }}>
             <VideoCard video={video} resuming />
           </View>
         ))}
@@ -34,7 +35,7 @@ function ContinueWatching({ videos }: { videos: Video[] }): ReactElement | null 
 /** As many columns as fit. The whole library has Continue watching above it. */
 export function VideoGrid({ videos, whole }: { videos: Video[]; whole: boolean }): ReactElement {
   const [width, setWidth] = useState(0);
-  const columns = Math.max(1, Math.floor(width / (NARROWEST_CARD * useWindowDimensions().fontScale)));
+  const columns = Math.max(1, Math.floor(width / (NARROWEST_CARD * useTextScale())));
   const header = (
     <Column gap={16} style={{ padding: 4 }}>
       {whole && <ContinueWatching videos={videos} />}

@@ -2,7 +2,7 @@ import { formatDate, formatMonth, WEEKDAYS } from '@club/domain/format/time';
 import { addDays, datesFrom, mondayOf } from '@club/domain/time/plain-date';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { Stepper } from '@/ui/choices';
+import { Stepper } from '@/ui/day-choices';
 import { Card, Row } from '@/ui/layout';
 import { Press } from '@/ui/press';
 import { Text } from '@/ui/text';

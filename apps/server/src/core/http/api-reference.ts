@@ -26,7 +26,8 @@ export async function describeApi(server: FastifyInstance): Promise<void> {
   await server.register(swaggerUi, {
     routePrefix: '/api/reference',
     baseDir: packagePath('dist/server/api-reference'),
-    logo: null,
+    // This layout draws no logo, and the default one is read from a path that the bundle does not have.
+    logo: { type: 'image/png', content: '' },
     theme: { title },
     uiConfig: { layout: 'BaseLayout', docExpansion: 'none', filter: true, tagsSorter: 'alpha' },
   });

@@ -1,6 +1,7 @@
 import { byId } from '@club/domain/common/collections';
 import { type Named, shortName } from '@club/domain/format/names';
 import type { OpenGameInput, openGameView } from '@club/domain/open-games/schemas';
+import { PLAYERS_IN } from '@club/domain/open-games/schemas';
 import type { z } from 'zod';
 import type { Call, Ctx } from '../../core/context';
 import { anyOf } from '../../core/database/rows';
@@ -12,7 +13,7 @@ export function placesLeft(
   { format }: Pick<OpenGameInput, 'format'>,
   { guestIds }: { guestIds: string[] },
 ): number {
-  return Math.max(0, Math.min(format === 'singles' ? 1 : 3, club.settings.courtGuestLimit) - guestIds.length);
+  return Math.max(0, Math.min(PLAYERS_IN[format] - 1, club.settings.courtGuestLimit) - guestIds.length);
 }
 
 export function checkNotBegun({ now }: Ctx, { startsAt }: ReservationRow): void {
