@@ -22,8 +22,8 @@ export function Sidebar(): ReactElement {
   })).filter(({ destinations }) => destinations.length > 0);
   const around = groups.flatMap(({ destinations }) => destinations).filter(({ href }) => isWithin(path, href));
   const currentHref = (around.find(({ href }) => path.startsWith(href)) ?? around[0])?.href;
-  // Staff have their work first.
-  if (me.role === 'staff') groups.unshift(...groups.splice(1, 1));
+  // Trainers and staff have their work first.
+  groups.unshift(...groups.splice(1, 1));
   return (
     <ScrollView role="navigation" style={styles.bar} contentContainerStyle={styles.content}>
       <Text kind="heading" style={styles.name}>

@@ -8,6 +8,7 @@ import { NumberField, TextField, WHOLE, weightIn } from '@/ui/form/text-fields';
 import { Card, Column, Divider, Row } from '@/ui/layout';
 import { Press } from '@/ui/press';
 import { Text } from '@/ui/text';
+import { useTextScale } from '@/ui/text-size';
 import { Arrange } from './arrange';
 
 /** The exercise's name, which opens the choice of its tutorial. */
@@ -17,7 +18,17 @@ function Tutorial({ path }: { path: string }): ReactElement {
   const [picking, setPicking] = useState(false);
   return (
     <>
-      <Press onPress={() => setPicking(true)} style={{ flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 }}>
+      <Press
+        onPress={() => setPicking(true)}
+        style={{
+          flexGrow: 1,
+          flexBasis: 170 * useTextScale(),
+          maxWidth: '100%',
+          flexDirection: 'row',
+          alignItems: 'center',
+          gap: 12,
+        }}
+      >
         <Thumbnail video={video} width={56} />
         <Column grow>
           <Text kind="strong">{exercise.name}</Text>
@@ -38,6 +49,7 @@ function Tutorial({ path }: { path: string }): ReactElement {
 }
 
 function Amounts({ path, unit }: { path: string; unit: Unit }): ReactElement {
+  const scale = useTextScale();
   const numbers = [
     ['sets', 'Sets', WHOLE],
     ['reps', 'Reps', WHOLE],
@@ -47,7 +59,7 @@ function Amounts({ path, unit }: { path: string; unit: Unit }): ReactElement {
   return (
     <Row top wrap>
       {numbers.map(([name, label, as]) => (
-        <Column key={name} style={{ flexGrow: 1, flexBasis: 72 }}>
+        <Column key={name} style={{ flexGrow: 1, flexBasis: 72 * scale }}>
           <NumberField name={`${path}.${name}`} label={label} as={as} />
         </Column>
       ))}
@@ -86,7 +98,7 @@ export function SessionFields({ list, index, unit }: { list: string; index: numb
       {exercises.map(({ name }, at) => (
         <Column key={keyOf(name, at)} gap={8} role="group" aria-label={name}>
           <Divider />
-          <Row gap={0} style={{ marginRight: -8 }}>
+          <Row gap={0} wrap style={{ marginRight: -8 }}>
             <Tutorial path={`${path}.exercises.${at}`} />
             <Arrange list={`${path}.exercises`} index={at} label={name} />
           </Row>
