@@ -33,6 +33,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: CLUB_APP_ID,
+    // Android gives no push token without Firebase's file.
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     // The cache holds the card's key, which belongs to this device alone.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/icon.png', backgroundColor: '#0F5C40' },
