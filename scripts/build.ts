@@ -44,6 +44,7 @@ export function buildServer(): Promise<void> {
       entryPoints: {
         main: 'apps/server/src/cli/main.ts',
         'embedded-worker': 'apps/server/src/core/database/embedded-worker.ts',
+        'file-worker': 'apps/server/src/file-worker.ts',
       },
       outdir: 'dist/server',
       bundle: true,
@@ -53,7 +54,7 @@ export function buildServer(): Promise<void> {
       target: 'node20',
       logLevel: 'error',
       // These read files of their own at run time, so they are the package's dependencies.
-      external: ['@electric-sql/pglite', '@node-rs/argon2', 'expo-server-sdk', 'pg-native'],
+      external: ['@electric-sql/pglite', '@node-rs/argon2', 'expo-server-sdk', 'piscina', 'pg-native'],
       // The CommonJS libraries in the bundle still call require for Node's own modules.
       banner: {
         js: "#!/usr/bin/env node\nimport { createRequire as makeRequire } from 'node:module';\nconst require = makeRequire(import.meta.url);",

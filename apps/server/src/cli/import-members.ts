@@ -8,7 +8,7 @@ import type { DateOrder } from '@club/domain/time/typed-date';
 import { contextOf } from '../core/club/current-club';
 import type { ConfigOptions } from '../core/config';
 import { OperatorError } from '../core/errors';
-import { importMembers, type Planned, planMembers, readSheet } from '../features/member-import/public';
+import { importMembers, type Planned, planMembers, readSheet, stepsIn } from '../features/member-import/public';
 import { withApp } from './with-app';
 
 interface Flags extends ConfigOptions {
@@ -48,8 +48,9 @@ function optionsOf({ headers }: Sheet, { dates, status = [], column = [] }: Flag
 }
 
 function asJson(planned: Planned): string {
-  const members = planned.steps.map(
-    ({ result: { memberNumber, firstName, lastName, email, phone, status, membershipType, joinedOn } }) => ({
+  const members = planned.parts
+    .flatMap(stepsIn)
+    .map(({ result: { memberNumber, firstName, lastName, email, phone, status, membershipType, joinedOn } }) => ({
       memberNumber,
       firstName,
       lastName,
@@ -58,8 +59,7 @@ function asJson(planned: Planned): string {
       status,
       membershipType,
       joinedOn,
-    }),
-  );
+    }));
   return JSON.stringify({ ...importReport.parse(planned), members }, null, 2);
 }
 
@@ -77,7 +77,7 @@ export async function importMembersCommand(file: string, flags: Flags): Promise<
   const options = optionsOf(sheet, flags);
   await withApp(flags, async (app) => {
     const ctx = await contextOf(app);
-    const planned = await planMembers(ctx, sheet, options);
+    const planned = await planMembers(ctx, JSON.stringify(sheet), options);
     if (planned.problem) throw new OperatorError(`${planned.problem} See --dates and --column in --help.`);
     if (!flags.dryRun)
       await importMembers(ctx, planned, (fraction) => console.error(`Importing… ${Math.round(fraction * 100)}%`));

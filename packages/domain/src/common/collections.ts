@@ -19,3 +19,8 @@ export function remember<Key, Value>(values: Map<Key, Value>, key: Key, make: ()
   if (!values.has(key)) values.set(key, make());
   return values.get(key) as Value;
 }
+
+/** Splits long work into pieces, each short enough not to hold up a booking. */
+export function chunks<T>(items: readonly T[], size: number): T[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, i) => items.slice(i * size, (i + 1) * size));
+}

@@ -48,11 +48,6 @@ export function insertRows<Table extends keyof Tables>(
   return db.insertInto(table).columns(keys).expression(source);
 }
 
-/** Splits long work into pieces, each short enough not to hold up a booking. */
-export function chunks<T>(items: readonly T[], size: number): T[][] {
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, i) => items.slice(i * size, (i + 1) * size));
-}
-
 /** The name of the unique, exclusion or foreign-key constraint that an error broke, if it is such an error. */
 export function brokenConstraint(error: unknown): string | undefined {
   return (error as { constraint?: string } | undefined)?.constraint;

@@ -1,6 +1,6 @@
+import { chunks } from '@club/domain/common/collections';
 import { sql } from 'kysely';
 import type { Tx } from '../context';
-import { chunks } from '../database/rows';
 
 export const LIVE_CHANNEL = 'club_live';
 

@@ -1,6 +1,6 @@
+import { chunks } from '@club/domain/common/collections';
 import type { Tx } from '../../core/context';
 import { lockRows } from '../../core/database/lock';
-import { chunks } from '../../core/database/rows';
 import { conflict } from '../../core/errors';
 import { publish } from '../../core/live/publish';
 import { type Notice, notify } from '../notifications/public';

@@ -1,11 +1,11 @@
 import { type Contribution, lastDayOf, lastDayOfGrace, scoreOf, standingOf } from '@club/domain/challenges/rules';
-import { groupBy, groupOf } from '@club/domain/common/collections';
+import { chunks, groupBy, groupOf } from '@club/domain/common/collections';
 import { daysBetween } from '@club/domain/time/plain-date';
 import { clubDate } from '@club/domain/time/zone';
 import { sql } from 'kysely';
 import { clubDays, today } from '../../core/club/current-club';
 import type { Ctx, Tx } from '../../core/context';
-import { anyOf, chunks } from '../../core/database/rows';
+import { anyOf } from '../../core/database/rows';
 import { transaction } from '../../core/database/transaction';
 import { overloaded } from '../../core/errors';
 import { inTurns } from '../../core/jobs/in-turns';

@@ -1,10 +1,11 @@
+import { chunks } from '@club/domain/common/collections';
 import type { duesSwitch, duesView } from '@club/domain/dues/schemas';
 import { addDays, addMonths } from '@club/domain/time/plain-date';
 import type { z } from 'zod';
 import { audit } from '../../core/audit';
 import { today } from '../../core/club/current-club';
 import type { Ctx } from '../../core/context';
-import { chunks, insertRows } from '../../core/database/rows';
+import { insertRows } from '../../core/database/rows';
 import { transaction } from '../../core/database/transaction';
 import { conflict } from '../../core/errors';
 import { billsBetween } from './due-bills';

@@ -1,67 +1,39 @@
-import type { Sheet } from '@club/domain/common/sheet';
 import { countOf } from '@club/domain/format/names';
-import { planImport, type Step } from '@club/domain/member-import/plan';
-import { readRows } from '@club/domain/member-import/read-rows';
-import type { ImportOptions, ImportPreview } from '@club/domain/member-import/schemas';
+import type { Step } from '@club/domain/member-import/plan';
+import type { ImportOptions } from '@club/domain/member-import/schemas';
 import { sql } from 'kysely';
 import { audit } from '../../core/audit';
 import { today } from '../../core/club/current-club';
 import type { Ctx, Tx } from '../../core/context';
 import { lockRows } from '../../core/database/lock';
-import { anyOf, chunks, insertRows } from '../../core/database/rows';
+import { anyOf, insertRows } from '../../core/database/rows';
 import { transaction } from '../../core/database/transaction';
 import { Refusal } from '../../core/errors';
+import { offThread } from '../../core/files/off-thread';
+import { afterRush } from '../../core/rush';
 import { revokeLinks } from '../accounts/public';
 import { addOpeningBalances } from '../billing/public';
 import { settlePayers } from '../households/public';
-import { lastMemberNumber, lockDirectory, lockMember, normalisePhone, setMemberColumns } from '../members/public';
+import { lastMemberNumber, lockDirectory, lockMember, setMemberColumns } from '../members/public';
 import { changeStatus } from '../memberships/public';
-
-const AT_A_TIME = 500;
-
-export type Planned = ImportPreview & { steps: Step[] };
-
-const differs = ({ changes }: Step): boolean => Object.keys(changes).length > 0;
+import { AT_A_TIME, differs, type Planned, stepsIn } from './plan-sheet';
 
 /** What importing would do. It writes nothing. */
-export async function planMembers(ctx: Ctx, sheet: Sheet, options: ImportOptions): Promise<Planned> {
-  const { rows, ...reading } = readRows(sheet, options, Number(today(ctx).slice(0, 4)));
-  for (const row of rows) row.phone &&= normalisePhone(row.phone);
-  const members = await ctx.db
-    .selectFrom('members')
-    .leftJoin('households', 'households.id', 'householdId')
-    .select([
-      'members.id',
-      'memberNumber',
-      'keyTag',
-      'firstName',
-      'lastName',
-      'email',
-      'phone',
-      'status',
-      'membershipType',
-    ])
-    .select([
-      'emergencyContact',
-      'joinedOn',
-      'birthDate',
-      'nextPaymentOn',
-      'openingBalanceCents',
-      'externalId as familyId',
-    ])
-    .select(sql<boolean>`exists (select from logins where member_id = members.id)`.as('activated'))
-    .execute();
-  const { steps, rejected } = planImport(rows, members, await lastMemberNumber(ctx));
-  const created = steps.filter(({ existing }) => !existing).length;
-  const updated = steps.filter((step) => step.existing && differs(step)).length;
-  return {
-    ...reading,
-    steps,
-    created,
-    updated,
-    unchanged: steps.length - created - updated,
-    rejected: [...reading.rejected, ...rejected].sort((a, b) => a.line - b.line),
-  };
+export async function planMembers(ctx: Ctx, sheetJson: string, options: ImportOptions): Promise<Planned> {
+  const everyone = sql<string>`(select coalesce(json_agg(existing), '[]')::text from (
+    select members.id, member_number as "memberNumber", key_tag as "keyTag", first_name as "firstName",
+      last_name as "lastName", email, phone, status, membership_type as "membershipType",
+      emergency_contact as "emergencyContact", joined_on as "joinedOn", birth_date as "birthDate",
+      next_payment_on as "nextPaymentOn", opening_balance_cents as "openingBalanceCents", external_id as "familyId",
+      exists (select from logins where member_id = members.id) as activated
+    from members left join households on households.id = household_id
+  ) existing)`;
+  const { membersJson } = await ctx.db.selectNoFrom(everyone.as('membersJson')).executeTakeFirstOrThrow();
+  return offThread('planSheet', sheetJson, options, {
+    membersJson,
+    lastNumber: await lastMemberNumber(ctx),
+    thisYear: Number(today(ctx).slice(0, 4)),
+  });
 }
 
 async function householdIds(tx: Tx, steps: Step[]): Promise<Map<string | null, string>> {
@@ -123,16 +95,17 @@ async function applySteps(tx: Tx, steps: Step[]): Promise<void> {
 /** Commits a few hundred members at a time. If it is interrupted, running it again finishes the rest. */
 export async function importMembers(
   ctx: Ctx,
-  { steps, problem, created, updated }: Planned,
+  { parts, problem, created, updated }: Planned,
   onProgress: (fraction: number) => unknown,
 ): Promise<void> {
   if (problem) throw new Refusal(400, 'import_unclear', problem);
-  const parts = chunks(steps.filter(differs), AT_A_TIME);
   for (const [index, part] of parts.entries()) {
-    await transaction({ ...ctx, inboxOnly: true }, (tx) => applySteps(tx, part));
+    await afterRush(ctx.app);
+    const steps = stepsIn(part).filter(differs);
+    if (steps.length > 0) await transaction({ ...ctx, inboxOnly: true }, (tx) => applySteps(tx, steps));
     await onProgress((index + 1) / parts.length);
   }
   const summary = `Imported ${countOf(created, 'new member')} and updated ${countOf(updated, 'other')}`;
-  if (parts.length > 0) await transaction(ctx, (tx) => audit(tx, [{ area: 'status', summary }]));
-  if (parts.length > 1) await sql`analyze members`.execute(ctx.db);
+  if (created + updated > 0) await transaction(ctx, (tx) => audit(tx, [{ area: 'status', summary }]));
+  if (created + updated > AT_A_TIME) await sql`analyze members`.execute(ctx.db);
 }

@@ -1,2 +1,3 @@
-export { importMembers, type Planned, planMembers } from './import-members';
+export { importMembers, planMembers } from './import-members';
+export { type Planned, stepsIn } from './plan-sheet';
 export { readSheet } from './read-file';

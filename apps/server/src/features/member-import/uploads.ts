@@ -1,22 +1,24 @@
 import { type ImportOptions, type importProgress, importReport } from '@club/domain/member-import/schemas';
 import { DAY_MS } from '@club/domain/time/plain-date';
-import type { Updateable } from 'kysely';
+import { sql, type Updateable } from 'kysely';
 import type { z } from 'zod';
 import { audit } from '../../core/audit';
 import type { Ctx } from '../../core/context';
 import type { Tables } from '../../core/database/tables';
 import { transaction } from '../../core/database/transaction';
 import { notFound, Refusal } from '../../core/errors';
+import { offThread } from '../../core/files/off-thread';
 import { defineJob } from '../../core/jobs/job';
-import { importMembers, type Planned, planMembers } from './import-members';
-import { readSheet } from './read-file';
+import { importMembers, planMembers } from './import-members';
+import type { Planned } from './plan-sheet';
 
 type Progress = z.infer<typeof importProgress>;
 
+const sheetJson = sql<string | null>`sheet::text`.as('sheet');
 const importJob = defineJob<{ id: string }>('member-import.run');
 
 export async function storeUpload(ctx: Ctx, file: Buffer): Promise<Progress> {
-  const sheet = await readSheet(file);
+  const sheet = await offThread('readSheetAsJson', file);
   return ctx.db
     .insertInto('memberImports')
     .values({ sheet, createdAt: ctx.now })
@@ -33,7 +35,11 @@ export function loadProgress({ db }: Ctx, importId: string): Promise<Progress> {
 }
 
 export async function previewUpload(ctx: Ctx, importId: string, options: ImportOptions): Promise<Planned> {
-  const upload = await ctx.db.selectFrom('memberImports').select('sheet').where('id', '=', importId).executeTakeFirst();
+  const upload = await ctx.db
+    .selectFrom('memberImports')
+    .select(sheetJson)
+    .where('id', '=', importId)
+    .executeTakeFirst();
   if (!upload?.sheet) throw notFound('import');
   return planMembers(ctx, upload.sheet, options);
 }
@@ -60,7 +66,7 @@ export async function startImport(ctx: Ctx, importId: string, options: ImportOpt
 export const runImport = importJob.handledBy(async (ctx, { id }) => {
   const upload = await ctx.db
     .selectFrom('memberImports')
-    .select(['sheet', 'options'])
+    .select([sheetJson, 'options'])
     .where('id', '=', id)
     .executeTakeFirst();
   if (!upload?.sheet) return;

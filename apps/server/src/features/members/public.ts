@@ -1,6 +1,5 @@
 export { FEWEST_DEMO_MEMBERS } from './demo';
 export { loadMember } from './directory';
-export { normalisePhone } from './phone';
 export {
   checkMayManage,
   createMember,

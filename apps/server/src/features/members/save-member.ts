@@ -10,7 +10,7 @@ import { brokenConstraint } from '../../core/database/rows';
 import type { Tables } from '../../core/database/tables';
 import { transaction } from '../../core/database/transaction';
 import { conflict, forbidden, invalid, notFound } from '../../core/errors';
-import { normalisePhone } from './phone';
+import { normalisePhone } from '../../core/phone';
 import type { MemberRow } from './tables';
 
 type Details = Omit<MemberChanges, keyof StatusChange>;

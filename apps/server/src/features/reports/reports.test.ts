@@ -112,7 +112,7 @@ test('the member export is safe in a spreadsheet, and imports back unchanged', a
   await addFamily(club);
   async function importFile(file) {
     const ctx = await contextOf(club.app);
-    const planned = await planMembers(ctx, await readSheet(file), {});
+    const planned = await planMembers(ctx, JSON.stringify(await readSheet(file)), {});
     await importMembers(ctx, planned, () => undefined);
     return planned;
   }

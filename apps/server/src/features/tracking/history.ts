@@ -1,15 +1,14 @@
+import { chunks } from '@club/domain/common/collections';
 import { toInstant } from '@club/domain/time/zone';
-import { historyColumns } from '@club/domain/tracking/history-columns';
-import { readHistory } from '@club/domain/tracking/history-file';
 import { exerciseKey } from '@club/domain/tracking/rules';
 import type { historyQuery, historyReport } from '@club/domain/tracking/schemas';
 import type { z } from 'zod';
 import { today } from '../../core/club/current-club';
 import type { Call } from '../../core/context';
 import { lockRows } from '../../core/database/lock';
-import { chunks } from '../../core/database/rows';
 import { transaction } from '../../core/database/transaction';
-import { checkedSheet, readDelimited, unreadable } from '../../core/files/delimited';
+import { unreadable } from '../../core/files/delimited';
+import { offThread } from '../../core/files/off-thread';
 import { addImported, unknownAmong } from './imported-workouts';
 import { announceLogs } from './logs';
 import { keysOf, rebuildRecords } from './records';
@@ -19,16 +18,14 @@ const SAMPLE = 5;
 const MOST_REJECTIONS_LISTED = 100;
 const AT_A_TIME = 200;
 
-const countKnown = (headers: string[]): number => historyColumns(headers).size;
-
 /** A Strong or Hevy export. Importing it again adds nothing, so an interrupted import is finished by repeating it. */
 export async function importHistory(
   call: Call,
   file: Buffer,
   { preview, unit }: z.infer<typeof historyQuery>,
 ): Promise<z.infer<typeof historyReport>> {
-  const sheet = checkedSheet(readDelimited(file, countKnown), countKnown, 'workouts');
-  const { workouts, rejected, needsUnit, problem } = readHistory(sheet, unit, Number(today(call).slice(0, 4)));
+  const thisYear = Number(today(call).slice(0, 4));
+  const { workouts, rejected, needsUnit, problem } = await offThread('readHistoryFile', file, unit, thisYear);
   if (problem) throw unreadable(problem);
   const arrivals = workouts.map(({ start, ...workout }) => ({
     ...workout,
