@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { persister, queryClient } from '@/core/api/query-client';
 import { holdsToken } from '@/platform/host';
 import { readSession, writeSession } from '@/platform/session-storage';
-import { newId } from './new-id';
+import { getRandomValues } from '@/platform/random';
 
 interface Session {
   /** Names this sign-in on this device. It is no secret. */
@@ -19,7 +19,9 @@ export function authHeaders(): Record<string, string> {
 
 /** Starts a session with the server's token, or with null ends it. Either way, nothing of the last one is kept. */
 export async function setSession(token: string | null): Promise<void> {
-  const session = token === null ? null : { id: newId(), token: holdsToken ? token : undefined };
+  // `newId` would bring its library into the first load.
+  const id = getRandomValues(new Uint8Array(12)).join('.');
+  const session = token === null ? null : { id, token: holdsToken ? token : undefined };
   await writeSession(session && JSON.stringify(session));
   queryClient.clear();
   useSession.setState({ session });
