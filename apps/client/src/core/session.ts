@@ -1,8 +1,8 @@
 import { create } from 'zustand';
 import { persister, queryClient } from '@/core/api/query-client';
 import { holdsToken } from '@/platform/host';
-import { readSession, writeSession } from '@/platform/session-storage';
 import { getRandomValues } from '@/platform/random';
+import { readSession, writeSession } from '@/platform/session-storage';
 
 interface Session {
   /** Names this sign-in on this device. It is no secret. */

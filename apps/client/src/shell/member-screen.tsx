@@ -53,6 +53,7 @@ export function MemberScreen(): ReactElement {
   const memberId = useRouteId();
   const manager = useMay('manager');
   const query = api.useQuery('get', '/api/members/{id}', withId(memberId));
+  api.useQuery('get', '/api/team');
   const deleted = query.data?.deleted === true;
   const editable = query.data !== undefined && !deleted && (manager || query.data.role === 'member');
   return (

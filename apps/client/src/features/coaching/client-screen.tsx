@@ -6,6 +6,7 @@ import { ScrollView } from 'react-native';
 import { api, PAGED } from '@/core/api/client';
 import { useToday } from '@/core/clock';
 import { useRouteId, useUrlState, withId } from '@/core/url-state';
+import { useVideos } from '@/features/videos/public';
 import { Button } from '@/ui/button';
 import { choicesOf, Segmented } from '@/ui/choices';
 import { Column, Row } from '@/ui/layout';
@@ -88,6 +89,8 @@ function Client({ memberId }: { memberId: string }): ReactElement {
 
 export function ClientScreen(): ReactElement {
   const [memberId, [view]] = [useRouteId(), useUrlState('view')];
+  // A plan's tutorials are asked for beside it, not after it.
+  useVideos();
   const Shown = view === 'edit' ? PlanEditor : Client;
   return <Shown key={memberId} memberId={memberId} />;
 }
