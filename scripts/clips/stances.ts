@@ -18,7 +18,7 @@ export const PALMS = at(0, 4);
 export const allFours = (more: Partial<Pose> = {}): Pose => pose(-51, 51, 79, PALMS, KNEELING, more);
 
 const LEGS = LEG[0] + LEG[1];
-export const PLANK_ANKLE: Point = [-128, 18.5];
+const PLANK_ANKLE: Point = [-128, 18.5];
 export const PLANK_TOES = at(...PLANK_ANKLE, 80);
 
 /** A straight body from the ankles to shoulders at this height. */

@@ -52,7 +52,7 @@ export const transactionDetail = transactionView.extend({
   receiptUrl: z.string().nullable(),
 });
 
-export const billView = z
+const billView = z
   .object({
     id,
     kind: z.enum(['dues', 'fee', 'opening']),

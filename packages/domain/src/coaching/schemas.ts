@@ -100,7 +100,7 @@ export const clientView = personView
   .meta({ id: 'Client' });
 
 export const messageInput = z.object({ id, body: prose(LONGEST_MESSAGE).min(1, 'Write a message') });
-export const messageView = z
+const messageView = z
   .object({ id, seq: z.int(), mine: z.boolean(), body: z.string(), sentAt: instant, readAt: instant.nullable() })
   .meta({ id: 'Message' });
 export const chatView = pageOf(messageView).extend({

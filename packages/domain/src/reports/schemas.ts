@@ -5,7 +5,7 @@ import { daysBetween } from '../time/plain-date';
 export const REPORT_NAMES = ['visits', 'classes', 'courts', 'revenue', 'owed', 'joins', 'absent', 'members'] as const;
 export type ReportName = (typeof REPORT_NAMES)[number];
 
-export const LONGEST_RANGE_DAYS = 1100;
+const LONGEST_RANGE_DAYS = 1100;
 
 export const reportParams = z.object({ name: z.enum(REPORT_NAMES) });
 

@@ -14,7 +14,7 @@ const NOUNS: Record<BookingKind, [one: string, many?: string]> = {
 };
 
 /** "This cancels 6 reservations and notifies 9 members." */
-export function describeImpact({ cancelled, notified }: Schemas['Impact']): string {
+function describeImpact({ cancelled, notified }: Schemas['Impact']): string {
   const counted = (kind: BookingKind): string[] => {
     const count = cancelled.filter((booking) => booking.kind === kind).length;
     return count > 0 ? [countOf(count, ...NOUNS[kind])] : [];

@@ -20,7 +20,7 @@ import { Text } from '@/ui/text';
 import { useAction } from '@/ui/use-action';
 import { KIND_CHOICES } from './class-labels';
 
-export const SCOPE_CHOICES: Choice<SeriesScope>[] = [
+const SCOPE_CHOICES: Choice<SeriesScope>[] = [
   { value: 'one', label: 'This class' },
   { value: 'future', label: 'This and later ones' },
   { value: 'all', label: 'All still to come' },

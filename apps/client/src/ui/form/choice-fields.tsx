@@ -12,7 +12,7 @@ const MOST_CHIPS = 8;
 const MOST_MATCHES = 6;
 
 /** Chips for a few choices, and a search for many. */
-export function Select<Value>({
+function Select<Value>({
   label,
   choices,
   value,

@@ -24,7 +24,7 @@ interface PartProps {
 }
 
 /** A closing time of midnight means the end of the day. */
-export function TimeInput({ closing, ...props }: PartProps & { closing?: boolean }): ReactElement {
+function TimeInput({ closing, ...props }: PartProps & { closing?: boolean }): ReactElement {
   const read = (text: string): string =>
     readTime(text)?.replace(closing ? '00:00' : '24:00', closing ? '24:00' : '00:00') ?? text;
   return (

@@ -5,7 +5,7 @@ import { Refusal } from '../../core/errors';
 import { lockMember, type MemberRow } from '../members/public';
 import type { LinkPurpose } from './tables';
 
-export const LINK_LIFETIME_MS: Record<LinkPurpose, number> = {
+const LINK_LIFETIME_MS: Record<LinkPurpose, number> = {
   'set-up': 7 * DAY_MS,
   activate: 7 * DAY_MS,
   'reset-password': 30 * MINUTE_MS,

@@ -8,7 +8,7 @@ import type { Call, Ctx, Tx } from '../../core/context';
 import { publishSessionsEnded } from '../../core/live/publish';
 import { deviceName } from './device-name';
 
-export const SESSION_LIFETIME_MS = 365 * DAY_MS;
+const SESSION_LIFETIME_MS = 365 * DAY_MS;
 
 export async function startSession({ db, now }: Ctx, memberId: string): Promise<string> {
   const token = newToken();

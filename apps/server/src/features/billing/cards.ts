@@ -39,7 +39,7 @@ export function requireGateway(ctx: Ctx): PaymentGateway {
 }
 
 /** What these members have on file with the active gateway, by member. */
-export async function loadWallets(ctx: Ctx, memberIds: string[]): Promise<Map<string, Tables['paymentMethods']>> {
+async function loadWallets(ctx: Ctx, memberIds: string[]): Promise<Map<string, Tables['paymentMethods']>> {
   const kind = activeGateway(ctx)?.kind;
   const rows = kind
     ? await ctx.db

@@ -14,7 +14,7 @@ import { type AgendaEntry, putAgenda } from '../bookings/public';
 import { courtEntry, playerIdsOf } from './players';
 import type { ReservationRow } from './tables';
 
-export async function loadReservation({ db }: Ctx, reservationId: string): Promise<ReservationRow> {
+async function loadReservation({ db }: Ctx, reservationId: string): Promise<ReservationRow> {
   return db
     .selectFrom('courtReservations')
     .selectAll()
