@@ -5,7 +5,7 @@ import { MINUTE_MS } from '../time/plain-date';
 import { orderOf } from '../time/typed-date';
 import { BadRow, quoted, readAmount, readMinutes, readWallTime } from './history-cells';
 import { type HistoryColumn, historyColumns } from './history-columns';
-import { believableMinutes } from './rules';
+import { believableMinutes, exerciseKey } from './rules';
 import { type LoggedExercise, type WorkoutInput, type WorkoutSet, workoutInput } from './schemas';
 import { DISTANCES, MILE_KM, toKg, UNITS, type Unit } from './units';
 
@@ -23,6 +23,9 @@ export interface History {
 }
 
 type Cell = (column: HistoryColumn) => string;
+
+/** Names that look alike are spelled alike, so that their sets stay together. */
+const tidy = (name: string): string => name.normalize().replace(/\s+/g, ' ');
 
 /** The apps repeat an exercise's note on each of its sets, or give each set its own. */
 function withNote(notes: string | undefined, note: string): string | undefined {
@@ -82,9 +85,10 @@ export function readHistory({ headers, rows }: Sheet, unit: Unit | undefined, th
     const kind = word(cell('setKind'));
     if (kind === 'resttimer') continue;
     try {
-      const [start, set, title] = [wallTime(cell('start')), setIn(cell), cell('title') || 'Workout'];
-      if (!cell('exercise')) throw new BadRow('The exercise has no name.');
-      const { exercises } = remember(workouts, `${start} ${title}`, () => {
+      const [start, set] = [wallTime(cell('start')), setIn(cell)];
+      const [title, name] = [tidy(cell('title')) || 'Workout', tidy(cell('exercise'))];
+      if (!name) throw new BadRow('The exercise has no name.');
+      const { exercises } = remember(workouts, `${start} ${exerciseKey(title)}`, () => {
         const minutes = cell('end')
           ? (Date.parse(`${wallTime(cell('end'))}Z`) - Date.parse(`${start}Z`)) / MINUTE_MS
           : readMinutes(cell('duration'));
@@ -100,7 +104,7 @@ export function readHistory({ headers, rows }: Sheet, unit: Unit | undefined, th
         };
       });
       const last = exercises.at(-1);
-      const exercise: LoggedExercise = last?.name === cell('exercise') ? last : { name: cell('exercise'), sets: [] };
+      const exercise: LoggedExercise = last?.name === name ? last : { name, sets: [] };
       if (exercise !== last) exercises.push(exercise);
       exercise.note = withNote(exercise.note, cell('note'));
       if (kind !== 'note') exercise.sets.push(set);

@@ -100,3 +100,11 @@ test('a spreadsheet’s times and durations are read, and a duration that cannot
     [{ line: 4, reason: expect.stringContaining('a while') }],
   ]);
 });
+
+test('names retyped with another letter case, space or accent code stay one workout and one exercise', async () => {
+  const { workouts } = await imported(`Date,Workout Name,Exercise Name,Reps
+2026-11-02 07:00,Café day,Push Up,5
+2026-11-02 07:00,CAFÉ DAY,Push\u00a0Up,6
+2026-11-02 07:00,Cafe\u0301 day,"Push\nUp",7`);
+  expect(workouts).toMatchObject([{ title: 'Café day', exercises: [{ name: 'Push Up', sets: [{}, {}, {}] }] }]);
+});
