@@ -92,3 +92,12 @@ test('a rainy evening: staff book with an override, move a game, close the court
   await sheetCloses(office);
   expect(await bookingsOf(guest)).toEqual([]);
 });
+
+test('after closing time the grid says that the day is over, and tomorrow can be booked', async () => {
+  const { club, visit } = await openSite({ now: '2027-03-08T22:30' });
+  await addCourt(club, { name: 'Squash 1' });
+  const phone = await visit(await club.person(), '/book?what=courts');
+  await see(phone, 'No court time is left on this day');
+  await press(phone, 'Tomorrow', 'radio');
+  expect(await freeSlots(phone)).toContain('Squash 1 at 6:00 am');
+});

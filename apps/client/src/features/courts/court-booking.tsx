@@ -33,6 +33,7 @@ function BookableGrid({
   onWatch?(startsAt: string): void;
 }): ReactElement {
   const [picked, setPicked] = useState<Slot>();
+  const now = useNow();
   if (grid.courts.length === 0)
     return (
       <EmptyState
@@ -45,6 +46,11 @@ function BookableGrid({
     );
   if (grid.times.length === 0)
     return <EmptyState icon={CalendarOffIcon} title="These courts are closed on this day" detail="Try another day." />;
+  const over = grid.courts.every(
+    ({ free, blocks }) => free.length === 0 && blocks.every(({ endsAt }) => Date.parse(endsAt) <= now),
+  );
+  if (over && !onBehalf)
+    return <EmptyState icon={ClockIcon} title="No court time is left on this day" detail="Try another day." />;
   return (
     <>
       <CourtGrid key={`${grid.date} ${grid.sport}`} grid={grid} onPick={setPicked} onWatch={onWatch} />
