@@ -9,15 +9,14 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
 
 /** Whatever can be tapped. It shows that it is hovered and pressed. */
 export function Press({ role = 'button', style, onPress, ...props }: Props): ReactElement {
-  // On the web Pressable answers the space bar only for buttons, but people expect it of every control.
-  const keyboard = role !== 'button' &&
-    role !== 'link' && {
-      onKeyDown(event: { key: string; preventDefault(): void }) {
-        if (event.key !== ' ' || props.disabled) return;
-        event.preventDefault();
-        onPress();
-      },
-    };
+  // On the web Pressable ignores Enter on a link that is not an anchor, and the space bar on all but buttons.
+  const keyboard = role !== 'button' && {
+    onKeyDown(event: { key: string; preventDefault(): void }) {
+      if (event.key !== (role === 'link' ? 'Enter' : ' ') || props.disabled) return;
+      event.preventDefault();
+      onPress();
+    },
+  };
   return (
     <Pressable
       role={role}
