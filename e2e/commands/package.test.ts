@@ -15,9 +15,11 @@ test('the packed tarball installs without build tools, and serves the demo with 
   await promisify(exec)(`npm install --prefer-offline ./${tarball}`, { cwd: folder, env });
   expect(readdirSync(join(folder, 'node_modules')).filter((name) => !name.startsWith('.'))).toEqual([
     '@electric-sql',
+    '@napi-rs',
     '@node-rs',
     'err-code',
     'expo-server-sdk',
+    'piscina',
     'promise-limit',
     'promise-retry',
     'retry',

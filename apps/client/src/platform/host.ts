@@ -4,6 +4,9 @@ export const clubUrl: string = (process.env.EXPO_PUBLIC_CLUB_URL ?? '').replace(
 /** A phone keeps the session's token and sends it; a browser has an HttpOnly cookie instead. */
 export const holdsToken: boolean = true;
 
+/** A browser redraws text when its font comes, so there the app's requests need not wait behind it. */
+export const waitsForFonts: boolean = true;
+
 type HeaderedSocket = new (
   url: string,
   protocols: undefined,

@@ -2,6 +2,8 @@ export const clubUrl: string = window.location.origin;
 
 export const holdsToken: boolean = false;
 
+export const waitsForFonts: boolean = false;
+
 export function openSocket(url: string, _headers: Record<string, string>): WebSocket {
   return new WebSocket(url);
 }

@@ -5,10 +5,10 @@ import { useFonts } from 'expo-font';
 import { type ErrorBoundaryProps, router, Slot } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { QueryProvider } from '@/core/api/query-provider';
 import { watchConnectivity } from '@/platform/connectivity';
-import { clubUrl, installForOffline } from '@/platform/host';
+import { clubUrl, installForOffline, waitsForFonts } from '@/platform/host';
 import { Button } from '@/ui/button';
 import { OverlayHost } from '@/ui/overlay-host';
 import { useColors } from '@/ui/theme';
@@ -20,8 +20,7 @@ installForOffline();
 export function RootLayout(): ReactElement | null {
   const colors = useColors();
   const [loaded, failed] = useFonts({ Figtree_400Regular, Figtree_600SemiBold, Figtree_700Bold });
-  // A browser draws the text when its font comes, so the app's requests need not wait behind it.
-  if (!loaded && !failed && Platform.OS !== 'web') return null;
+  if (waitsForFonts && !loaded && !failed) return null;
   if (!clubUrl)
     return (
       <Problem
