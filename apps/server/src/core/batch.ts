@@ -14,11 +14,13 @@ interface Waiting<Request, Result> {
 /**
  * Turns a function of many requests into a function of one. Requests that arrive while a batch runs form the next,
  * with no timer. `run` answers each request in order, and a Refusal among its answers is thrown to that caller alone.
+ * Where their order does not matter, `atOnce` batches run side by side in a rush.
  */
 export function batched<Request, Result>(
   run: (app: App, requests: Request[]) => Promise<(Result | Refusal)[]>,
+  atOnce = 1,
 ): (app: App, request: Request) => Promise<Result> {
-  const stateOf = perApp(() => ({ queue: [] as Waiting<Request, Result>[], running: false }));
+  const stateOf = perApp(() => ({ queue: [] as Waiting<Request, Result>[], running: 0 }));
 
   async function settle(app: App, batch: Waiting<Request, Result>[]): Promise<void> {
     if (batch.length >= RUSH_SIZE) noteRush(app);
@@ -41,8 +43,9 @@ export function batched<Request, Result>(
 
   async function drain(app: App): Promise<void> {
     const state = stateOf(app);
-    while (state.queue.length > 0) await settle(app, state.queue.splice(0, LARGEST_BATCH));
-    state.running = false;
+    while (state.queue.length >= (state.running > 1 ? RUSH_SIZE : 1))
+      await settle(app, state.queue.splice(0, LARGEST_BATCH));
+    state.running--;
   }
 
   return (app, request) =>
@@ -50,8 +53,8 @@ export function batched<Request, Result>(
       const state = stateOf(app);
       if (state.queue.length >= LONGEST_QUEUE) return reject(overloaded());
       if (state.queue.push({ request, resolve, reject }) === RUSH_SIZE) noteRush(app);
-      if (state.running) return;
-      state.running = true;
+      if (state.running >= (state.queue.length < RUSH_SIZE ? 1 : atOnce)) return;
+      state.running++;
       // Requests already read from their sockets join this batch.
       setImmediate(drain, app);
     });

@@ -81,10 +81,13 @@ async function cardsOnDevices(tx: Tx, lookups: Lookup[]): Promise<Set<string>> {
 /** Queued when members who are in a challenge have come in. */
 export const visitJob = defineJob<{ memberIds: string[] }>('check-in.visit');
 
+// Scans do not compete, so one batch is decided while another waits for its commit.
+const BATCHES_AT_ONCE = 2;
+
 /** Every scan is stored, denied ones too, before it is answered. */
 export const checkIn = batchedWrite<ScanInput, Scan>(async (tx, scans) => {
-  const { db, club, now } = tx;
-  const lookups = scans.map((scan) => ({ ...lookupOf(club, scan), actor: scan.actor }));
+  const { app, db, club, now } = tx;
+  const lookups = scans.map((scan) => ({ actor: scan.actor, ...lookupOf(club, scan) }));
   const [visitors, cards] = await Promise.all([lockVisitors(tx, lookups), cardsOnDevices(tx, lookups)]);
   const byNumber = new Map(visitors.map((visitor) => [visitor.memberNumber, visitor]));
   const byTag = new Map(visitors.map((visitor) => [visitor.keyTag, visitor]));
@@ -111,11 +114,11 @@ export const checkIn = batchedWrite<ScanInput, Scan>(async (tx, scans) => {
       counted,
     });
     return {
-      ...outcome,
       at: now,
       paymentOverdue: known?.paymentOverdue ?? false,
       waiverMissing: known?.waiverMissing ?? false,
-      member: known ? { ...known, photoUrl: photoUrl({ ...tx, actor }, known) } : null,
+      member: known ? { photoUrl: photoUrl({ app, db, club, now, actor }, known), ...known } : null,
+      ...outcome,
     };
   });
   const memberIds = visitors.filter(({ competing, lastVisit }) => competing && lastVisit === now).map(({ id }) => id);
@@ -129,4 +132,4 @@ export const checkIn = batchedWrite<ScanInput, Scan>(async (tx, scans) => {
     ),
   ]);
   return replies;
-});
+}, BATCHES_AT_ONCE);

@@ -45,7 +45,10 @@ export async function notify(tx: Tx, notices: Notice[], only?: Channel): Promise
     pushQueued: channelsOf(notice).includes('push'),
     createdAt: tx.now,
   }));
-  const stored = await insertRows(tx.db, 'notifications', rows).returning(['seq', 'memberId', 'topic']).execute();
+  const [stored] = await Promise.all([
+    insertRows(tx.db, 'notifications', rows).returning(['seq', 'memberId', 'topic']).execute(),
+    publish(tx, ['/api/me/notifications'], memberIds),
+  ]);
   const deliveries = stored.flatMap((notice) =>
     channelsOf(notice).flatMap((channel) =>
       addressesOf(tx, recipients.get(notice.memberId) as Recipient, channel).map((sessionId) => ({
@@ -57,10 +60,8 @@ export async function notify(tx: Tx, notices: Notice[], only?: Channel): Promise
       })),
     ),
   );
-  await publish(tx, ['/api/me/notifications'], memberIds);
-  if (deliveries.length === 0) return;
-  await insertRows(tx.db, 'deliveries', deliveries).execute();
-  await deliverJob.queue(tx, null);
+  if (deliveries.length > 0)
+    await Promise.all([insertRows(tx.db, 'deliveries', deliveries).execute(), deliverJob.queue(tx, null)]);
 }
 
 /** Takes an announcement out of every inbox, with whatever has not yet been sent. */
