@@ -59,6 +59,25 @@ function BookableGrid({
   );
 }
 
+/** It watches the seconds by itself, so that the grid is not drawn again at each one. */
+function OnceOpen({ grid: { date, opensAt }, children }: { grid: Grid; children: ReactElement }): ReactElement {
+  const { club } = useSignedIn();
+  const today = useToday();
+  const now = useNow(1000);
+  if (now >= Date.parse(opensAt)) return children;
+  return (
+    <EmptyState
+      icon={ClockIcon}
+      title={`Booking opens ${formatWhen(opensAt, today)}`}
+      detail="The courts appear here at that moment."
+    >
+      {isPrimeDay(date, club.settings) && (
+        <Button label="Enter the prime-time draw" onPress={() => router.push('/draw')} />
+      )}
+    </EmptyState>
+  );
+}
+
 const REFRESH = { placeholderData: keepPreviousData, refetchInterval: 60_000 };
 
 /** `onWatch` is called for a tap on a time that someone else has. */
@@ -66,7 +85,6 @@ export function CourtBooking({ onWatch }: { onWatch(sport: Sport, startsAt: stri
   const { club } = useSignedIn();
   const { status } = useSubject().subject;
   const today = useToday();
-  const now = useNow(1000);
   const [date = today, setDate] = useUrlState('day');
   const [sport, setSport] = useUrlState<Sport>('sport');
   const query = api.useQuery('get', '/api/court-grid', { params: { query: { date, sport } } }, REFRESH);
@@ -93,19 +111,9 @@ export function CourtBooking({ onWatch }: { onWatch(sport: Sport, startsAt: stri
               text={`Your membership is ${status}, so you cannot book. The front desk can help.`}
             />
           )}
-          {now < Date.parse(grid.opensAt) ? (
-            <EmptyState
-              icon={ClockIcon}
-              title={`Booking opens ${formatWhen(grid.opensAt, today)}`}
-              detail="The courts appear here at that moment."
-            >
-              {isPrimeDay(date, club.settings) && (
-                <Button label="Enter the prime-time draw" onPress={() => router.push('/draw')} />
-              )}
-            </EmptyState>
-          ) : (
+          <OnceOpen grid={grid}>
             <BookableGrid grid={grid} onWatch={(startsAt) => grid.sport && onWatch(grid.sport, startsAt)} />
-          )}
+          </OnceOpen>
         </>
       )}
     </QueryView>

@@ -1,5 +1,5 @@
 import { formatTime, timeOf } from '@club/domain/format/time';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Schemas } from '@/core/api/client';
 import { useNow } from '@/core/clock';
@@ -13,6 +13,8 @@ export type Grid = Schemas['CourtGrid'];
 
 const TIME_WIDTH = 64;
 const NARROWEST_COURT = 92;
+// As many as a phone shows. The rest follow a moment later.
+const COURTS_DRAWN_FIRST = 4;
 
 /** Courts across and half hours down, with both headings pinned. Today opens at the current time. */
 export function CourtGrid({ grid: { courts, times }, ...taps }: { grid: Grid } & GridTaps): ReactElement {
@@ -24,6 +26,7 @@ export function CourtGrid({ grid: { courts, times }, ...taps }: { grid: Grid } &
   const timeWidth = TIME_WIDTH * scale;
   const width = Math.max(NARROWEST_COURT * scale, Math.floor((available - timeWidth) / courts.length));
   const current = times.findIndex((time) => Date.parse(time) + SLOT_MS > now);
+  const drawn = useDeferredValue(courts.length, COURTS_DRAWN_FIRST);
   const opened = useRef(false);
   function openAtNow(): void {
     if (!opened.current) rows.current?.scrollTo({ y: Math.max(0, current - 1) * TOUCH, animated: false });
@@ -67,7 +70,7 @@ export function CourtGrid({ grid: { courts, times }, ...taps }: { grid: Grid } &
           scrollEventThrottle={16}
           onScroll={({ nativeEvent }) => heads.current?.scrollTo({ x: nativeEvent.contentOffset.x, animated: false })}
         >
-          {courts.map((court) => (
+          {courts.slice(0, drawn).map((court) => (
             <CourtColumn key={court.id} court={court} times={times} width={width} now={now} {...taps} />
           ))}
         </ScrollView>
