@@ -10,7 +10,7 @@ export function batchedWrite<Input, Result>(
   atOnce?: number,
 ): (call: Call, input: Input) => Promise<Result> {
   const submit = batched<{ call: Call; input: Input }, Result>(async (app, waiting) => {
-    const requests = waiting.map(({ call, input }) => ({ actor: call.actor, ...input }));
+    const requests = waiting.map(({ call, input }) => ({ ...input, actor: call.actor }));
     const ctx = await contextOf(app, waiting.at(-1)?.call.club.revision);
     return transaction(ctx, (tx) => write(tx, requests));
   }, atOnce);
